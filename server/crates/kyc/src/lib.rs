@@ -1,0 +1,1 @@
+//! Face, liveness and ID card analysis.

@@ -1,0 +1,1 @@
+//! PDF inspection, fields, incremental signing and validation.

@@ -1,0 +1,1 @@
+//! Stand-ins, seed data and test logins for development and tests.

@@ -1,0 +1,1 @@
+//! Absah's API server and certification authority.
