@@ -1,0 +1,11 @@
+export const ui = {
+  back: 'Back',
+  cancel: 'Cancel',
+  close: 'Close',
+  loading: 'Loading',
+  retry: 'Try again',
+  errorTitle: 'That did not load',
+  offlineTitle: 'You are offline',
+  stepProgress: '{{completedCount}} of {{totalCount}} steps done',
+  tabWithBadge: '{{label}}, {{badge}} new',
+}

@@ -1,0 +1,11 @@
+export const ui = {
+  back: 'Kembali',
+  cancel: 'Batal',
+  close: 'Tutup',
+  loading: 'Memuat',
+  retry: 'Coba lagi',
+  errorTitle: 'Gagal memuat',
+  offlineTitle: 'Anda sedang offline',
+  stepProgress: '{{completedCount}} dari {{totalCount}} langkah selesai',
+  tabWithBadge: '{{label}}, {{badge}} baru',
+}

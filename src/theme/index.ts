@@ -1,0 +1,6 @@
+export type { ColorScheme, ColorToken, Tone } from './colors'
+export { getRecipientColor, palettes, PAPER_COLOR, SIGNATURE_INK_COLOR, toneTokens } from './colors'
+export { fontAssets } from './fontAssets'
+export { ThemeProvider, useTheme } from './ThemeProvider'
+export { fontFamilies, MAX_FONT_SCALE, typeStyles } from './typography'
+export { useNavigationTheme } from './useNavigationTheme'
