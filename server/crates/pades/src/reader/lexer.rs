@@ -1,0 +1,203 @@
+//! The tokens of PDF syntax (ISO 32000-2 §7.2 and §7.3).
+
+use std::str::FromStr;
+
+use super::budget::Budget;
+use crate::{Error, Result};
+
+pub(crate) fn is_whitespace(byte: u8) -> bool {
+    matches!(byte, b'\0' | b'\t' | b'\n' | b'\x0c' | b'\r' | b' ')
+}
+
+pub(crate) fn is_regular(byte: u8) -> bool {
+    !is_whitespace(byte)
+        && !matches!(byte, b'(' | b')' | b'<' | b'>' | b'[' | b']' | b'{' | b'}' | b'/' | b'%')
+}
+
+fn decode_hex_digit(byte: u8) -> Option<u8> {
+    match byte {
+        b'0'..=b'9' => Some(byte - b'0'),
+        b'a'..=b'f' => Some(byte - b'a' + 10),
+        b'A'..=b'F' => Some(byte - b'A' + 10),
+        _ => None,
+    }
+}
+
+/// Parses a token of decimal digits. Returns `None` for any other token and on overflow.
+pub(crate) fn parse_unsigned<T: FromStr>(token: &[u8]) -> Option<T> {
+    if !token.first()?.is_ascii_digit() {
+        return None;
+    }
+    str::from_utf8(token).ok()?.parse().ok()
+}
+
+/// A cursor that charges every byte that it passes to a budget.
+pub(crate) struct Lexer<'a> {
+    bytes: &'a [u8],
+    pub position: usize,
+    pub budget: &'a Budget,
+}
+
+impl<'a> Lexer<'a> {
+    pub fn new(bytes: &'a [u8], position: usize, budget: &'a Budget) -> Self {
+        Self { bytes, position, budget }
+    }
+
+    pub fn create_error(&self, expected: &str) -> Error {
+        Error::malformed(format!("expected {expected} at offset {}", self.position))
+    }
+
+    pub fn remaining_bytes(&self) -> &'a [u8] {
+        self.bytes.get(self.position..).unwrap_or_default()
+    }
+
+    pub fn peek_byte(&self) -> Option<u8> {
+        self.bytes.get(self.position).copied()
+    }
+
+    /// Advances past `prefix` if the input continues with it.
+    pub fn skip_prefix(&mut self, prefix: &[u8]) -> bool {
+        let is_present = self.remaining_bytes().starts_with(prefix);
+        if is_present {
+            self.position += prefix.len();
+        }
+        is_present
+    }
+
+    pub fn read_while(&mut self, predicate: impl Fn(u8) -> bool) -> Result<&'a [u8]> {
+        let remaining = self.remaining_bytes();
+        let length = remaining.iter().position(|&byte| !predicate(byte)).unwrap_or(remaining.len());
+        self.budget.scanned_bytes.consume(length)?;
+        self.position += length;
+        Ok(&remaining[..length])
+    }
+
+    /// Advances past white space and comments.
+    pub fn skip_whitespace(&mut self) -> Result<()> {
+        self.read_while(is_whitespace)?;
+        while self.peek_byte() == Some(b'%') {
+            self.read_while(|byte| byte != b'\r' && byte != b'\n')?;
+            self.read_while(is_whitespace)?;
+        }
+        Ok(())
+    }
+
+    /// Reads the next run of regular characters, which is empty at a delimiter.
+    pub fn read_token(&mut self) -> Result<&'a [u8]> {
+        self.skip_whitespace()?;
+        self.read_while(is_regular)
+    }
+
+    pub fn read_unsigned<T: FromStr>(&mut self) -> Result<T> {
+        parse_unsigned(self.read_token()?).ok_or_else(|| self.create_error("an unsigned integer"))
+    }
+
+    /// Advances past white space, and past `keyword` if it comes next.
+    pub fn skip_keyword(&mut self, keyword: &str) -> Result<bool> {
+        self.skip_whitespace()?;
+        Ok(self.skip_prefix(keyword.as_bytes()))
+    }
+
+    pub fn expect_keyword(&mut self, keyword: &str) -> Result<()> {
+        if self.skip_keyword(keyword)? { Ok(()) } else { Err(self.create_error(keyword)) }
+    }
+
+    /// Reads a name whose solidus has been consumed.
+    pub fn read_name(&mut self) -> Result<Vec<u8>> {
+        let mut remaining = self.read_while(is_regular)?;
+        let mut name = Vec::with_capacity(remaining.len());
+        while let [byte, rest @ ..] = remaining {
+            if let [b'#', high, low, after_escape @ ..] = remaining
+                && let (Some(high), Some(low)) = (decode_hex_digit(*high), decode_hex_digit(*low))
+            {
+                name.push(high << 4 | low);
+                remaining = after_escape;
+            } else {
+                name.push(*byte);
+                remaining = rest;
+            }
+        }
+        Ok(name)
+    }
+
+    /// Reads a hexadecimal string whose `<` has been consumed.
+    pub fn read_hex_string(&mut self) -> Result<Vec<u8>> {
+        let length = memchr::memchr(b'>', self.remaining_bytes())
+            .ok_or_else(|| self.create_error("the end of a hexadecimal string"))?;
+        self.budget.scanned_bytes.consume(length)?;
+        let mut string = Vec::with_capacity(length.div_ceil(2));
+        let mut high_digit = None;
+        for &byte in &self.remaining_bytes()[..length] {
+            match (decode_hex_digit(byte), high_digit) {
+                (Some(digit), None) => high_digit = Some(digit << 4),
+                (Some(digit), Some(high)) => {
+                    string.push(high | digit);
+                    high_digit = None;
+                }
+                (None, _) if is_whitespace(byte) => {}
+                (None, _) => return Err(self.create_error("only hexadecimal digits")),
+            }
+        }
+        string.extend(high_digit);
+        self.position += length + 1;
+        Ok(string)
+    }
+
+    /// Reads a literal string whose `(` has been consumed.
+    pub fn read_literal_string(&mut self) -> Result<Vec<u8>> {
+        let mut string = Vec::new();
+        let mut depth = 0_usize;
+        loop {
+            string.extend(self.read_while(|byte| !matches!(byte, b'(' | b')' | b'\\' | b'\r'))?);
+            match self.read_string_byte()? {
+                b'(' => {
+                    depth += 1;
+                    string.push(b'(');
+                }
+                b')' if depth == 0 => return Ok(string),
+                b')' => {
+                    depth -= 1;
+                    string.push(b')');
+                }
+                b'\r' => {
+                    self.skip_prefix(b"\n");
+                    string.push(b'\n');
+                }
+                _ => string.extend(self.read_escape_sequence()?),
+            }
+        }
+    }
+
+    fn read_string_byte(&mut self) -> Result<u8> {
+        let byte = self.peek_byte().ok_or_else(|| self.create_error("the end of a string"))?;
+        self.budget.scanned_bytes.consume(1)?;
+        self.position += 1;
+        Ok(byte)
+    }
+
+    /// Reads what follows a backslash. A line continuation yields no byte.
+    fn read_escape_sequence(&mut self) -> Result<Option<u8>> {
+        Ok(match self.read_string_byte()? {
+            b'n' => Some(b'\n'),
+            b'r' => Some(b'\r'),
+            b't' => Some(b'\t'),
+            b'b' => Some(b'\x08'),
+            b'f' => Some(b'\x0c'),
+            b'\n' => None,
+            b'\r' => {
+                self.skip_prefix(b"\n");
+                None
+            }
+            first_digit @ b'0'..=b'7' => {
+                let mut value = first_digit - b'0';
+                for _ in 0..2 {
+                    let Some(digit @ b'0'..=b'7') = self.peek_byte() else { break };
+                    value = value << 3 | (digit - b'0');
+                    self.position += 1;
+                }
+                Some(value)
+            }
+            other => Some(other),
+        })
+    }
+}

@@ -1,0 +1,195 @@
+//! A strict, lazy PDF reader.
+//!
+//! It never repairs: an object exists only where a cross-reference section says that it does.
+//! Opening a file reads its cross-reference sections; objects are parsed on first use and cached.
+
+mod budget;
+mod fields;
+mod lexer;
+mod object_stream;
+mod pages;
+mod parser;
+mod revision;
+mod text;
+mod view;
+mod xref;
+
+use std::cell::{Cell, OnceCell};
+
+use lopdf::{Object, ObjectId};
+
+use self::budget::Budget;
+pub use self::fields::FormField;
+use self::lexer::Lexer;
+use self::object_stream::ObjectStream;
+pub use self::pages::Page;
+pub use self::revision::Revision;
+pub use self::view::View;
+use self::xref::Location;
+pub use self::xref::XrefKind;
+use crate::{Error, Result};
+
+const HEADER: &[u8] = b"%PDF-";
+/// Viewers accept a header anywhere in this many leading bytes.
+const HEADER_SEARCH_LENGTH: usize = 1024;
+
+/// One cross-reference entry, with the values that have been parsed from it.
+struct Definition {
+    number: u32,
+    revision_index: usize,
+    location: Location,
+    object: OnceCell<Box<Object>>,
+    object_stream: OnceCell<Box<ObjectStream>>,
+}
+
+pub struct Reader<'a> {
+    bytes: &'a [u8],
+    /// Oldest first, and never empty.
+    revisions: Vec<Revision>,
+    /// Sorted by object number, then by ascending precedence.
+    definitions: Vec<Definition>,
+    budget: Budget,
+    is_decoding_object_stream: Cell<bool>,
+}
+
+impl<'a> Reader<'a> {
+    /// Reads the revision chain of `bytes`.
+    ///
+    /// # Errors
+    /// `NotPdf`, `Encrypted`, `LimitExceeded`, or `Malformed`. Bytes before the header are
+    /// malformed, because viewers disagree on whether offsets count them.
+    pub fn open(bytes: &'a [u8]) -> Result<Self> {
+        match memchr::memmem::find(&bytes[..bytes.len().min(HEADER_SEARCH_LENGTH)], HEADER) {
+            None => return Err(Error::NotPdf),
+            Some(0) => {}
+            Some(offset) => return Err(Error::malformed(format!("header at offset {offset}"))),
+        }
+        let budget = Budget::default();
+        let revisions = revision::read_revisions(bytes, &budget)?;
+        let mut definitions = Vec::new();
+        for (revision_index, revision) in revisions.iter().enumerate() {
+            definitions.extend(revision.entries.iter().map(|entry| Definition {
+                number: entry.number,
+                revision_index,
+                location: entry.location,
+                object: OnceCell::new(),
+                object_stream: OnceCell::new(),
+            }));
+        }
+        definitions.sort_by_key(|definition| definition.number);
+        Ok(Self { bytes, revisions, definitions, budget, is_decoding_object_stream: false.into() })
+    }
+
+    pub fn bytes(&self) -> &'a [u8] {
+        self.bytes
+    }
+
+    /// All revisions, oldest first.
+    pub fn revisions(&self) -> &[Revision] {
+        &self.revisions
+    }
+
+    pub fn latest_revision(&self) -> &Revision {
+        &self.revisions[self.revisions.len() - 1]
+    }
+
+    pub fn latest_view(&self) -> View<'_> {
+        self.view_at(self.revisions.len() - 1)
+    }
+
+    /// The document as of `revision_index`, which must be an index of `revisions()`.
+    pub fn view_at(&self, revision_index: usize) -> View<'_> {
+        View::new(self, revision_index)
+    }
+
+    /// The lowest object number that an update can use without reusing any.
+    pub fn next_object_number(&self) -> u32 {
+        let size = self.latest_revision().trailer.get(b"Size").ok();
+        let size = size.and_then(|size| xref::convert_to_unsigned(size).ok()).unwrap_or(1);
+        self.definitions.last().map_or(size, |highest| size.max(highest.number + 1))
+    }
+
+    /// Checks that every entry in use in the latest revision leads to a well-formed object.
+    pub fn check_objects(&self) -> Result<()> {
+        for definitions in self.definitions.chunk_by(|left, right| left.number == right.number) {
+            self.check_definition(&definitions[definitions.len() - 1])?;
+        }
+        Ok(())
+    }
+
+    /// Parses without caching, so that memory does not grow with the object count.
+    fn check_definition(&self, definition: &Definition) -> Result<()> {
+        if let Object::Stream(stream) = self.parse_definition(definition)? {
+            self.latest_view().get_stream_bytes(&stream)?;
+        }
+        Ok(())
+    }
+
+    /// Finds the entry that defines object `number` as of `revision_index`.
+    fn find_definition(&self, number: u32, revision_index: usize) -> Option<&Definition> {
+        let end = self.definitions.partition_point(|definition| {
+            (definition.number, definition.revision_index) <= (number, revision_index)
+        });
+        self.definitions[..end].last().filter(|definition| definition.number == number)
+    }
+
+    fn get_object(&self, (number, generation): ObjectId, revision_index: usize) -> Result<&Object> {
+        let Some(definition) = self.find_definition(number, revision_index) else {
+            return Ok(&Object::Null);
+        };
+        let defined_generation = match definition.location {
+            // Quartz marks deleted objects as in use at offset 0.
+            Location::Free | Location::Uncompressed { offset: 0, .. } => return Ok(&Object::Null),
+            Location::Uncompressed { generation, .. } => generation,
+            Location::Compressed { .. } => 0,
+        };
+        // Some viewers read such a reference as null and others ignore the generation.
+        if generation != defined_generation {
+            return Err(Error::malformed(format!("object {number} lacks generation {generation}")));
+        }
+        if let Some(object) = definition.object.get() {
+            return Ok(object);
+        }
+        let object = self.parse_definition(definition)?;
+        Ok(definition.object.get_or_init(|| Box::new(object)))
+    }
+
+    fn parse_definition(&self, definition: &Definition) -> Result<Object> {
+        let Definition { number, revision_index, .. } = *definition;
+        match definition.location {
+            Location::Free => Ok(Object::Null),
+            Location::Uncompressed { offset, generation } => {
+                // An entry must not reach into bytes that were appended after its revision.
+                let bytes = &self.bytes[..self.revisions[revision_index].end];
+                let mut lexer = Lexer::new(bytes, offset, &self.budget);
+                match parser::parse_indirect_object(&mut lexer)? {
+                    (id, object) if id == (number, generation) && offset != 0 => Ok(object),
+                    _ => Err(Error::malformed(format!("object {number} is not at {offset}"))),
+                }
+            }
+            Location::Compressed { stream_number, index } => self
+                .get_object_stream(stream_number, revision_index)?
+                .parse_member(number, index, &self.budget),
+        }
+    }
+
+    fn get_object_stream(&self, number: u32, revision_index: usize) -> Result<&ObjectStream> {
+        let definition = self
+            .find_definition(number, revision_index)
+            .ok_or_else(|| Error::malformed(format!("object stream {number} is missing")))?;
+        if let Some(object_stream) = definition.object_stream.get() {
+            return Ok(object_stream);
+        }
+        // §7.5.7 keeps what is needed to decode an object stream out of object streams.
+        if self.is_decoding_object_stream.replace(true) {
+            return Err(Error::malformed(format!("object stream {number} is needed recursively")));
+        }
+        let view = self.view_at(definition.revision_index);
+        let decoded = view
+            .get_object((number, 0))
+            .and_then(|object| ObjectStream::decode(view, object.as_stream()?));
+        self.is_decoding_object_stream.set(false);
+        let object_stream = decoded?;
+        Ok(definition.object_stream.get_or_init(|| Box::new(object_stream)))
+    }
+}
