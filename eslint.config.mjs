@@ -4,10 +4,18 @@ import prettierConfig from 'eslint-config-prettier'
 import simpleImportSort from 'eslint-plugin-simple-import-sort'
 import typescriptEslint from 'typescript-eslint'
 
-const TEST_FILES = ['**/*.test.{ts,tsx}', 'test/**', 'e2e/**']
+const TEST_FILES = ['**/*.test.{ts,tsx}', 'dev/testing/**', 'e2e/**']
 
 /** The directories of src/, top first. A layer imports only from the layers below it. */
-const LAYERS = [['pages'], ['components'], ['ui', 'theme'], ['api'], ['store'], ['core'], ['adapters']]
+const LAYERS = [
+  ['pages'],
+  ['components'],
+  ['ui', 'theme'],
+  ['api'],
+  ['store'],
+  ['core'],
+  ['adapters'],
+]
 
 const ROOT_IMPORTS = [
   {
@@ -20,8 +28,8 @@ const ROOT_IMPORTS = [
 ]
 
 const DEVELOPMENT_IMPORTS = {
-  regex: '^(\\.\\.?/)+(dev|test|e2e)(/|$)',
-  message: 'Production code must not import from dev/, test/ or e2e/.',
+  regex: '^(@|([.][.]?/)+)(dev|e2e)(/|$)',
+  message: 'Production code must not import from dev/ or e2e/.',
 }
 
 const PLATFORM_ADAPTER_IMPORTS = {
@@ -30,7 +38,9 @@ const PLATFORM_ADAPTER_IMPORTS = {
 }
 
 function restrictImports(patterns) {
-  return { '@typescript-eslint/no-restricted-imports': ['error', { paths: ROOT_IMPORTS, patterns }] }
+  return {
+    '@typescript-eslint/no-restricted-imports': ['error', { paths: ROOT_IMPORTS, patterns }],
+  }
 }
 
 const layerConfigs = LAYERS.map((directories, index) => ({
@@ -93,7 +103,11 @@ export default defineConfig([
       'no-console': 'error',
     },
   },
-  { files: ['index*.tsx', 'src/*.{ts,tsx}'], ignores: TEST_FILES, rules: restrictImports([DEVELOPMENT_IMPORTS]) },
+  {
+    files: ['index*.tsx', 'src/*.{ts,tsx}'],
+    ignores: TEST_FILES,
+    rules: restrictImports([DEVELOPMENT_IMPORTS]),
+  },
   ...layerConfigs,
   {
     files: TEST_FILES,

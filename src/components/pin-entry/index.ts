@@ -1,0 +1,2 @@
+export { NewPinEntry } from './NewPinEntry'
+export { PinEntry } from './PinEntry'

@@ -1,0 +1,26 @@
+export const common = {
+  back: 'Back',
+  cancel: 'Cancel',
+  close: 'Close',
+  continue: 'Continue',
+  done: 'Done',
+  later: 'Later',
+  loading: 'Loading',
+  needsConnection: 'Needs connection',
+  retry: 'Try again',
+  save: 'Save',
+  you: 'You',
+  tabs: { Documents: 'Documents', Verify: 'Verify', Support: 'Support', Profile: 'Profile' },
+  errors: {
+    cancelled: 'Cancelled.',
+    needs_connection: 'Needs connection',
+    timeout: 'The server is taking too long. Try again.',
+    unexpected_response: 'Something went wrong. Try again.',
+  },
+  time: {
+    justNow: 'Just now',
+    minutesAgo: '{{minutes}} min ago',
+    hoursAgo: '{{hours}} h ago',
+    yesterday: 'Yesterday',
+  },
+}

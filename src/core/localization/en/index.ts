@@ -1,0 +1,3 @@
+export { common } from './common'
+export { pin } from './pin'
+export { ui } from './ui'

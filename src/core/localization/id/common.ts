@@ -1,0 +1,26 @@
+export const common = {
+  back: 'Kembali',
+  cancel: 'Batal',
+  close: 'Tutup',
+  continue: 'Lanjutkan',
+  done: 'Selesai',
+  later: 'Nanti saja',
+  loading: 'Memuat',
+  needsConnection: 'Perlu koneksi',
+  retry: 'Coba lagi',
+  save: 'Simpan',
+  you: 'Anda',
+  tabs: { Documents: 'Dokumen', Verify: 'Verifikasi', Support: 'Bantuan', Profile: 'Profil' },
+  errors: {
+    cancelled: 'Dibatalkan.',
+    needs_connection: 'Perlu koneksi',
+    timeout: 'Server terlalu lama merespons. Coba lagi.',
+    unexpected_response: 'Terjadi kesalahan. Coba lagi.',
+  },
+  time: {
+    justNow: 'Baru saja',
+    minutesAgo: '{{minutes}} mnt lalu',
+    hoursAgo: '{{hours}} jam lalu',
+    yesterday: 'Kemarin',
+  },
+}

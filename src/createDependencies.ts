@@ -1,0 +1,54 @@
+import type { Adapters } from '@/adapters'
+import { createApiClient } from '@/api/client'
+import { createQueryClient } from '@/api/queryClient'
+import { createQueryPersister } from '@/api/queryPersister'
+import { createI18n } from '@/core/localization'
+import type { Dependencies } from '@/dependencies'
+import { createConnectionStore } from '@/store/connectionStore'
+import { createOfflinePin } from '@/store/offlinePin'
+import { createPreferenceStore } from '@/store/preferenceStore'
+import { createSessionStore } from '@/store/sessionStore'
+
+interface Options {
+  /** The server's address, without a trailing slash. */
+  apiUrl: string
+  adapters: Adapters
+}
+
+/** Builds the stores and clients, restoring what the device kept from the last start. */
+export function createDependencies({ apiUrl, adapters }: Options): Dependencies {
+  const sessionStore = createSessionStore(adapters.secureStorage)
+  const preferenceStore = createPreferenceStore(
+    adapters.preferenceStorage,
+    adapters.device.getLanguageCode(),
+  )
+  const connectionStore = createConnectionStore()
+  const i18n = createI18n(preferenceStore.getState().locale)
+  const dependencies: Dependencies = {
+    adapters,
+    api: createApiClient({ baseUrl: apiUrl, adapters, connectionStore, i18n, sessionStore }),
+    connectionStore,
+    i18n,
+    offlinePin: createOfflinePin(adapters.pinStorage, adapters.device.createUuid),
+    preferenceStore,
+    queryClient: createQueryClient(),
+    queryPersister: createQueryPersister(adapters.cacheStorage),
+    sessionStore,
+  }
+
+  preferenceStore.subscribe(({ locale }, previous) => {
+    if (locale !== previous.locale) void i18n.changeLanguage(locale)
+  })
+  sessionStore.subscribe(({ token }, previous) => {
+    if (token !== previous.token) eraseUserData(dependencies)
+  })
+  return dependencies
+}
+
+function eraseUserData({ adapters, offlinePin, queryClient, queryPersister }: Dependencies): void {
+  queryClient.clear()
+  void queryPersister.removeClient()
+  offlinePin.clear()
+  void adapters.biometrics.removeSecret()
+  adapters.files.removeAll()
+}
