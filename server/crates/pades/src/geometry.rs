@@ -1,11 +1,14 @@
 //! Conversion between fractions of the displayed page and PDF user space.
 
+use serde::{Deserialize, Serialize};
+
+pub const IDENTITY_MATRIX: [f64; 6] = [1.0, 0.0, 0.0, 1.0, 0.0, 0.0];
 /// Tolerance for fractions that a client computed in floating point.
 const FRACTION_TOLERANCE: f64 = 1e-6;
 
 /// A rectangle on a page as it is displayed. `x`, `y`, `width` and `height` are fractions of the
 /// displayed page size, with the origin at the top left.
-#[derive(Debug, Clone, Copy, PartialEq)]
+#[derive(Debug, Clone, Copy, PartialEq, Serialize, Deserialize)]
 pub struct Placement {
     /// Starts at 1.
     pub page_number: u32,
@@ -55,7 +58,7 @@ impl Rotation {
     /// Returns the form matrix that keeps an appearance upright under this rotation.
     pub fn get_upright_matrix(self) -> [f64; 6] {
         match self {
-            Self::None => [1.0, 0.0, 0.0, 1.0, 0.0, 0.0],
+            Self::None => IDENTITY_MATRIX,
             Self::Quarter => [0.0, 1.0, -1.0, 0.0, 0.0, 0.0],
             Self::Half => [-1.0, 0.0, 0.0, -1.0, 0.0, 0.0],
             Self::ThreeQuarters => [0.0, -1.0, 1.0, 0.0, 0.0, 0.0],

@@ -1,13 +1,22 @@
 //! PDF inspection, fields, incremental signing and validation.
 
-pub mod drawing;
+mod appearance;
+mod drawing;
 mod error;
 pub mod geometry;
 mod limits;
+pub mod normalize;
 pub mod reader;
 mod signature_image;
+mod signing;
+mod writer;
 
+pub use appearance::Stamp;
 pub use error::{Error, Result};
 pub use geometry::Placement;
 pub use limits::*;
 pub use signature_image::{SignatureImage, SignatureImageError};
+pub use signing::{
+    FIELD_NAME_PREFIX, Field, FieldType, Revision, SignatureRequest, Signer, SignerFields,
+    SigningError, add_document_timestamp, create_fields, sign_fields,
+};

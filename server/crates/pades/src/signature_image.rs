@@ -4,7 +4,7 @@ use serde::{Deserialize, Serialize};
 
 use crate::drawing::fonts::Typeface;
 use crate::drawing::path::{Path, Point, Segment};
-use crate::drawing::text::{TextLine, iterate_printable_characters};
+use crate::drawing::text::{TextLine, find_unsupported_character, iterate_printable_characters};
 
 const MAX_POINT_COUNT: usize = 10_000;
 const MAX_CHARACTER_COUNT: usize = 100;
@@ -88,8 +88,7 @@ impl SignatureImage {
         if text.chars().count() > MAX_CHARACTER_COUNT {
             return Err(SignatureImageError::TextTooLong);
         }
-        let is_unsupported = |&character: &char| Typeface::Script.find_font(character).is_none();
-        if let Some(character) = text.chars().find(is_unsupported) {
+        if let Some(character) = find_unsupported_character(&text, Typeface::Script) {
             return Err(SignatureImageError::UnsupportedCharacter(character));
         }
         Self::crop_path(TextLine::shape(&text, Typeface::Script).create_outline(), None)
@@ -106,6 +105,10 @@ impl SignatureImage {
     /// Returns SVG path data for the view box `0 0 width height`.
     pub fn to_svg_path(&self) -> String {
         self.path.to_string()
+    }
+
+    pub(crate) fn path(&self) -> &Path {
+        &self.path
     }
 
     pub fn width(&self) -> u32 {

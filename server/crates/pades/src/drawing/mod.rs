@@ -1,5 +1,7 @@
-//! Vector paths, fonts and text layout, independent of any PDF object.
+//! Colors, vector paths, fonts, text layout and QR codes, independent of any PDF object.
 
+pub mod color;
 pub mod fonts;
 pub mod path;
+pub mod qr_code;
 pub mod text;

@@ -10,6 +10,8 @@ use super::path::{Path, Point, Segment};
 
 /// The size of one em in the coordinates of `TextLine::create_outline`.
 pub const OUTLINE_UNITS_PER_EM: f32 = 1000.0;
+/// The height of capital letters in the sans typeface, in ems.
+pub const CAP_HEIGHT: f64 = 0.745;
 
 /// A positioned glyph. Distances are in ems, and `y_offset` points up.
 pub struct Glyph {
@@ -120,6 +122,11 @@ pub fn iterate_printable_characters(text: &str) -> impl Iterator<Item = char> {
         '\u{2060}'..='\u{2069}' | '\u{fe00}'..='\u{fe0f}' | '\u{feff}' => None,
         _ => Some(character),
     })
+}
+
+/// Returns the first printable character of `text` that no font of `typeface` has.
+pub fn find_unsupported_character(text: &str, typeface: Typeface) -> Option<char> {
+    iterate_printable_characters(text).find(|&character| typeface.find_font(character).is_none())
 }
 
 /// Spaces keep the words of a right-to-left name in one run, and combining marks stay with their

@@ -24,6 +24,7 @@ use self::lexer::Lexer;
 use self::object_stream::ObjectStream;
 pub use self::pages::Page;
 pub use self::revision::Revision;
+pub(crate) use self::text::decode_text;
 pub use self::view::View;
 use self::xref::Location;
 pub use self::xref::XrefKind;

@@ -1,0 +1,88 @@
+//! Lines of text as form XObjects that need no installed font.
+
+use std::collections::HashMap;
+
+use lopdf::{Dictionary, Object, ObjectId, Stream, dictionary};
+
+use super::{Content, ObjectStore, convert_to_array};
+use crate::drawing::fonts::Typeface;
+use crate::drawing::text::{OUTLINE_UNITS_PER_EM, TextLine, iterate_printable_characters};
+
+/// The advance of the blank font's only glyph, in ems.
+const BLANK_GLYPH_WIDTH: f64 = 0.5;
+
+/// A line that is painted in the current fill color.
+#[derive(Clone, Copy)]
+pub struct TextForm {
+    id: ObjectId,
+    /// The advance width, in ems.
+    pub width: f64,
+}
+
+impl TextForm {
+    /// Paints the line with its baseline starting at (`x`, `y`).
+    pub fn draw(self, content: &mut Content, x: f64, y: f64, font_size: f64) {
+        content.draw_form(self.id, [font_size, 0.0, 0.0, font_size, x, y]);
+    }
+}
+
+/// Writes each distinct line to one object store once.
+#[derive(Default)]
+pub struct TextForms {
+    forms: HashMap<String, TextForm>,
+    blank_font_id: Option<ObjectId>,
+}
+
+impl TextForms {
+    /// Returns the form of `text`, and adds it to `store` on first use.
+    ///
+    /// Outlines cannot be searched or read aloud, so a blank glyph is stretched over them and
+    /// carries `text` as `/ActualText` (ISO 32000-2 §14.9.4).
+    pub fn get_form(&mut self, store: &mut dyn ObjectStore, text: &str) -> TextForm {
+        if let Some(&form) = self.forms.get(text) {
+            return form;
+        }
+        let line = TextLine::shape(text, Typeface::Sans);
+        let em = f64::from(OUTLINE_UNITS_PER_EM);
+        let width = line.get_width();
+        let mut content = Content::default();
+        let outline = line.create_outline();
+        if !outline.segments.is_empty() {
+            content.append_path(&outline);
+            content.append(&[], "f");
+            let actual_text: String = iterate_printable_characters(text).collect();
+            let properties = dictionary! { "ActualText" => lopdf::text_string(&actual_text) };
+            content.append_operand(&"Span".into());
+            content.append_operand(&properties.into());
+            content.append(&[], "BDC BT");
+            let font_id = *self.blank_font_id.get_or_insert_with(|| add_blank_font(store));
+            content.append_resource("Font", font_id);
+            content.append(&[1.0], "Tf");
+            content.append(&[width * em / BLANK_GLYPH_WIDTH, 0.0, 0.0, -em, 0.0, 0.0], "Tm");
+            content.append(&[], "( ) Tj ET EMC");
+        }
+        let bounding_box = [-em, -2.0 * em, (width + 1.0) * em, em];
+        let stream = content.into_form(bounding_box, [1.0 / em, 0.0, 0.0, -1.0 / em, 0.0, 0.0]);
+        let form = TextForm { id: store.add_object(stream.into()), width };
+        self.forms.insert(text.to_owned(), form);
+        form
+    }
+}
+
+/// Adds a Type 3 font whose only glyph is a space.
+fn add_blank_font(store: &mut dyn ObjectStore) -> ObjectId {
+    let width = BLANK_GLYPH_WIDTH * 1000.0;
+    let glyph = Stream::new(Dictionary::new(), format!("{width} 0 0 0 0 0 d1").into_bytes());
+    let glyph_id = store.add_object(glyph.into());
+    store.add_object(Object::Dictionary(dictionary! {
+        "Type" => "Font",
+        "Subtype" => "Type3",
+        "FontBBox" => convert_to_array(&[0.0, -200.0, width, 800.0]),
+        "FontMatrix" => convert_to_array(&[0.001, 0.0, 0.0, 0.001, 0.0, 0.0]),
+        "CharProcs" => dictionary! { "space" => glyph_id },
+        "Encoding" => dictionary! { "Differences" => vec![32.into(), "space".into()] },
+        "FirstChar" => 32,
+        "LastChar" => 32,
+        "Widths" => convert_to_array(&[width]),
+    }))
+}

@@ -1,0 +1,40 @@
+//! Fields, signatures, validation data and document timestamps, each appended as an update.
+//!
+//! Every function extends `file` in place, so a large file is never copied, and leaves it
+//! unchanged on failure.
+
+mod document_timestamp;
+mod field_name;
+mod fields;
+mod security_store;
+mod sign;
+mod signature_value;
+mod signer;
+mod transaction;
+
+pub use self::document_timestamp::add_document_timestamp;
+pub use self::field_name::FIELD_NAME_PREFIX;
+pub use self::fields::{Field, FieldType, SignerFields, create_fields};
+pub use self::sign::{SignatureRequest, sign_fields};
+pub use self::signer::Signer;
+pub use self::transaction::Revision;
+
+#[derive(Debug, thiserror::Error)]
+pub enum SigningError {
+    #[error(transparent)]
+    Pdf(#[from] crate::Error),
+    #[error(transparent)]
+    Signer(#[from] absah_pki::PkiError),
+    #[error("file has no empty field for signer_id {0:?}")]
+    NoEmptyField(String),
+    #[error("signature of {size} bytes exceeds the {reserved_size} bytes that the signer reserved")]
+    SignatureTooLarge { size: usize, reserved_size: usize },
+    #[error("the new signature failed its check: {0}")]
+    CheckFailed(String),
+}
+
+impl From<lopdf::Error> for SigningError {
+    fn from(error: lopdf::Error) -> Self {
+        Self::Pdf(error.into())
+    }
+}

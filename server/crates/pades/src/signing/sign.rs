@@ -1,0 +1,153 @@
+//! One signer's turn: their fields are filled and signed, then validation data is added.
+
+use chrono::{DateTime, Utc};
+use lopdf::{Dictionary, Object, ObjectId, dictionary};
+
+use super::field_name::parse_field_name;
+use super::security_store::SecurityStoreUpdate;
+use super::signature_value::SignaturePlaceholder;
+use super::transaction::Transaction;
+use super::{FieldType, Revision, Signer, SigningError};
+use crate::appearance::{ObjectStore, Stamp, StampPainter};
+use crate::geometry::Rotation;
+use crate::reader::{Reader, View};
+use crate::writer::Update;
+use crate::{Error, Result};
+
+#[derive(Debug, Clone, Copy)]
+pub struct SignatureRequest<'a> {
+    /// The id that was given to `create_fields`.
+    pub signer_id: &'a str,
+    pub signed_at: DateTime<Utc>,
+    pub stamp: Stamp<'a>,
+}
+
+/// A field that `create_fields` made, and that has no value yet.
+struct EmptyField {
+    id: ObjectId,
+    dictionary: Dictionary,
+    field_type: FieldType,
+    is_signature_field: bool,
+}
+
+/// Fills and signs the fields of `request.signer_id` at PAdES level B-LT.
+///
+/// Appends one update for each signature field, which sets only `/V` and `/AP`, and one for the
+/// validation data. Every update is read back before this function returns.
+///
+/// # Errors
+/// `NoEmptyField` when the signer is unknown or has already signed; any error of `signer` or the
+/// reader.
+pub fn sign_fields(
+    file: &mut Vec<u8>,
+    request: &SignatureRequest,
+    signer: &dyn Signer,
+) -> std::result::Result<Revision, SigningError> {
+    let mut transaction = Transaction::begin(file);
+    let mut painter = StampPainter::new(request.stamp);
+    let mut reader = Reader::open(transaction.file)?;
+    let (signature_fields, mut text_fields): (Vec<_>, Vec<_>) =
+        list_empty_fields(reader.latest_view(), request.signer_id)?
+            .into_iter()
+            .partition(|field| field.is_signature_field);
+    if signature_fields.is_empty() {
+        return Err(SigningError::NoEmptyField(request.signer_id.to_owned()));
+    }
+
+    for field in signature_fields {
+        let view = reader.latest_view();
+        let mut update = Update::new(&reader)?;
+        for text_field in text_fields.drain(..) {
+            let value = match text_field.field_type {
+                FieldType::Signature => lopdf::text_string(&request.stamp.format_attribution()),
+                FieldType::Date => lopdf::text_string(request.stamp.date_text),
+            };
+            fill_field(&mut update, view, &mut painter, text_field, value)?;
+        }
+        let entries = create_signature_entries(view, &field.dictionary, request)?;
+        let placeholder = SignaturePlaceholder::reserve(&mut update, entries, signer);
+        fill_field(&mut update, view, &mut painter, field, placeholder.id.into())?;
+        drop(reader);
+        reader = placeholder.sign(update, &mut transaction, request.signed_at)?;
+    }
+
+    let validation_data = signer.collect_validation_data(request.signed_at)?;
+    let store_update = SecurityStoreUpdate::build(&reader, validation_data)?;
+    drop(reader);
+    store_update.append_to(&mut transaction)?;
+    Ok(transaction.commit_with_digest())
+}
+
+fn list_empty_fields(view: View, signer_id: &str) -> Result<Vec<EmptyField>> {
+    let fields = view.list_fields()?.into_iter().filter_map(|field| {
+        let (owner_id, field_type) = parse_field_name(&field.name)?;
+        (owner_id == signer_id && field.value.is_null()).then(|| EmptyField {
+            id: field.id,
+            dictionary: field.dictionary.clone(),
+            field_type,
+            is_signature_field: field.is_signature_field(),
+        })
+    });
+    Ok(fields.collect())
+}
+
+fn fill_field(
+    update: &mut Update,
+    view: View,
+    painter: &mut StampPainter,
+    mut field: EmptyField,
+    value: Object,
+) -> Result<()> {
+    let (bounding_box, rotation) = read_blank_appearance(view, &field.dictionary)?
+        .ok_or_else(|| Error::malformed(format!("field {} has no blank appearance", field.id.0)))?;
+    let [_, _, width, height] = bounding_box;
+    let content = match field.field_type {
+        FieldType::Signature => painter.paint_signature(update, width, height)?,
+        FieldType::Date => painter.paint_date(update, width, height),
+    };
+    let appearance = content.into_form(bounding_box, rotation.get_upright_matrix());
+    field.dictionary.set("AP", dictionary! { "N" => update.add_object(appearance.into()) });
+    field.dictionary.set("V", value);
+    update.put_object(field.id, field.dictionary);
+    Ok(())
+}
+
+/// Returns the bounding box and rotation that `create_fields` recorded in `widget`.
+fn read_blank_appearance(view: View, widget: &Dictionary) -> Result<Option<([f64; 4], Rotation)>> {
+    let (Some(appearances), Some(characteristics)) =
+        (view.get_dictionary(widget, b"AP")?, view.get_dictionary(widget, b"MK")?)
+    else {
+        return Ok(None);
+    };
+    let bounding_box =
+        view.get_rectangle(&view.get(appearances, b"N")?.as_stream()?.dict, b"BBox")?;
+    Ok(bounding_box.zip(view.get_integer(characteristics, b"R")?.map(Rotation::from_degrees)))
+}
+
+/// Returns the signature dictionary's entries, with the field's `/Lock` restated as a FieldMDP
+/// transform so that the signature covers it (ISO 32000-2 §12.8.2.4).
+fn create_signature_entries(
+    view: View,
+    field: &Dictionary,
+    request: &SignatureRequest,
+) -> Result<Dictionary> {
+    let mut entries = dictionary! {
+        "Type" => "Sig",
+        "SubFilter" => "ETSI.CAdES.detached",
+        "Name" => lopdf::text_string(request.stamp.signer_name),
+        "M" => Object::string_literal(request.signed_at.format("D:%Y%m%d%H%M%SZ").to_string()),
+    };
+    if let Some(lock) = view.get_dictionary(field, b"Lock")? {
+        let mut parameters = lock.clone();
+        parameters.set("Type", "TransformParams");
+        parameters.set("V", "1.2");
+        let reference = dictionary! {
+            "Type" => "SigRef",
+            "TransformMethod" => "FieldMDP",
+            "TransformParams" => parameters,
+            "Data" => view.get_catalog_id()?,
+        };
+        entries.set("Reference", vec![reference.into()]);
+    }
+    Ok(entries)
+}

@@ -1,0 +1,164 @@
+//! Incremental updates (ISO 32000-2 §7.5.6). Earlier bytes of a file are never changed.
+
+mod xref;
+
+use lopdf::{Dictionary, Object, ObjectId, StringFormat};
+
+use crate::appearance::ObjectStore;
+use crate::reader::{Reader, View, XrefKind};
+use crate::{Error, Result};
+
+/// Trailer entries that describe one cross-reference section, not the document.
+const SECTION_KEYS: [&str; 10] =
+    ["Prev", "XRefStm", "Size", "Type", "W", "Index", "Length", "Filter", "DecodeParms", "DL"];
+
+/// New and replaced objects that will be appended to one file.
+pub struct Update {
+    /// The length of the file before this update.
+    start_offset: usize,
+    bytes: Vec<u8>,
+    /// Each written object, with its offset in the file.
+    entries: Vec<(ObjectId, usize)>,
+    next_object_number: u32,
+    xref_kind: XrefKind,
+    trailer: Dictionary,
+}
+
+impl Update {
+    /// Starts an update of the file that `reader` has open.
+    pub fn new(reader: &Reader) -> Result<Self> {
+        let revision = reader.latest_revision();
+        let mut trailer = revision.trailer.clone();
+        for key in SECTION_KEYS {
+            trailer.remove(key.as_bytes());
+        }
+        trailer.set("Prev", revision.xref_offset as i64);
+        trailer.set("ID", create_file_identifier(reader.latest_view())?);
+        let is_terminated = matches!(reader.bytes().last(), Some(b'\n'));
+        Ok(Self {
+            start_offset: reader.bytes().len(),
+            bytes: if is_terminated { Vec::new() } else { b"\n".to_vec() },
+            entries: Vec::new(),
+            next_object_number: reader.next_object_number(),
+            xref_kind: revision.xref_kind,
+            trailer,
+        })
+    }
+
+    /// Returns an unused object number, which the caller must then write.
+    pub fn allocate_id(&mut self) -> ObjectId {
+        self.next_object_number += 1;
+        (self.next_object_number - 1, 0)
+    }
+
+    /// Writes `object` as the new value of `id`. Each `id` may be written once.
+    pub fn put_object(&mut self, id: ObjectId, object: impl Into<Object>) {
+        self.put_serialized_object(id, |bytes| serialize_object(bytes, &object.into()));
+    }
+
+    /// Writes the value of `id` by calling `write_body`, and returns the body's offset in the file.
+    pub fn put_serialized_object(
+        &mut self,
+        id: ObjectId,
+        write_body: impl FnOnce(&mut Vec<u8>),
+    ) -> usize {
+        self.entries.push((id, self.get_end_offset()));
+        self.bytes.extend_from_slice(format!("{} {} obj\n", id.0, id.1).as_bytes());
+        let body_offset = self.get_end_offset();
+        write_body(&mut self.bytes);
+        self.bytes.extend_from_slice(b"\nendobj\n");
+        body_offset
+    }
+
+    /// Replaces the dictionary under `key` of the catalog. An indirect one is rewritten alone, so
+    /// that the update holds no unchanged object.
+    pub fn put_catalog_entry(&mut self, view: View, key: &str, value: Dictionary) -> Result<()> {
+        let catalog = view.get_catalog()?;
+        let entry = match catalog.get(key.as_bytes()) {
+            Ok(&Object::Reference(id)) if view.get_object(id)?.as_dict().is_ok() => {
+                self.put_object(id, value);
+                return Ok(());
+            }
+            Ok(Object::Dictionary(_)) => Object::Dictionary(value),
+            _ => Object::Reference(self.add_object(value.into())),
+        };
+        let mut catalog = catalog.clone();
+        catalog.set(key, entry);
+        self.put_object(view.get_catalog_id()?, catalog);
+        Ok(())
+    }
+
+    /// Appends the objects and their cross-reference section to `file`, which must be the file that
+    /// the update was started from. Returns the ids that were written.
+    pub fn append_to(mut self, file: &mut Vec<u8>) -> Vec<ObjectId> {
+        let ids = self.entries.iter().map(|&(id, _)| id).collect();
+        let xref_offset = self.get_end_offset();
+        // Acrobat reports damage when an update's kind of section differs from the file's.
+        match self.xref_kind {
+            XrefKind::Stream => self.write_xref_stream(),
+            XrefKind::Table | XrefKind::Hybrid => self.write_xref_table(),
+        }
+        file.extend_from_slice(&self.bytes);
+        file.extend_from_slice(format!("startxref\n{xref_offset}\n%%EOF\n").as_bytes());
+        ids
+    }
+
+    fn get_end_offset(&self) -> usize {
+        self.start_offset + self.bytes.len()
+    }
+}
+
+impl ObjectStore for Update {
+    fn add_object(&mut self, object: Object) -> ObjectId {
+        let id = self.allocate_id();
+        self.put_object(id, object);
+        id
+    }
+}
+
+/// Opens `file` with the strict reader, and checks that each of `ids` can be read back.
+///
+/// # Errors
+/// `Malformed` when the file or one of those objects does not parse.
+pub fn reopen_file<'a>(file: &'a [u8], ids: &[ObjectId]) -> Result<Reader<'a>> {
+    let reader = Reader::open(file)?;
+    let view = reader.latest_view();
+    for &id in ids {
+        match view.get_object(id)? {
+            Object::Null => return Err(Error::malformed(format!("update lacks object {}", id.0))),
+            Object::Stream(stream) => drop(view.get_stream_bytes(stream)?),
+            _ => {}
+        }
+    }
+    Ok(reader)
+}
+
+/// Sets the array under `key` of `dictionary` to its elements in `view`, followed by `ids`. The
+/// result is a direct array, because other dictionaries may share an indirect one.
+pub fn extend_array(
+    view: View,
+    dictionary: &mut Dictionary,
+    key: &str,
+    ids: &[ObjectId],
+) -> Result<()> {
+    let mut elements = view.get_array(dictionary, key.as_bytes())?.to_vec();
+    elements.extend(ids.iter().copied().map(Object::Reference));
+    dictionary.set(key, elements);
+    Ok(())
+}
+
+pub fn serialize_object(bytes: &mut Vec<u8>, object: &Object) {
+    lopdf::Writer::write_object(bytes, object).expect("writing to a Vec does not fail");
+}
+
+/// Keeps the permanent half of `/ID`, and replaces the half that names the revision (§14.4).
+fn create_file_identifier(view: View) -> Result<Vec<Object>> {
+    let mut random_bytes = vec![0; 16];
+    aws_lc_rs::rand::fill(&mut random_bytes).expect("the system random generator is available");
+    let revision_id = Object::String(random_bytes, StringFormat::Hexadecimal);
+    let permanent_id = match view.get(view.trailer(), b"ID")? {
+        Object::Array(halves) if !halves.is_empty() => halves[0].clone(),
+        _ => revision_id.clone(),
+    };
+    Ok(vec![permanent_id, revision_id])
+}
