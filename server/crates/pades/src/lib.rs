@@ -1,6 +1,7 @@
 //! PDF inspection, fields, incremental signing and validation.
 
 mod appearance;
+mod audit_certificate;
 mod drawing;
 mod error;
 pub mod geometry;
@@ -12,6 +13,9 @@ mod signing;
 mod writer;
 
 pub use appearance::Stamp;
+pub use audit_certificate::{
+    AuditCertificate, AuditEntry, AuditParty, LabeledValue, create_audit_certificate,
+};
 pub use error::{Error, Result};
 pub use geometry::Placement;
 pub use limits::*;

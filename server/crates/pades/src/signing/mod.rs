@@ -3,18 +3,18 @@
 //! Every function extends `file` in place, so a large file is never copied, and leaves it
 //! unchanged on failure.
 
-mod document_timestamp;
 mod field_name;
 mod fields;
+mod invisible_signature;
 mod security_store;
 mod sign;
 mod signature_value;
 mod signer;
 mod transaction;
 
-pub use self::document_timestamp::add_document_timestamp;
 pub use self::field_name::FIELD_NAME_PREFIX;
 pub use self::fields::{Field, FieldType, SignerFields, create_fields};
+pub use self::invisible_signature::{add_document_timestamp, add_seal};
 pub use self::sign::{SignatureRequest, sign_fields};
 pub use self::signer::Signer;
 pub use self::transaction::Revision;

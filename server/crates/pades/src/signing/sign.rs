@@ -5,7 +5,7 @@ use lopdf::{Dictionary, Object, ObjectId, dictionary};
 
 use super::field_name::parse_field_name;
 use super::security_store::SecurityStoreUpdate;
-use super::signature_value::SignaturePlaceholder;
+use super::signature_value::{SignaturePlaceholder, create_cades_entries};
 use super::transaction::Transaction;
 use super::{FieldType, Revision, Signer, SigningError};
 use crate::appearance::{ObjectStore, Stamp, StampPainter};
@@ -131,12 +131,8 @@ fn create_signature_entries(
     field: &Dictionary,
     request: &SignatureRequest,
 ) -> Result<Dictionary> {
-    let mut entries = dictionary! {
-        "Type" => "Sig",
-        "SubFilter" => "ETSI.CAdES.detached",
-        "Name" => lopdf::text_string(request.stamp.signer_name),
-        "M" => Object::string_literal(request.signed_at.format("D:%Y%m%d%H%M%SZ").to_string()),
-    };
+    let mut entries = create_cades_entries(request.signed_at);
+    entries.set("Name", lopdf::text_string(request.stamp.signer_name));
     if let Some(lock) = view.get_dictionary(field, b"Lock")? {
         let mut parameters = lock.clone();
         parameters.set("Type", "TransformParams");

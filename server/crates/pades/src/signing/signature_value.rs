@@ -4,7 +4,7 @@ use std::ops::Range;
 
 use absah_pki::{CmsSignature, Integrity, SignatureFormat, TrustStore, ValidationContext};
 use chrono::{DateTime, Utc};
-use lopdf::{Dictionary, Object, ObjectId};
+use lopdf::{Dictionary, Object, ObjectId, dictionary};
 
 use super::transaction::Transaction;
 use super::{Signer, SigningError};
@@ -15,6 +15,15 @@ const BYTE_RANGE_KEY: &[u8] = b"<</ByteRange";
 /// Room for `[0 a b c]` with three numbers of ten digits.
 const BYTE_RANGE_LENGTH: usize = 36;
 const CONTENTS_KEY: &[u8] = b"/Contents";
+
+/// Returns the entries that every PAdES signature dictionary has (ETSI EN 319 142-1 §6.3).
+pub fn create_cades_entries(signed_at: DateTime<Utc>) -> Dictionary {
+    dictionary! {
+        "Type" => "Sig",
+        "SubFilter" => "ETSI.CAdES.detached",
+        "M" => Object::string_literal(signed_at.format("D:%Y%m%d%H%M%SZ").to_string()),
+    }
+}
 
 /// A signature dictionary whose `/ByteRange` and `/Contents` are not filled in yet.
 pub struct SignaturePlaceholder<'a> {
