@@ -3,7 +3,7 @@ use crate::Limit;
 pub type Result<T> = std::result::Result<T, Error>;
 
 /// A failure to read or update a PDF.
-#[derive(Debug, thiserror::Error)]
+#[derive(Clone, Debug, thiserror::Error)]
 pub enum Error {
     #[error("no %PDF- header in the first 1024 bytes")]
     NotPdf,

@@ -5,11 +5,14 @@ mod audit_certificate;
 mod drawing;
 mod error;
 pub mod geometry;
+mod inspection;
 mod limits;
 pub mod normalize;
 pub mod reader;
+mod refusal;
 mod signature_image;
 mod signing;
+pub mod validation;
 mod writer;
 
 pub use appearance::Stamp;
@@ -18,7 +21,9 @@ pub use audit_certificate::{
 };
 pub use error::{Error, Result};
 pub use geometry::Placement;
+pub use inspection::{ExistingSignature, InspectedUpload, PageSize, inspect_upload};
 pub use limits::*;
+pub use refusal::Refusal;
 pub use signature_image::{SignatureImage, SignatureImageError};
 pub use signing::{
     FIELD_NAME_PREFIX, Field, FieldType, Revision, SignatureRequest, Signer, SignerFields,

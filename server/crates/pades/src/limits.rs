@@ -4,6 +4,8 @@ const MEBIBYTE: usize = 1024 * 1024;
 
 pub const MAX_UPLOAD_SIZE_BYTES: usize = 20 * MEBIBYTE;
 pub const MAX_UPLOAD_PAGE_COUNT: usize = 100;
+/// Normalization unpacks object streams. The result must leave room for signatures.
+pub const MAX_NORMALIZED_SIZE_BYTES: usize = 30 * MEBIBYTE;
 
 /// Twice the upload limit, so that the largest upload still fits once it is signed.
 pub const MAX_VERIFY_SIZE_BYTES: usize = 40 * MEBIBYTE;
@@ -23,6 +25,9 @@ pub const MAX_DECOMPRESSED_BYTES: usize = 128 * MEBIBYTE;
 /// file size alone does not bound it.
 pub const MAX_SCANNED_BYTES: usize = 256 * MEBIBYTE;
 
+/// Pairs of values that modification analysis compares, summed over all revisions.
+pub const MAX_COMPARISON_COUNT: usize = 50_000_000;
+
 /// The limit that a PDF exceeded.
 #[derive(Clone, Copy, Debug, PartialEq, Eq)]
 pub enum Limit {
@@ -34,4 +39,5 @@ pub enum Limit {
     ValueCount,
     DecompressedBytes,
     ScannedBytes,
+    ComparisonCount,
 }

@@ -3,8 +3,8 @@ use std::cell::Cell;
 use lopdf::Stream;
 
 use crate::{
-    Error, Limit, MAX_DECOMPRESSED_BYTES, MAX_OBJECT_COUNT, MAX_SCANNED_BYTES, MAX_VALUE_COUNT,
-    Result,
+    Error, Limit, MAX_COMPARISON_COUNT, MAX_DECOMPRESSED_BYTES, MAX_OBJECT_COUNT,
+    MAX_SCANNED_BYTES, MAX_VALUE_COUNT, Result,
 };
 
 /// The remaining amount of one kind of work.
@@ -33,6 +33,7 @@ pub(crate) struct Budget {
     pub objects: Quota,
     pub values: Quota,
     pub scanned_bytes: Quota,
+    pub comparisons: Quota,
     decompressed_bytes: Quota,
 }
 
@@ -42,6 +43,7 @@ impl Default for Budget {
             objects: Quota::new(MAX_OBJECT_COUNT, Limit::ObjectCount),
             values: Quota::new(MAX_VALUE_COUNT, Limit::ValueCount),
             scanned_bytes: Quota::new(MAX_SCANNED_BYTES, Limit::ScannedBytes),
+            comparisons: Quota::new(MAX_COMPARISON_COUNT, Limit::ComparisonCount),
             decompressed_bytes: Quota::new(MAX_DECOMPRESSED_BYTES, Limit::DecompressedBytes),
         }
     }

@@ -22,11 +22,19 @@ pub struct FormField<'r> {
     pub value: &'r Object,
     /// Holds `id` itself when the field and its widget share one dictionary.
     pub widget_ids: Vec<ObjectId>,
+    /// The non-terminal fields above this one, from the root down.
+    pub ancestor_ids: Vec<ObjectId>,
 }
 
-impl FormField<'_> {
+impl<'r> FormField<'r> {
     pub fn is_signature_field(&self) -> bool {
         self.field_type == Some(b"Sig")
+    }
+
+    /// Returns the signature dictionary of a signed signature field.
+    pub fn get_signature(&self) -> Option<&'r Dictionary> {
+        let value = self.value.as_dict().ok().filter(|_| self.is_signature_field())?;
+        (value.has(b"ByteRange") || value.has(b"Contents")).then_some(value)
     }
 }
 
@@ -127,6 +135,9 @@ impl<'r> FieldTreeWalker<'r> {
             flags: flags.or(parent.map(|parent| parent.flags)).unwrap_or(0),
             value,
             widget_ids: if dictionary.has(b"Rect") { vec![id] } else { Vec::new() },
+            ancestor_ids: parent
+                .map(|parent| [parent.ancestor_ids.as_slice(), &[parent.id]].concat())
+                .unwrap_or_default(),
         })
     }
 }

@@ -10,7 +10,9 @@ mod object_stream;
 mod pages;
 mod parser;
 mod revision;
+mod scan;
 mod text;
+mod update;
 mod view;
 mod xref;
 
@@ -21,11 +23,13 @@ use lopdf::{Object, ObjectId};
 use self::budget::Budget;
 pub use self::fields::FormField;
 use self::lexer::Lexer;
+pub(crate) use self::lexer::is_whitespace;
 use self::object_stream::ObjectStream;
 pub use self::pages::Page;
 pub use self::revision::Revision;
-pub(crate) use self::text::decode_text;
-pub use self::view::View;
+pub(crate) use self::scan::{has_encrypt_key, scan_objects_with_key};
+pub(crate) use self::text::{decode_text, parse_date};
+pub use self::view::{View, get_entry};
 use self::xref::Location;
 pub use self::xref::XrefKind;
 use crate::{Error, Result};
@@ -49,7 +53,7 @@ pub struct Reader<'a> {
     revisions: Vec<Revision>,
     /// Sorted by object number, then by ascending precedence.
     definitions: Vec<Definition>,
-    budget: Budget,
+    pub(crate) budget: Budget,
     is_decoding_object_stream: Cell<bool>,
 }
 
@@ -113,17 +117,23 @@ impl<'a> Reader<'a> {
     /// Checks that every entry in use in the latest revision leads to a well-formed object.
     pub fn check_objects(&self) -> Result<()> {
         for definitions in self.definitions.chunk_by(|left, right| left.number == right.number) {
-            self.check_definition(&definitions[definitions.len() - 1])?;
+            self.check_definition(&definitions[definitions.len() - 1], self.latest_view())?;
         }
         Ok(())
     }
 
     /// Parses without caching, so that memory does not grow with the object count.
-    fn check_definition(&self, definition: &Definition) -> Result<()> {
+    fn check_definition(&self, definition: &Definition, view: View) -> Result<()> {
         if let Object::Stream(stream) = self.parse_definition(definition)? {
-            self.latest_view().get_stream_bytes(&stream)?;
+            view.get_stream_bytes(&stream)?;
         }
         Ok(())
+    }
+
+    /// Returns whether a revision after `revision_index` has an entry for object `number`.
+    pub(crate) fn is_redefined_after(&self, number: u32, revision_index: usize) -> bool {
+        self.find_definition(number, self.revisions.len() - 1)
+            .is_some_and(|definition| definition.revision_index > revision_index)
     }
 
     /// Finds the entry that defines object `number` as of `revision_index`.

@@ -31,6 +31,10 @@ impl ObjectStream {
         Ok(Self { data, members })
     }
 
+    pub fn list_member_numbers(&self) -> impl Iterator<Item = u32> {
+        self.members.iter().map(|&(number, _)| number)
+    }
+
     /// Parses the member at `index`, which must be object `number`.
     pub fn parse_member(&self, number: u32, index: usize, budget: &Budget) -> Result<Object> {
         match self.members.get(index) {

@@ -2,11 +2,11 @@
 
 use std::collections::HashSet;
 
-use lopdf::{Dictionary, ObjectId};
+use lopdf::{Dictionary, Object, ObjectId};
 
 use super::View;
 use crate::geometry::PageGeometry;
-use crate::{Error, Limit, MAX_NESTING_DEPTH, MAX_VERIFY_PAGE_COUNT, Result};
+use crate::{Error, Limit, MAX_NESTING_DEPTH, MAX_VERIFY_PAGE_COUNT, Placement, Result};
 
 /// US Letter, which viewers assume for a page without a `/MediaBox`.
 const DEFAULT_MEDIA_BOX: [f64; 4] = [0.0, 0.0, 612.0, 792.0];
@@ -17,10 +17,13 @@ pub struct Page<'r> {
     pub id: ObjectId,
     pub dictionary: &'r Dictionary,
     pub geometry: PageGeometry,
+    /// The unresolved `/Resources`.
+    pub resources: &'r Object,
 }
 
 #[derive(Clone, Copy, Default)]
-struct InheritedAttributes {
+struct InheritedAttributes<'r> {
+    resources: Option<&'r Object>,
     media_box: Option<[f64; 4]>,
     crop_box: Option<[f64; 4]>,
     rotation: Option<f64>,
@@ -48,13 +51,34 @@ impl<'r> View<'r> {
         }
         Ok(walker.pages)
     }
+
+    /// Lists the visible part of each widget on `pages` for which `is_selected` holds.
+    pub(crate) fn list_widget_placements(
+        self,
+        pages: &[Page<'r>],
+        is_selected: impl Fn(ObjectId) -> bool,
+    ) -> Result<Vec<Placement>> {
+        let mut placements = Vec::new();
+        for (page_number, page) in (1..).zip(pages) {
+            let annotations = self.get_array(page.dictionary, b"Annots")?;
+            self.reader().budget.comparisons.consume(annotations.len() + 1)?;
+            let ids = annotations.iter().filter_map(|element| element.as_reference().ok());
+            for id in ids.filter(|&id| is_selected(id)) {
+                let rectangle = self.get_rectangle(self.get_object_dictionary(id)?, b"Rect")?;
+                let placement = rectangle
+                    .map(|rectangle| page.geometry.convert_to_placement(page_number, rectangle));
+                placements.extend(placement.filter(Placement::is_within_page));
+            }
+        }
+        Ok(placements)
+    }
 }
 
 impl<'r> PageTreeWalker<'r> {
     fn visit_node(
         &mut self,
         id: ObjectId,
-        parent: InheritedAttributes,
+        parent: InheritedAttributes<'r>,
         depth: usize,
     ) -> Result<()> {
         if depth > MAX_NESTING_DEPTH {
@@ -66,6 +90,7 @@ impl<'r> PageTreeWalker<'r> {
         let view = self.view;
         let node = view.get_object_dictionary(id)?;
         let attributes = InheritedAttributes {
+            resources: node.as_hashmap().get(b"Resources".as_slice()).or(parent.resources),
             media_box: view.get_rectangle(node, b"MediaBox")?.or(parent.media_box),
             crop_box: view.get_rectangle(node, b"CropBox")?.or(parent.crop_box),
             rotation: view.get_number(node, b"Rotate")?.or(parent.rotation),
@@ -89,7 +114,7 @@ impl<'r> PageTreeWalker<'r> {
         &mut self,
         id: ObjectId,
         dictionary: &'r Dictionary,
-        attributes: InheritedAttributes,
+        attributes: InheritedAttributes<'r>,
     ) -> Result<()> {
         if self.pages.len() == MAX_VERIFY_PAGE_COUNT {
             return Err(Error::LimitExceeded(Limit::PageCount));
@@ -101,7 +126,8 @@ impl<'r> PageTreeWalker<'r> {
             self.view.get_number(dictionary, b"UserUnit")?.unwrap_or(1.0),
         )
         .ok_or_else(|| Error::malformed(format!("page object {} has no area", id.0)))?;
-        self.pages.push(Page { id, dictionary, geometry });
+        let resources = attributes.resources.unwrap_or(&Object::Null);
+        self.pages.push(Page { id, dictionary, geometry, resources });
         Ok(())
     }
 }

@@ -19,6 +19,8 @@ pub struct Revision {
     pub trailer: Dictionary,
     /// Offset of the first byte after `%%EOF`.
     pub end: usize,
+    /// Offset of the cross-reference stream in `/XRefStm`.
+    pub(crate) hybrid_stream_offset: Option<usize>,
     /// In ascending precedence.
     pub(crate) entries: Vec<XrefEntry>,
 }
@@ -44,6 +46,7 @@ pub(crate) fn read_revisions(bytes: &[u8], budget: &Budget) -> Result<Vec<Revisi
                 section.offset
             )));
         }
+        let hybrid_stream_offset = section.get_offset(b"XRefStm")?;
         entries.extend(section.entries);
         sections_end = sections_end.max(section.end);
         let marker = find_next_marker(bytes, sections_end, budget)?;
@@ -53,6 +56,7 @@ pub(crate) fn read_revisions(bytes: &[u8], budget: &Budget) -> Result<Vec<Revisi
                 xref_kind: section.kind,
                 trailer: section.trailer,
                 end: marker.end,
+                hybrid_stream_offset,
                 entries: std::mem::take(&mut entries),
             });
         }

@@ -157,6 +157,6 @@ impl<'r> View<'r> {
 }
 
 /// Returns the unresolved entry, or `Object::Null` when it is absent (ISO 32000-2 §7.3.7).
-pub(crate) fn get_entry<'a>(dictionary: &'a Dictionary, key: &[u8]) -> &'a Object {
+pub fn get_entry<'a>(dictionary: &'a Dictionary, key: &[u8]) -> &'a Object {
     dictionary.as_hashmap().get(key).unwrap_or(&Object::Null)
 }

@@ -1,0 +1,117 @@
+//! What the widgets of a signature field can put on a page.
+
+use std::collections::HashSet;
+
+use lopdf::{Dictionary, Object, ObjectId};
+
+use super::update::Snapshot;
+use crate::geometry::has_area;
+use crate::reader::{FormField, View, get_entry, is_whitespace};
+use crate::{Placement, Result};
+
+/// A widget that takes more of its page than this is not a signature stamp.
+const MAX_STAMP_PAGE_FRACTION: f64 = 0.25;
+/// A widget that covers more of a filled field than this hides it.
+const MAX_COVERED_FIELD_FRACTION: f64 = 0.5;
+
+/// Returns whether every viewer treats `field` as a signature field without actions. Some viewers
+/// inherit through `/Parent` or from the widget, and would draw another field's value.
+pub(super) fn is_plain_signature_field<'r>(view: View<'r>, field: &FormField<'r>) -> Result<bool> {
+    let has_actions = |dictionary: &Dictionary| dictionary.has(b"A") || dictionary.has(b"AA");
+    if view.get_name(field.dictionary, b"FT")? != Some(b"Sig") || has_actions(field.dictionary) {
+        return Ok(false);
+    }
+    for &id in &field.widget_ids {
+        let widget = view.get_object_dictionary(id)?;
+        let parent_id = get_entry(widget, b"Parent").as_reference().ok();
+        if view.get_name(widget, b"Subtype")? != Some(b"Widget")
+            || !matches!(view.get_name(widget, b"FT")?, None | Some(b"Sig"))
+            || (id != field.id && parent_id != Some(field.id))
+            || has_actions(widget)
+        {
+            return Ok(false);
+        }
+    }
+    Ok(true)
+}
+
+fn is_widget_visible(view: View, id: ObjectId) -> Result<bool> {
+    Ok(view.get_rectangle(view.get_object_dictionary(id)?, b"Rect")?.is_some_and(has_area))
+}
+
+pub(super) fn has_visible_widget(view: View, field: &FormField) -> Result<bool> {
+    for &id in &field.widget_ids {
+        if is_widget_visible(view, id)? {
+            return Ok(true);
+        }
+    }
+    Ok(false)
+}
+
+/// Returns whether an unsigned signature field has an appearance, a background or a border.
+pub(super) fn paints_anything(view: View, field: &FormField) -> Result<bool> {
+    for &id in &field.widget_ids {
+        let widget = view.get_object_dictionary(id)?;
+        if is_widget_visible(view, id)?
+            && (has_decoration(view, widget)? || has_appearance(view, widget)?)
+        {
+            return Ok(true);
+        }
+    }
+    Ok(false)
+}
+
+fn has_decoration<'r>(view: View<'r>, widget: &'r Dictionary) -> Result<bool> {
+    let characteristics = view.get_dictionary(widget, b"MK")?;
+    let has_more_than_rotation = |entries: &Dictionary| entries.iter().any(|(key, _)| key != b"R");
+    Ok(widget.has(b"C") || widget.has(b"V") || characteristics.is_some_and(has_more_than_rotation))
+}
+
+fn has_appearance<'r>(view: View<'r>, widget: &'r Dictionary) -> Result<bool> {
+    for (_, appearance) in view.get_dictionary(widget, b"AP")?.into_iter().flatten() {
+        match view.resolve(appearance)? {
+            Object::Stream(stream) if is_blank_content(&view.decode_stream(stream)?) => {}
+            _ => return Ok(true),
+        }
+    }
+    Ok(false)
+}
+
+/// Returns whether a content stream holds only comments and saves or restores of graphics state.
+fn is_blank_content(content: &[u8]) -> bool {
+    content.split(|&byte| byte == b'\r' || byte == b'\n').all(|line| {
+        let mut code = line.iter().take_while(|&&byte| byte != b'%');
+        code.all(|&byte| is_whitespace(byte) || byte == b'q' || byte == b'Q')
+    })
+}
+
+/// Returns whether the added `field` is too large for a stamp, or lies over a field with a value.
+pub(super) fn is_overlay(old: &Snapshot, new: &Snapshot, field: &FormField) -> Result<bool> {
+    let placements =
+        new.view.list_widget_placements(&new.pages, |id| field.widget_ids.contains(&id))?;
+    if placements.is_empty() {
+        return Ok(false);
+    }
+    let filled_widget_ids: HashSet<_> = (old.fields.iter())
+        .filter(|field| !field.value.is_null())
+        .flat_map(|field| &field.widget_ids)
+        .collect();
+    let filled_placements =
+        old.view.list_widget_placements(&old.pages, |id| filled_widget_ids.contains(&id))?;
+    old.view.reader().budget.comparisons.consume(placements.len() * filled_placements.len())?;
+    Ok(placements.iter().any(|placement| {
+        placement.width * placement.height > MAX_STAMP_PAGE_FRACTION
+            || (filled_placements.iter())
+                .any(|filled| get_covered_fraction(filled, placement) > MAX_COVERED_FIELD_FRACTION)
+    }))
+}
+
+/// Returns the fraction of the area of `lower` that `upper` covers.
+fn get_covered_fraction(lower: &Placement, upper: &Placement) -> f64 {
+    if lower.page_number != upper.page_number {
+        return 0.0;
+    }
+    let width = (lower.x + lower.width).min(upper.x + upper.width) - lower.x.max(upper.x);
+    let height = (lower.y + lower.height).min(upper.y + upper.height) - lower.y.max(upper.y);
+    width.max(0.0) * height.max(0.0) / (lower.width * lower.height)
+}
