@@ -3,6 +3,8 @@
 mod context;
 mod name_constraints;
 mod path;
+#[cfg(test)]
+mod path_tests;
 mod revocation;
 mod signature;
 
