@@ -1,1 +1,23 @@
 //! Absah's API server and certification authority.
+//!
+//! Requests enter through `http`, `jobs` or `cli` and call one function of `services`, which
+//! applies the rules of `domain` and reads and writes through `db`, `storage` and `messaging`.
+
+pub mod cli;
+pub mod clock;
+pub mod config;
+pub mod cpu_pool;
+pub mod db;
+pub mod domain;
+pub mod error;
+pub mod http;
+pub mod jobs;
+pub mod keyring;
+pub mod localization;
+pub mod logging;
+pub mod messaging;
+pub mod random;
+pub mod server;
+pub mod services;
+pub mod storage;
+mod text_enum;

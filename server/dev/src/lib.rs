@@ -1,1 +1,8 @@
 //! Stand-ins, seed data and test logins for development and tests.
+
+pub mod config;
+pub mod database;
+pub mod fakes;
+pub mod routes;
+pub mod seed;
+pub mod users;

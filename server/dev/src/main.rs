@@ -1,0 +1,43 @@
+//! The development entry point: the production server, with stand-ins handed in.
+
+use absah_dev::config::{DevelopmentSettings, create_config};
+use absah_dev::database::create_database_if_missing;
+use absah_dev::fakes::Fakes;
+use absah_dev::routes::create_dev_routes;
+use absah_dev::seed::seed_database;
+use absah_server::logging::init_text_logging;
+use absah_server::server::{bind_listener, run_server, shut_down_on_signal};
+use absah_server::services::AppState;
+use clap::Parser;
+
+/// Absah's development server. It also reads the production server's settings.
+#[derive(Parser)]
+#[command(name = "absah-dev")]
+struct Arguments {
+    #[command(flatten)]
+    settings: DevelopmentSettings,
+    /// Create no test logins or sample documents
+    #[arg(long)]
+    no_seed: bool,
+}
+
+fn main() -> anyhow::Result<()> {
+    let arguments = Arguments::parse();
+    tokio::runtime::Runtime::new()?.block_on(serve(arguments))
+}
+
+async fn serve(arguments: Arguments) -> anyhow::Result<()> {
+    init_text_logging();
+    let config = create_config(&arguments.settings)?;
+    let listener = bind_listener(&config)?;
+    create_database_if_missing(&config.database.database_url).await?;
+
+    let fakes = Fakes::default();
+    let dependencies = fakes.create_dependencies(&config)?;
+    let state = AppState::open(config, dependencies).await?;
+    if !arguments.no_seed {
+        seed_database(&state).await?;
+    }
+    shut_down_on_signal(&state)?;
+    run_server(state, listener, create_dev_routes(fakes)).await
+}

@@ -1,0 +1,1 @@
+DROP FUNCTION delay_failed_job CASCADE;

@@ -1,0 +1,40 @@
+//! The commands of the production binary.
+
+mod master_key;
+mod serve;
+
+use clap::{Parser, Subcommand};
+
+use crate::http::render_openapi;
+
+#[derive(Parser)]
+#[command(name = "absah-server", version, about)]
+pub struct Cli {
+    #[command(subcommand)]
+    pub command: Command,
+}
+
+#[derive(Subcommand)]
+pub enum Command {
+    /// Migrate the database, then serve the API and run background jobs
+    Serve(Box<serve::ServeArguments>),
+    /// Protect all stored keys and files with a new master key; stop the servers first
+    RotateMasterKey(master_key::RotateArguments),
+    /// Print the OpenAPI document
+    Openapi,
+}
+
+pub fn run_command(command: Command) -> anyhow::Result<()> {
+    match command {
+        Command::Serve(arguments) => block_on(serve::serve(*arguments)),
+        Command::RotateMasterKey(arguments) => block_on(master_key::rotate(arguments)),
+        Command::Openapi => {
+            println!("{}", render_openapi()?);
+            Ok(())
+        }
+    }
+}
+
+fn block_on(command: impl Future<Output = anyhow::Result<()>>) -> anyhow::Result<()> {
+    tokio::runtime::Runtime::new()?.block_on(command)
+}

@@ -1,0 +1,87 @@
+//! Settings, from environment variables or the matching command-line flags.
+
+use std::net::IpAddr;
+use std::path::PathBuf;
+
+use clap::{Args, Parser};
+use ipnet::IpNet;
+use url::Url;
+
+use crate::keyring::MasterKey;
+
+/// What every command needs to open the stored data.
+#[derive(Clone, Args)]
+pub struct DatabaseConfig {
+    /// PostgreSQL address, such as postgres://absah@127.0.0.1:5432/absah
+    #[arg(long, env, hide_env_values = true)]
+    pub database_url: Url,
+    /// 32 bytes in hexadecimal (`openssl rand -hex 32`); protects all stored keys and files
+    #[arg(long, env, hide_env_values = true)]
+    pub master_key: MasterKey,
+}
+
+#[derive(Clone, Parser)]
+pub struct Config {
+    #[command(flatten)]
+    pub database: DatabaseConfig,
+    /// Maximum number of pooled PostgreSQL connections
+    #[arg(long, env, default_value_t = 16)]
+    pub database_pool_size: usize,
+    /// Address at which users reach this server; it goes into links, QR codes and certificates
+    #[arg(long, env)]
+    pub public_url: Url,
+    /// IP address to listen on
+    #[arg(long, env, default_value = "127.0.0.1")]
+    pub bind_address: IpAddr,
+    /// TCP port to listen on
+    #[arg(long, env, default_value_t = 8080)]
+    pub port: u16,
+    /// Directory that holds the encrypted files
+    #[arg(long, env, required_unless_present = "s3_bucket")]
+    pub data_directory: Option<PathBuf>,
+    /// S3-compatible bucket that holds the encrypted files, reached through the AWS_* variables
+    #[arg(long, env, conflicts_with = "data_directory")]
+    pub s3_bucket: Option<String>,
+    /// Directory of the app's web export, served at /
+    #[arg(long, env)]
+    pub web_directory: Option<PathBuf>,
+    /// Comma-separated networks of the proxies whose X-Forwarded-For header is trusted
+    #[arg(long, env, value_delimiter = ',')]
+    pub trusted_proxies: Vec<IpNet>,
+    /// Comma-separated origins that may call the API from a browser; * allows any
+    #[arg(long, env, value_delimiter = ',')]
+    pub allowed_origins: Vec<String>,
+    /// Mailbox that is told about support messages and is shown to users
+    #[arg(long, env)]
+    pub support_email: lettre::Address,
+    /// Name of the organisation that runs this service
+    #[arg(long, env)]
+    pub operator_name: Option<String>,
+    /// Semicolon-separated accreditations that the operator holds, shown under About
+    #[arg(long, env, value_delimiter = ';')]
+    pub accreditations: Vec<String>,
+}
+
+impl Config {
+    /// Returns the absolute URL of `path`, which starts with a slash.
+    pub fn build_public_url(&self, path: &str) -> String {
+        format!("{}{path}", self.public_url.as_str().trim_end_matches('/'))
+    }
+}
+
+/// How the production server sends mail and SMS.
+#[derive(Clone, Args)]
+pub struct MessagingConfig {
+    /// SMTP address: smtps://user:password@host, or smtp://host:587?tls=required
+    #[arg(long, env, hide_env_values = true)]
+    pub smtp_url: String,
+    /// Sender of all mail, such as "Absah <no-reply@example.com>"
+    #[arg(long, env)]
+    pub mail_from: lettre::message::Mailbox,
+    /// URL that receives each SMS as a JSON POST of {to, text}; unset turns phone sign-in off
+    #[arg(long, env, hide_env_values = true)]
+    pub sms_gateway_url: Option<Url>,
+    /// Bearer token for the SMS gateway
+    #[arg(long, env, hide_env_values = true)]
+    pub sms_gateway_token: Option<String>,
+}

@@ -1,0 +1,89 @@
+//! Writes to apalis's table through Diesel, so that a job commits with the change that causes it.
+
+use diesel::QueryResult;
+use diesel::sql_types::{Bytea, Integer, Nullable, Text};
+use diesel_async::RunQueryDsl;
+use serde::{Deserialize, Serialize};
+use ulid::Ulid;
+use uuid::Uuid;
+
+use super::Connection;
+
+pub const QUEUE_NAME: &str = "absah";
+/// With the backoff of the `delay_failed_job` trigger, the attempts span about 14 hours.
+pub const MAX_ATTEMPT_COUNT: i32 = 25;
+
+/// A job's stored payload. A job can run more than once, so its handler must be idempotent.
+#[derive(Debug, Clone, Serialize, Deserialize, strum::IntoStaticStr)]
+#[serde(tag = "type", rename_all = "snake_case")]
+pub enum Job {
+    /// The Base64 of an encrypted `OutgoingMessage`.
+    SendMessage {
+        encrypted_message: String,
+    },
+    DeleteFile {
+        file_id: Uuid,
+    },
+    DeleteUnrecordedFiles,
+    DeleteExpiredRows,
+}
+
+impl Job {
+    pub fn name(&self) -> &'static str {
+        self.into()
+    }
+}
+
+pub async fn enqueue_job(connection: &mut Connection, job: &Job) -> QueryResult<()> {
+    insert_job(connection, job, None).await
+}
+
+/// Enqueues `job` unless one with the same `idempotency_key` is stored.
+pub async fn enqueue_unique_job(
+    connection: &mut Connection,
+    job: &Job,
+    idempotency_key: &str,
+) -> QueryResult<()> {
+    insert_job(connection, job, Some(idempotency_key)).await
+}
+
+async fn insert_job(
+    connection: &mut Connection,
+    job: &Job,
+    idempotency_key: Option<&str>,
+) -> QueryResult<()> {
+    let payload = serde_json::to_vec(job)
+        .map_err(|error| diesel::result::Error::SerializationError(error.into()))?;
+    diesel::sql_query(
+        "INSERT INTO apalis.jobs (id, job_type, job, max_attempts, idempotency_key)
+         VALUES ($1, $2, $3, $4, $5) ON CONFLICT DO NOTHING",
+    )
+    // apalis cannot decode any other kind of id, and then stops fetching.
+    .bind::<Text, _>(Ulid::new().to_string())
+    .bind::<Text, _>(QUEUE_NAME)
+    .bind::<Bytea, _>(payload)
+    .bind::<Integer, _>(MAX_ATTEMPT_COUNT)
+    .bind::<Nullable<Text>, _>(idempotency_key)
+    .execute(connection)
+    .await
+    .map(drop)
+}
+
+/// Deletes jobs that ended over two days ago, and the workers that no job names any more.
+pub async fn delete_finished_jobs(connection: &mut Connection) -> QueryResult<()> {
+    diesel::sql_query(
+        "DELETE FROM apalis.jobs
+         WHERE done_at < now() - interval '2 days'
+           AND (status IN ('Done', 'Killed') OR attempts >= max_attempts)",
+    )
+    .execute(connection)
+    .await?;
+    diesel::sql_query(
+        "DELETE FROM apalis.workers
+         WHERE last_seen < now() - interval '2 days'
+           AND NOT EXISTS (SELECT FROM apalis.jobs WHERE lock_by = workers.id)",
+    )
+    .execute(connection)
+    .await
+    .map(drop)
+}

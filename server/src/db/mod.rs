@@ -1,0 +1,19 @@
+//! PostgreSQL: the connection pool, migrations, and one module of queries per table group.
+
+pub mod accounts;
+mod connection;
+pub mod contacts;
+pub mod data_keys;
+pub mod files;
+pub mod job_queue;
+pub mod live_events;
+mod migrations;
+pub mod otps;
+pub mod rate_limits;
+pub mod schema;
+pub mod sessions;
+pub mod signing_challenges;
+pub mod users;
+
+pub use connection::{Connection, Database, PooledConnection, connect, connect_sqlx};
+pub use migrations::run_migrations;

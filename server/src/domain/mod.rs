@@ -1,0 +1,8 @@
+//! Rules as pure functions over plain values: no database, clock or network.
+
+pub mod account;
+pub mod contact;
+pub mod input;
+pub mod otp;
+pub mod pin;
+pub mod user;

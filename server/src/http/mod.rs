@@ -1,0 +1,19 @@
+//! The HTTP API. A handler parses the request, calls one service and shapes the response.
+
+mod app;
+mod auth;
+mod error_response;
+pub mod extractors;
+mod health;
+mod live;
+pub mod multipart;
+mod openapi;
+mod request_log;
+mod routes;
+mod web_export;
+
+pub use app::{ExtraRoutes, create_app};
+pub use openapi::render_openapi;
+
+/// The shared state, as handlers extract it.
+pub type State = actix_web::web::Data<crate::services::AppState>;

@@ -1,0 +1,9 @@
+//! The table of API routes, from which both the router and the OpenAPI file are built.
+
+use utoipa_actix_web::service_config::ServiceConfig;
+
+pub fn configure_api(config: &mut ServiceConfig) {
+    config.configure(super::auth::configure);
+    config.configure(super::health::configure);
+    config.configure(super::live::configure);
+}

@@ -1,0 +1,21 @@
+//! Adds and removes a user's verified contacts.
+
+use uuid::Uuid;
+
+use super::AppState;
+use super::auth::AuthRefusal;
+use crate::db::{Connection, contacts, users};
+use crate::error::AppResult;
+
+/// Records that an OTP has confirmed `contact` for the user. Call it inside a transaction.
+pub async fn attach_contact(
+    connection: &mut Connection,
+    state: &AppState,
+    user_id: Uuid,
+    contact: &str,
+) -> AppResult<()> {
+    if !contacts::insert_contact(connection, user_id, contact, state.now()).await? {
+        return Err(AuthRefusal::ContactInUse.into());
+    }
+    Ok(users::clear_unverified_contact(connection, user_id, contact).await?)
+}

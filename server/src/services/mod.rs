@@ -1,0 +1,11 @@
+//! Use cases: one function, and one transaction, for each.
+
+pub mod auth;
+pub mod cleanup;
+pub mod contacts;
+pub mod live_hub;
+pub mod notices;
+pub mod rate_limit;
+mod state;
+
+pub use state::{AppState, Dependencies};

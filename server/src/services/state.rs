@@ -1,0 +1,69 @@
+//! What every service receives.
+
+use std::sync::Arc;
+
+use chrono::{DateTime, SubsecRound, Utc};
+use object_store::ObjectStore;
+use tokio_util::sync::CancellationToken;
+
+use super::live_hub::LiveHub;
+use crate::clock::Clock;
+use crate::config::Config;
+use crate::cpu_pool::CpuPool;
+use crate::db::data_keys::load_keyring;
+use crate::db::{Database, connect, run_migrations};
+use crate::keyring::Keyring;
+use crate::messaging::{MailSender, SmsSender};
+use crate::storage::FileStore;
+
+/// The parts that an entry point chooses.
+#[derive(Clone)]
+pub struct Dependencies {
+    pub clock: Arc<dyn Clock>,
+    pub mail_sender: Arc<dyn MailSender>,
+    /// `None` turns phone sign-in off.
+    pub sms_sender: Option<Arc<dyn SmsSender>>,
+    pub object_store: Arc<dyn ObjectStore>,
+}
+
+pub struct AppState {
+    pub config: Config,
+    pub dependencies: Dependencies,
+    pub database: Database,
+    pub keyring: Arc<Keyring>,
+    pub files: FileStore,
+    pub cpu_pool: CpuPool,
+    pub live_hub: LiveHub,
+    /// Cancelled when the process starts to shut down.
+    pub shutdown: CancellationToken,
+}
+
+impl AppState {
+    /// Migrates the database and loads its keys.
+    pub async fn open(config: Config, dependencies: Dependencies) -> anyhow::Result<Arc<Self>> {
+        let database_url = &config.database.database_url;
+        run_migrations(database_url).await?;
+        let mut connection = connect(database_url).await?;
+        let keyring = Arc::new(load_keyring(&mut connection, &config.database.master_key).await?);
+        let cpu_pool = CpuPool::default();
+        Ok(Arc::new(Self {
+            database: Database::new(database_url, config.database_pool_size)?,
+            files: FileStore::new(
+                dependencies.object_store.clone(),
+                keyring.clone(),
+                cpu_pool.clone(),
+            ),
+            live_hub: LiveHub::default(),
+            shutdown: CancellationToken::new(),
+            keyring,
+            cpu_pool,
+            dependencies,
+            config,
+        }))
+    }
+
+    /// Returns the current time at PostgreSQL's precision, so that a stored time reads back equal.
+    pub fn now(&self) -> DateTime<Utc> {
+        self.dependencies.clock.now().trunc_subsecs(6)
+    }
+}

@@ -1,0 +1,113 @@
+//! Writes and reads whole files, checked by length and hash.
+
+use std::sync::Arc;
+
+use anyhow::{Context, ensure};
+use aws_lc_rs::digest::{SHA256, digest};
+use bytes::Bytes;
+use chrono::{DateTime, Utc};
+use futures_util::{Stream, TryStreamExt, future};
+use object_store::aws::AmazonS3Builder;
+use object_store::local::LocalFileSystem;
+use object_store::path::Path;
+use object_store::{ObjectStore, ObjectStoreExt, PutMode};
+use uuid::Uuid;
+
+use super::encryption::{decrypt_file, encrypt_file};
+use crate::config::Config;
+use crate::cpu_pool::CpuPool;
+use crate::error::AppResult;
+use crate::keyring::Keyring;
+
+const KEY_PREFIX: &str = "files";
+
+/// Opens the bucket or the directory that `config` names, creating the directory if needed.
+pub fn open_object_store(config: &Config) -> anyhow::Result<Arc<dyn ObjectStore>> {
+    if let Some(bucket) = &config.s3_bucket {
+        return Ok(Arc::new(AmazonS3Builder::from_env().with_bucket_name(bucket).build()?));
+    }
+    let directory = config.data_directory.as_ref().context("DATA_DIRECTORY is not set")?;
+    std::fs::create_dir_all(directory)
+        .with_context(|| format!("cannot create DATA_DIRECTORY {}", directory.display()))?;
+    Ok(Arc::new(LocalFileSystem::new_with_prefix(directory)?.with_fsync(true)))
+}
+
+/// The identity of a written file. Length and hash describe the plaintext.
+#[derive(Debug, Clone, PartialEq, Eq, diesel::Queryable)]
+pub struct StoredFile {
+    pub id: Uuid,
+    pub size_bytes: i64,
+    pub sha256: Vec<u8>,
+}
+
+impl StoredFile {
+    fn describe(id: Uuid, content: &[u8]) -> Self {
+        let sha256 = digest(&SHA256, content).as_ref().to_vec();
+        Self { id, size_bytes: content.len() as i64, sha256 }
+    }
+}
+
+pub struct FileStore {
+    objects: Arc<dyn ObjectStore>,
+    keyring: Arc<Keyring>,
+    cpu_pool: CpuPool,
+}
+
+impl FileStore {
+    pub fn new(objects: Arc<dyn ObjectStore>, keyring: Arc<Keyring>, cpu_pool: CpuPool) -> Self {
+        Self { objects, keyring, cpu_pool }
+    }
+
+    /// Encrypts `content` and syncs it to disk under a new random id.
+    pub async fn write(&self, content: Bytes) -> AppResult<StoredFile> {
+        let id = Uuid::new_v4();
+        let keyring = self.keyring.clone();
+        let encrypt =
+            move || (StoredFile::describe(id, &content), encrypt_file(&keyring, id, &content));
+        let (file, ciphertext) = self.cpu_pool.run(encrypt).await?;
+        self.objects
+            .put_opts(&build_key(id), ciphertext?.into(), PutMode::Create.into())
+            .await
+            .with_context(|| format!("cannot write file {id}"))?;
+        Ok(file)
+    }
+
+    /// Returns the plaintext. Fails if it does not have the length and hash of `file`.
+    pub async fn read(&self, file: &StoredFile) -> AppResult<Vec<u8>> {
+        let ciphertext = async { self.objects.get(&build_key(file.id)).await?.bytes().await }
+            .await
+            .with_context(|| format!("cannot read file {}", file.id))?;
+        let keyring = self.keyring.clone();
+        let file = file.clone();
+        let decrypt = move || {
+            let content = decrypt_file(&keyring, file.id, ciphertext.into())?;
+            let is_intact = StoredFile::describe(file.id, &content) == file;
+            ensure!(is_intact, "file {} does not have its recorded length and hash", file.id);
+            Ok(content)
+        };
+        Ok(self.cpu_pool.run(decrypt).await??)
+    }
+
+    /// Deletes the file. A missing file is not an error.
+    pub async fn delete(&self, id: Uuid) -> anyhow::Result<()> {
+        match self.objects.delete(&build_key(id)).await {
+            Ok(()) | Err(object_store::Error::NotFound { .. }) => Ok(()),
+            Err(error) => Err(error).with_context(|| format!("cannot delete file {id}")),
+        }
+    }
+
+    pub fn list_ids_written_before(
+        &self,
+        cutoff: DateTime<Utc>,
+    ) -> impl Stream<Item = object_store::Result<Uuid>> + Unpin + use<> {
+        self.objects.list(Some(&Path::from(KEY_PREFIX))).try_filter_map(move |object| {
+            let id = object.location.filename().and_then(|name| name.parse().ok());
+            future::ok(id.filter(|_| object.last_modified < cutoff))
+        })
+    }
+}
+
+/// Spreads files over 256 directories by the first byte of the id.
+fn build_key(id: Uuid) -> Path {
+    Path::from(format!("{KEY_PREFIX}/{:02x}/{id}", id.as_bytes()[0]))
+}

@@ -1,0 +1,6 @@
+//! Encrypted, create-only files in a directory or an S3-compatible bucket.
+
+mod encryption;
+mod file_store;
+
+pub use file_store::{FileStore, StoredFile, open_object_store};

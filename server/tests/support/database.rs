@@ -1,0 +1,109 @@
+use std::hash::{DefaultHasher, Hash, Hasher};
+
+use absah_dev::config::{DEFAULT_DATABASE_URL, DevelopmentSettings, create_config};
+use absah_dev::database::{connect_to_maintenance_database, replace_database_name};
+use absah_dev::fakes::Fakes;
+use absah_server::db::Connection;
+use absah_server::services::AppState;
+use diesel::dsl::sql;
+use diesel::sql_types::{Nullable, Text};
+use diesel_async::{RunQueryDsl, SimpleAsyncConnection};
+use url::Url;
+use uuid::Uuid;
+
+/// A database that is dropped with this value.
+pub struct TestDatabase {
+    pub url: Url,
+    name: String,
+}
+
+impl TestDatabase {
+    /// Copies the template, which is migrated and has a CA.
+    pub async fn create() -> Self {
+        let mut connection = connect_to_maintenance_database(&get_server_url()).await.unwrap();
+        let template_name = prepare_template(&mut connection).await;
+        Self::copy(&template_name).await
+    }
+
+    pub async fn create_empty() -> Self {
+        Self::copy("template0").await
+    }
+
+    async fn copy(template_name: &str) -> Self {
+        let name = format!("absah_test_{}", Uuid::new_v4().simple());
+        let mut connection = connect_to_maintenance_database(&get_server_url()).await.unwrap();
+        connection
+            .batch_execute(&format!("CREATE DATABASE {name} TEMPLATE {template_name}"))
+            .await
+            .unwrap();
+        Self { url: replace_database_name(&get_server_url(), &name), name }
+    }
+}
+
+impl Drop for TestDatabase {
+    fn drop(&mut self) {
+        let statement = format!("DROP DATABASE {} WITH (FORCE)", self.name);
+        let drop_database = async move {
+            let mut connection = connect_to_maintenance_database(&get_server_url()).await.unwrap();
+            connection.batch_execute(&statement).await.unwrap();
+        };
+        // `drop` runs inside the test's runtime, which cannot be blocked on.
+        let thread = std::thread::spawn(|| {
+            let mut runtime = tokio::runtime::Builder::new_current_thread();
+            runtime.enable_all().build().unwrap().block_on(drop_database);
+        });
+        thread.join().unwrap();
+    }
+}
+
+fn get_server_url() -> Url {
+    std::env::var("DATABASE_URL").as_deref().unwrap_or(DEFAULT_DATABASE_URL).parse().unwrap()
+}
+
+/// Returns the template's name. It is built once for each build of the test binary, whose
+/// modification time it keeps as its comment.
+async fn prepare_template(connection: &mut Connection) -> String {
+    let mut hasher = DefaultHasher::new();
+    (env!("CARGO_MANIFEST_DIR"), env!("CARGO_CRATE_NAME")).hash(&mut hasher);
+    let name = format!("absah_template_{:x}", hasher.finish());
+    let build_time =
+        format!("{:?}", std::env::current_exe().unwrap().metadata().unwrap().modified().unwrap());
+
+    connection
+        .batch_execute(&format!("SELECT pg_advisory_lock(hashtext('{name}'))"))
+        .await
+        .unwrap();
+    let comment_query = format!(
+        "(SELECT shobj_description(oid, 'pg_database') FROM pg_database WHERE datname = '{name}')"
+    );
+    let comment: Option<String> =
+        diesel::select(sql::<Nullable<Text>>(&comment_query)).get_result(connection).await.unwrap();
+    if comment.as_ref() != Some(&build_time) {
+        connection
+            .batch_execute(&format!("DROP DATABASE IF EXISTS {name} WITH (FORCE)"))
+            .await
+            .unwrap();
+        connection.batch_execute(&format!("CREATE DATABASE {name}")).await.unwrap();
+        fill_template(replace_database_name(&get_server_url(), &name)).await;
+        let finish_template = format!(
+            "SELECT pg_terminate_backend(pid) FROM pg_stat_activity WHERE datname = '{name}' AND usename = current_user;
+             COMMENT ON DATABASE {name} IS '{build_time}'"
+        );
+        connection.batch_execute(&finish_template).await.unwrap();
+    }
+    connection.batch_execute("SELECT pg_advisory_unlock_all()").await.unwrap();
+    name
+}
+
+async fn fill_template(database_url: Url) {
+    let directory = tempfile::tempdir().unwrap();
+    let settings = DevelopmentSettings {
+        database_url,
+        port: 8080,
+        public_url: None,
+        data_directory: directory.path().to_owned(),
+    };
+    let config = create_config(&settings).unwrap();
+    let dependencies = Fakes::default().create_dependencies(&config).unwrap();
+    AppState::open(config, dependencies).await.unwrap();
+}

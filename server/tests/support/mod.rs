@@ -1,0 +1,12 @@
+//! The test harness: a real server on a loopback port, on its own copy of a migrated database.
+
+// Each test binary uses a different part of the harness.
+#![allow(dead_code, unused_imports)]
+
+mod app;
+mod client;
+mod database;
+
+pub use app::{TestApp, wait_until};
+pub use client::{TestClient, TestResponse, TestUser};
+pub use database::TestDatabase;
