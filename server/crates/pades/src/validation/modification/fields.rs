@@ -37,11 +37,10 @@ impl<'r> UpdateAnalysis<'r, '_> {
         }
         self.check_ancestors()?;
 
-        let old_names: HashSet<_> =
-            self.old.fields.iter().map(|field| field.name.as_str()).collect();
+        let old_fields_by_name: HashMap<_, _> = self.old.fields.iter().map(|field| (field.name.as_str(), field)).collect();
         let mut added_widget_ids = HashSet::new();
         for field in self.new.fields.iter().filter(|field| new_fields.contains_key(&field.id)) {
-            self.check_added_field(field, &old_names)?;
+            self.check_added_field(field, &old_fields_by_name)?;
             added_widget_ids.extend(&field.widget_ids);
         }
         Ok(added_widget_ids)
@@ -94,8 +93,10 @@ impl<'r> UpdateAnalysis<'r, '_> {
                 format!("field {:?} is locked, or more than its value changed", old.name);
             return Err(AnalysisError::Disallowed(description));
         }
-        if new.is_signature_field() {
+        if is_signed {
             self.record_signature_field(new)?;
+        } else if new.is_signature_field() {
+            self.changes.add_field(&old.name, ModificationLevel::Annotations);
         } else if !(is_empty(old.value) && self.is_claimed_by_signer(old)) {
             self.changes.add_field(&old.name, ModificationLevel::FormValues);
         }
@@ -105,10 +106,13 @@ impl<'r> UpdateAnalysis<'r, '_> {
     fn check_added_field(
         &mut self,
         field: &FormField<'r>,
-        old_names: &HashSet<&str>,
+        old_fields_by_name: &HashMap<&str, &FormField>,
     ) -> AnalysisResult {
-        // Fields with one name share a value, and a widget belongs to one field.
-        let is_alias = (!field.is_signature_field() && old_names.contains(field.name.as_str()))
+        // Fields with one name share a value. Some signers reuse the name of a signature field.
+        let has_shared_value = old_fields_by_name
+            .get(field.name.as_str())
+            .is_some_and(|old| !(old.is_signature_field() && field.is_signature_field()));
+        let is_alias = has_shared_value
             || field.widget_ids.iter().any(|&id| self.comparer.is_node(id));
         require(!is_alias, || format!("added field {:?} aliases an existing one", field.name))?;
         if is_overlay(self.old, self.new, field)? {

@@ -1,8 +1,9 @@
 //! The analysis of one update, and the rules for the catalog.
 
 use std::collections::HashSet;
+use std::sync::LazyLock;
 
-use lopdf::ObjectId;
+use lopdf::{Dictionary, ObjectId};
 
 use super::Changes;
 use super::comparer::{Comparer, StablePairs};
@@ -111,13 +112,29 @@ impl<'r, 'a> UpdateAnalysis<'r, 'a> {
     }
 
     fn check_catalog(&mut self) -> AnalysisResult {
-        let may_change_tags = self.list_signers().next().is_some()
-            || self.changes.level == ModificationLevel::Annotations;
-        let free_keys =
-            [FREE_CATALOG_KEYS, if may_change_tags { TAGGING_KEYS } else { &[] }].concat();
+        let has_annotations = self.changes.level == ModificationLevel::Annotations;
         let (old, new) = (self.old.view.get_catalog()?, self.new.view.get_catalog()?);
+        let mut free_keys = FREE_CATALOG_KEYS.to_vec();
+        if has_annotations || self.list_signers().next().is_some() {
+            free_keys.extend(TAGGING_KEYS);
+        }
+        if has_annotations && self.are_names_equal_except_appearances(old, new)? {
+            free_keys.push(b"Names");
+        }
         let is_equal = self.comparer.are_other_entries_equal(old, new, &free_keys)?;
         require(is_equal, || "the catalog or an object below it changed".into())
+    }
+
+    /// Acrobat stores the icons of comments in `/Names /AP`.
+    fn are_names_equal_except_appearances(
+        &mut self,
+        old_catalog: &'r Dictionary,
+        new_catalog: &'r Dictionary,
+    ) -> crate::Result<bool> {
+        static NO_NAMES: LazyLock<Dictionary> = LazyLock::new(Dictionary::new);
+        let old = self.old.view.get_dictionary(old_catalog, b"Names")?.unwrap_or(&NO_NAMES);
+        let new = self.new.view.get_dictionary(new_catalog, b"Names")?.unwrap_or(&NO_NAMES);
+        self.comparer.are_other_entries_equal(old, new, &[b"AP"])
     }
 
     /// Document timestamps and validation data are allowed at every level (ISO 32000-2 §12.8.2.2).

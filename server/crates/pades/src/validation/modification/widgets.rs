@@ -35,8 +35,10 @@ pub(super) fn is_plain_signature_field<'r>(view: View<'r>, field: &FormField<'r>
     Ok(true)
 }
 
+/// A border can be wider than the rectangle that it surrounds.
 fn is_widget_visible(view: View, id: ObjectId) -> Result<bool> {
-    Ok(view.get_rectangle(view.get_object_dictionary(id)?, b"Rect")?.is_some_and(has_area))
+    let widget = view.get_object_dictionary(id)?;
+    Ok(view.get_rectangle(widget, b"Rect")?.is_some_and(has_area) || has_decoration(view, widget)?)
 }
 
 pub(super) fn has_visible_widget(view: View, field: &FormField) -> Result<bool> {
@@ -48,12 +50,12 @@ pub(super) fn has_visible_widget(view: View, field: &FormField) -> Result<bool> 
     Ok(false)
 }
 
-/// Returns whether an unsigned signature field has an appearance, a background or a border.
+/// Returns whether an unsigned signature field has a value, an appearance, a background or a border.
 pub(super) fn paints_anything(view: View, field: &FormField) -> Result<bool> {
     for &id in &field.widget_ids {
         let widget = view.get_object_dictionary(id)?;
         if is_widget_visible(view, id)?
-            && (has_decoration(view, widget)? || has_appearance(view, widget)?)
+            && (widget.has(b"V") || has_decoration(view, widget)? || has_appearance(view, widget)?)
         {
             return Ok(true);
         }
@@ -64,7 +66,7 @@ pub(super) fn paints_anything(view: View, field: &FormField) -> Result<bool> {
 fn has_decoration<'r>(view: View<'r>, widget: &'r Dictionary) -> Result<bool> {
     let characteristics = view.get_dictionary(widget, b"MK")?;
     let has_more_than_rotation = |entries: &Dictionary| entries.iter().any(|(key, _)| key != b"R");
-    Ok(widget.has(b"C") || widget.has(b"V") || characteristics.is_some_and(has_more_than_rotation))
+    Ok(widget.has(b"C") || characteristics.is_some_and(has_more_than_rotation))
 }
 
 fn has_appearance<'r>(view: View<'r>, widget: &'r Dictionary) -> Result<bool> {
