@@ -16,6 +16,7 @@ pub mod keyring;
 pub mod localization;
 pub mod logging;
 pub mod messaging;
+pub mod pdf_process;
 pub mod random;
 pub mod server;
 pub mod services;

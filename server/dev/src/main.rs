@@ -6,14 +6,17 @@ use absah_dev::fakes::Fakes;
 use absah_dev::routes::create_dev_routes;
 use absah_dev::seed::seed_database;
 use absah_server::logging::init_text_logging;
+use absah_server::pdf_process::{CHILD_SUBCOMMAND, run_child};
 use absah_server::server::{bind_listener, run_server, shut_down_on_signal};
 use absah_server::services::AppState;
-use clap::Parser;
+use clap::{Parser, Subcommand};
 
 /// Absah's development server. It also reads the production server's settings.
 #[derive(Parser)]
 #[command(name = "absah-dev")]
 struct Arguments {
+    #[command(subcommand)]
+    command: Option<Command>,
     #[command(flatten)]
     settings: DevelopmentSettings,
     /// Create no test logins or sample documents
@@ -21,9 +24,18 @@ struct Arguments {
     no_seed: bool,
 }
 
+#[derive(Subcommand)]
+enum Command {
+    #[command(name = CHILD_SUBCOMMAND, hide = true)]
+    ProcessPdf,
+}
+
 fn main() -> anyhow::Result<()> {
     let arguments = Arguments::parse();
-    tokio::runtime::Runtime::new()?.block_on(serve(arguments))
+    match arguments.command {
+        Some(Command::ProcessPdf) => run_child(),
+        None => tokio::runtime::Runtime::new()?.block_on(serve(arguments)),
+    }
 }
 
 async fn serve(arguments: Arguments) -> anyhow::Result<()> {

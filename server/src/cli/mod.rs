@@ -6,6 +6,7 @@ mod serve;
 use clap::{Parser, Subcommand};
 
 use crate::http::render_openapi;
+use crate::pdf_process::{CHILD_SUBCOMMAND, run_child};
 
 #[derive(Parser)]
 #[command(name = "absah-server", version, about)]
@@ -22,12 +23,15 @@ pub enum Command {
     RotateMasterKey(master_key::RotateArguments),
     /// Print the OpenAPI document
     Openapi,
+    #[command(name = CHILD_SUBCOMMAND, hide = true)]
+    ProcessPdf,
 }
 
 pub fn run_command(command: Command) -> anyhow::Result<()> {
     match command {
         Command::Serve(arguments) => block_on(serve::serve(*arguments)),
         Command::RotateMasterKey(arguments) => block_on(master_key::rotate(arguments)),
+        Command::ProcessPdf => run_child(),
         Command::Openapi => {
             println!("{}", render_openapi()?);
             Ok(())

@@ -8,6 +8,7 @@ use crate::clock::SystemClock;
 use crate::config::{Config, MessagingConfig};
 use crate::logging::init_json_logging;
 use crate::messaging::{GatewaySmsSender, SmsSender, SmtpMailSender};
+use crate::pdf_process::PdfProgram;
 use crate::server::{bind_listener, run_server, shut_down_on_signal};
 use crate::services::{AppState, Dependencies};
 use crate::storage::open_object_store;
@@ -32,6 +33,7 @@ pub async fn serve(arguments: ServeArguments) -> anyhow::Result<()> {
         mail_sender: Arc::new(SmtpMailSender::new(&messaging.smtp_url, messaging.mail_from)?),
         sms_sender,
         object_store: open_object_store(&config)?,
+        pdf_program: PdfProgram::from_current_executable()?,
     };
     let listener = bind_listener(&config)?;
     let state = AppState::open(config, dependencies).await?;

@@ -14,6 +14,7 @@ use crate::db::data_keys::load_keyring;
 use crate::db::{Database, connect, run_migrations};
 use crate::keyring::Keyring;
 use crate::messaging::{MailSender, SmsSender};
+use crate::pdf_process::{PdfProcessor, PdfProgram};
 use crate::storage::FileStore;
 
 /// The parts that an entry point chooses.
@@ -24,6 +25,7 @@ pub struct Dependencies {
     /// `None` turns phone sign-in off.
     pub sms_sender: Option<Arc<dyn SmsSender>>,
     pub object_store: Arc<dyn ObjectStore>,
+    pub pdf_program: PdfProgram,
 }
 
 pub struct AppState {
@@ -33,6 +35,7 @@ pub struct AppState {
     pub keyring: Arc<Keyring>,
     pub files: FileStore,
     pub cpu_pool: CpuPool,
+    pub pdf_processor: PdfProcessor,
     pub live_hub: LiveHub,
     /// Cancelled when the process starts to shut down.
     pub shutdown: CancellationToken,
@@ -53,6 +56,7 @@ impl AppState {
                 keyring.clone(),
                 cpu_pool.clone(),
             ),
+            pdf_processor: PdfProcessor::new(dependencies.pdf_program.clone()),
             live_hub: LiveHub::default(),
             shutdown: CancellationToken::new(),
             keyring,

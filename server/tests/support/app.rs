@@ -62,6 +62,7 @@ impl TestApp {
         config.database_pool_size = POOL_SIZE;
         let fakes = Fakes::default();
         let mut dependencies = fakes.create_dependencies(&config).unwrap();
+        dependencies.pdf_program.path = env!("CARGO_BIN_EXE_absah-server").into();
         customize(&mut config, &mut dependencies);
 
         let state = AppState::open(config, dependencies).await.unwrap();

@@ -37,7 +37,8 @@ impl<'r> UpdateAnalysis<'r, '_> {
         }
         self.check_ancestors()?;
 
-        let old_fields_by_name: HashMap<_, _> = self.old.fields.iter().map(|field| (field.name.as_str(), field)).collect();
+        let old_fields_by_name: HashMap<_, _> =
+            self.old.fields.iter().map(|field| (field.name.as_str(), field)).collect();
         let mut added_widget_ids = HashSet::new();
         for field in self.new.fields.iter().filter(|field| new_fields.contains_key(&field.id)) {
             self.check_added_field(field, &old_fields_by_name)?;
@@ -112,8 +113,8 @@ impl<'r> UpdateAnalysis<'r, '_> {
         let has_shared_value = old_fields_by_name
             .get(field.name.as_str())
             .is_some_and(|old| !(old.is_signature_field() && field.is_signature_field()));
-        let is_alias = has_shared_value
-            || field.widget_ids.iter().any(|&id| self.comparer.is_node(id));
+        let is_alias =
+            has_shared_value || field.widget_ids.iter().any(|&id| self.comparer.is_node(id));
         require(!is_alias, || format!("added field {:?} aliases an existing one", field.name))?;
         if is_overlay(self.old, self.new, field)? {
             self.overlay_field_ids.insert(field.id);
