@@ -1,3 +1,7 @@
 export { common } from './common'
 export { pin } from './pin'
+export { send } from './send'
+export { sign } from './sign'
+export { signature } from './signature'
 export { ui } from './ui'
+export { viewer } from './viewer'

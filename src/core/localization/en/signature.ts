@@ -1,0 +1,18 @@
+export const signature = {
+  title: 'Your signature',
+  modeLabel: 'How to make your signature',
+  modes: { drawn: 'Draw', typed: 'Type' },
+  pad: 'Signature pad. To sign without drawing, choose Type.',
+  padHint: 'Sign here',
+  undo: 'Undo',
+  clear: 'Clear',
+  textLabel: 'Name',
+  save: 'Save signature',
+  saved: 'Signature saved',
+  drawFirst: 'Draw your signature first',
+  tooSmall: 'Draw your signature a little larger',
+  typeFirst: 'Type your name first',
+  note: 'This is how your signature looks on documents. Your certificate is what makes it yours. Documents that you have already signed do not change.',
+  discardTitle: 'Discard this signature?',
+  discardMessage: 'It has not been saved.',
+}

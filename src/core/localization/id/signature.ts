@@ -1,0 +1,18 @@
+export const signature = {
+  title: 'Tanda tangan Anda',
+  modeLabel: 'Cara membuat tanda tangan',
+  modes: { drawn: 'Gambar', typed: 'Ketik' },
+  pad: 'Bidang tanda tangan. Untuk membuatnya tanpa menggambar, pilih Ketik.',
+  padHint: 'Tanda tangan di sini',
+  undo: 'Urungkan',
+  clear: 'Hapus',
+  textLabel: 'Nama',
+  save: 'Simpan tanda tangan',
+  saved: 'Tanda tangan disimpan',
+  drawFirst: 'Gambar tanda tangan Anda dahulu',
+  tooSmall: 'Gambar tanda tangan sedikit lebih besar',
+  typeFirst: 'Ketik nama Anda dahulu',
+  note: 'Beginilah tanda tangan Anda tampil di dokumen. Sertifikat Anda yang membuktikan pemiliknya. Dokumen yang sudah Anda tanda tangani tidak berubah.',
+  discardTitle: 'Buang tanda tangan ini?',
+  discardMessage: 'Tanda tangan ini belum disimpan.',
+}
