@@ -8,10 +8,9 @@ import { getRecipientColor, PAPER_COLOR } from '@/theme'
 import { getInitials } from './getInitials'
 import { Text } from './Text'
 
-const avatarStyles = tv({
-  base: 'items-center justify-center',
-  variants: { shape: { circle: 'rounded-full', square: 'rounded-2xl' } },
-})
+const CORNER_RADIUS_FRACTIONS = { circle: 0.5, square: 0.32 }
+
+const avatarStyles = tv({ base: 'items-center justify-center' })
 
 type AvatarProps = {
   /** A name or a contact. A phone number has no initials, and gives a person icon. */
@@ -34,8 +33,13 @@ export function Avatar({
   return (
     <View
       aria-hidden
-      className={avatarStyles({ shape, className })}
-      style={{ width: size, height: size, backgroundColor: color }}
+      className={avatarStyles({ className })}
+      style={{
+        width: size,
+        height: size,
+        borderRadius: size * CORNER_RADIUS_FRACTIONS[shape],
+        backgroundColor: color,
+      }}
     >
       {initials ? (
         <Text

@@ -22,6 +22,8 @@ type EmptyStateProps = {
   onAction?: () => void
   isActionLoading?: boolean
   className?: string
+  /** Shown last, for example a secondary action. */
+  children?: ReactNode
 }
 
 export function EmptyState({
@@ -34,6 +36,7 @@ export function EmptyState({
   onAction,
   isActionLoading,
   className,
+  children,
 }: EmptyStateProps): ReactElement {
   return (
     <View className={emptyStateStyles({ className })}>
@@ -54,6 +57,7 @@ export function EmptyState({
           className="mt-4 self-stretch"
         />
       ) : null}
+      {children}
     </View>
   )
 }

@@ -19,6 +19,19 @@ export function Skeleton({ className }: { className: string }): ReactElement {
   return <View className={skeletonStyles.block({ className })} />
 }
 
+/** The placeholder of a ListRow with an avatar and a description. */
+export function ListRowSkeleton(): ReactElement {
+  return (
+    <View className="flex-row items-center gap-3 py-2">
+      <Skeleton className="h-10 w-10 rounded-full" />
+      <View className="flex-1 gap-2">
+        <Skeleton className="h-3.5 w-3/5" />
+        <Skeleton className="h-3 w-2/5" />
+      </View>
+    </View>
+  )
+}
+
 type SkeletonGroupProps = { className?: string; children: ReactNode }
 
 /** Pulses its Skeleton blocks together, and presents them to screen readers as "Loading". */
