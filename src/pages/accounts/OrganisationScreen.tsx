@@ -1,0 +1,119 @@
+import { BuildingsIcon } from 'phosphor-react-native/src/icons/Buildings'
+import { UserPlusIcon } from 'phosphor-react-native/src/icons/UserPlus'
+import { UsersThreeIcon } from 'phosphor-react-native/src/icons/UsersThree'
+import { type ReactElement, useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+
+import { useAccountListQuery, useMemberListQuery } from '@/api/accounts'
+import { AccountAvatar } from '@/components/account/AccountAvatar'
+import { QueryErrorState } from '@/components/QueryErrorState'
+import { StaleBanner } from '@/components/StaleBanner'
+import { useOfflineReason } from '@/components/useOfflineReason'
+import type { ScreenProps } from '@/core/routeTypes'
+import {
+  Banner,
+  Button,
+  Card,
+  EmptyState,
+  ListRowSkeleton,
+  Screen,
+  SkeletonGroup,
+  Text,
+  useRefreshControl,
+} from '@/ui'
+
+import { InviteSheet } from './components/InviteSheet'
+import { LeaveCard } from './components/LeaveCard'
+import { MemberListCard } from './components/MemberListCard'
+import { PendingMembersCard } from './components/PendingMembersCard'
+
+export function OrganisationScreen({
+  navigation,
+  route,
+}: ScreenProps<'OrganisationMembers'>): ReactElement {
+  const { accountId } = route.params
+  const { t } = useTranslation(['accounts', 'document'])
+  const accountList = useAccountListQuery().data
+  const query = useMemberListQuery(accountId)
+  const refreshControl = useRefreshControl(query.refetch)
+  const offlineReason = useOfflineReason()
+  const [isInviting, setIsInviting] = useState(false)
+
+  const account = accountList?.accounts.find(({ id }) => id === accountId)
+  const { members = [], invitations = [] } = query.data ?? {}
+  const me = members.find((member) => member.isMe)
+  const canManage = account?.role === 'owner'
+
+  if (accountList && !account) {
+    return (
+      <Screen title={t('members.title')} onBack={navigation.goBack}>
+        <EmptyState
+          icon={BuildingsIcon}
+          title={t('members.removedTitle')}
+          actionLabel={t('document:backToDocuments')}
+          onAction={navigation.goBack}
+        />
+      </Screen>
+    )
+  }
+
+  return (
+    <Screen
+      title={t('members.title')}
+      onBack={navigation.goBack}
+      refreshControl={refreshControl}
+      footer={
+        canManage && (
+          <Button
+            icon={UserPlusIcon}
+            label={t('invite.title')}
+            disabledReason={offlineReason}
+            onPress={() => setIsInviting(true)}
+          />
+        )
+      }
+    >
+      <StaleBanner query={query} />
+      {account && (
+        <View className="items-center gap-1 py-2">
+          <AccountAvatar account={account} size={72} />
+          <Text variant="heading" className="mt-2 text-center">
+            {account.name}
+          </Text>
+          <Text color="muted">{t('memberCount', { count: account.memberCount })}</Text>
+        </View>
+      )}
+      {query.isPending && (
+        <SkeletonGroup>
+          <Card className="py-2">
+            <ListRowSkeleton />
+            <ListRowSkeleton />
+          </Card>
+        </SkeletonGroup>
+      )}
+      {query.isLoadingError && <QueryErrorState query={query} />}
+      {account && me && (
+        <>
+          {members.length + invitations.length === 1 && (
+            <Banner
+              icon={UsersThreeIcon}
+              title={t('members.soloTitle')}
+              message={t('members.soloMessage')}
+            />
+          )}
+          <MemberListCard accountId={accountId} members={members} canManage={canManage} />
+          {invitations.length > 0 && (
+            <PendingMembersCard
+              accountId={accountId}
+              invitations={invitations}
+              canManage={canManage}
+            />
+          )}
+          <LeaveCard account={account} userId={me.userId} onLeft={navigation.goBack} />
+        </>
+      )}
+      <InviteSheet accountId={accountId} isOpen={isInviting} onClose={() => setIsInviting(false)} />
+    </Screen>
+  )
+}
