@@ -1,0 +1,106 @@
+import type { TFunction } from 'i18next'
+
+import type { VerifiedSignature } from '@/api/types'
+
+/** From worst to best. */
+const OUTCOMES = ['fail', 'unknown', 'warning', 'pass'] as const
+
+export type FactOutcome = (typeof OUTCOMES)[number]
+export type SignatureFact = { outcome: FactOutcome; title: string; detail: string | null }
+
+type Translate = TFunction<'verify'>
+type FormatDate = (time: string) => string
+
+const certificateOutcomes: Record<VerifiedSignature['certificateStatus'], FactOutcome> = {
+  valid: 'pass',
+  expired: 'fail',
+  revoked: 'fail',
+  unknown: 'warning',
+}
+
+function describeIntegrity(signature: VerifiedSignature, t: Translate): SignatureFact {
+  const { isIntact, modificationLevel } = signature
+  if (isIntact === false || modificationLevel === 'disallowed') {
+    return { outcome: 'fail', title: t('facts.changed'), detail: t('facts.changedDetail') }
+  }
+  if (isIntact === null) {
+    return {
+      outcome: 'unknown',
+      title: t('facts.integrityUnknown'),
+      detail: t('facts.integrityUnknownDetail'),
+    }
+  }
+  if (modificationLevel === 'form_values' || modificationLevel === 'annotations') {
+    return {
+      outcome: 'warning',
+      title: t('facts.signedContentIntact'),
+      detail: t(
+        modificationLevel === 'form_values' ? 'facts.formValuesAdded' : 'facts.annotationsAdded',
+      ),
+    }
+  }
+  return {
+    outcome: 'pass',
+    title: t('facts.unchanged'),
+    detail: t(modificationLevel === 'none' ? 'facts.nothingAdded' : 'facts.onlySignaturesAdded'),
+  }
+}
+
+function describeCertificate(
+  { certificateStatus, certificateNotBefore, certificateNotAfter }: VerifiedSignature,
+  t: Translate,
+  formatDate: FormatDate,
+): SignatureFact {
+  return {
+    outcome: certificateOutcomes[certificateStatus],
+    title: t(`facts.certificate.${certificateStatus}`),
+    detail:
+      certificateNotBefore && certificateNotAfter
+        ? t('facts.validityPeriod', {
+            from: formatDate(certificateNotBefore),
+            until: formatDate(certificateNotAfter),
+          })
+        : null,
+  }
+}
+
+function describeIssuer({ isTrusted, issuerName }: VerifiedSignature, t: Translate): SignatureFact {
+  return isTrusted
+    ? { outcome: 'pass', title: t('facts.trusted'), detail: issuerName }
+    : { outcome: 'warning', title: t('facts.untrusted'), detail: issuerName }
+}
+
+function describeTime(signature: VerifiedSignature, t: Translate): SignatureFact {
+  return signature.hasTimestamp
+    ? {
+        outcome: 'pass',
+        title: t('facts.timestamped'),
+        detail: signature.hasValidationData ? t('facts.longTerm') : null,
+      }
+    : {
+        outcome: 'warning',
+        title: t('facts.notTimestamped'),
+        detail: t('facts.notTimestampedDetail'),
+      }
+}
+
+/**
+ * Describes `signature` as facts about integrity, certificate, issuer and time, and returns the
+ * worst outcome of the first three: a signature without a timestamp can still be valid.
+ */
+export function describeSignature(
+  signature: VerifiedSignature,
+  t: Translate,
+  formatDate: FormatDate,
+): { outcome: FactOutcome; facts: SignatureFact[] } {
+  const decisiveFacts = [
+    describeIntegrity(signature, t),
+    describeCertificate(signature, t, formatDate),
+    describeIssuer(signature, t),
+  ]
+  const worstOutcome = OUTCOMES.find((outcome) =>
+    decisiveFacts.some((fact) => fact.outcome === outcome),
+  )
+  const timeFacts = signature.type === 'signature' ? [describeTime(signature, t)] : []
+  return { outcome: worstOutcome ?? 'unknown', facts: [...decisiveFacts, ...timeFacts] }
+}
