@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native'
 import { CalendarBlankIcon } from 'phosphor-react-native/src/icons/CalendarBlank'
-import { LockSimpleIcon } from 'phosphor-react-native/src/icons/LockSimple'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Pressable, useWindowDimensions, View } from 'react-native'
@@ -36,18 +35,9 @@ export function SummaryCard({ document }: { document: Document }): ReactElement 
         onPress={() => navigation.navigate('Read', { documentId: document.id })}
         className="flex-row gap-4 active:opacity-70"
       >
-        {isReadable ? (
-          <View aria-hidden className="pointer-events-none">
-            <PageThumbnail document={document} width={thumbnailWidth} />
-          </View>
-        ) : (
-          <View
-            className="items-center justify-center rounded-lg bg-surface-muted"
-            style={{ width: thumbnailWidth, height: thumbnailWidth * Math.SQRT2 }}
-          >
-            <Icon icon={LockSimpleIcon} color="foregroundMuted" size={28} />
-          </View>
-        )}
+        <View className="pointer-events-none">
+          <PageThumbnail document={document} width={thumbnailWidth} />
+        </View>
         <View className="flex-1 items-start gap-1.5">
           <DocumentStatusChip document={document} />
           <Text className="self-stretch font-semibold text-lg">{document.title}</Text>
