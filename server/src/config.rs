@@ -20,6 +20,23 @@ pub struct DatabaseConfig {
     pub master_key: MasterKey,
 }
 
+/// Where the certification authority publishes, and where it keeps its issuing key.
+#[derive(Clone, Args)]
+pub struct AuthorityConfig {
+    /// Address of the /pki routes in new certificates; plain HTTP suits more verifiers [default: PUBLIC_URL]
+    #[arg(long, env)]
+    pub pki_url: Option<Url>,
+    /// PKCS#11 library of the hardware security module that holds the issuing key
+    #[arg(long, env, requires_all = ["pkcs11_token_label", "pkcs11_pin"])]
+    pub pkcs11_module: Option<PathBuf>,
+    /// Label of the PKCS#11 token
+    #[arg(long, env, requires = "pkcs11_module")]
+    pub pkcs11_token_label: Option<String>,
+    /// User PIN of the PKCS#11 token
+    #[arg(long, env, hide_env_values = true, requires = "pkcs11_module")]
+    pub pkcs11_pin: Option<String>,
+}
+
 #[derive(Clone, Parser)]
 pub struct Config {
     #[command(flatten)]
@@ -30,6 +47,8 @@ pub struct Config {
     /// Address at which users reach this server; it goes into links, QR codes and certificates
     #[arg(long, env)]
     pub public_url: Url,
+    #[command(flatten)]
+    pub authority: AuthorityConfig,
     /// IP address to listen on
     #[arg(long, env, default_value = "127.0.0.1")]
     pub bind_address: IpAddr,

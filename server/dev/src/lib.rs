@@ -1,5 +1,6 @@
 //! Stand-ins, seed data and test logins for development and tests.
 
+pub mod authority;
 pub mod config;
 pub mod database;
 pub mod fakes;

@@ -1,10 +1,12 @@
 //! The development entry point: the production server, with stand-ins handed in.
 
+use absah_dev::authority::create_authority_if_missing;
 use absah_dev::config::{DevelopmentSettings, create_config};
 use absah_dev::database::create_database_if_missing;
 use absah_dev::fakes::Fakes;
 use absah_dev::routes::create_dev_routes;
 use absah_dev::seed::seed_database;
+use absah_pki::KeySizes;
 use absah_server::logging::init_text_logging;
 use absah_server::pdf_process::{CHILD_SUBCOMMAND, run_child};
 use absah_server::server::{bind_listener, run_server, shut_down_on_signal};
@@ -47,6 +49,7 @@ async fn serve(arguments: Arguments) -> anyhow::Result<()> {
     let fakes = Fakes::default();
     let dependencies = fakes.create_dependencies(&config)?;
     let state = AppState::open(config, dependencies).await?;
+    create_authority_if_missing(&state, KeySizes::PRODUCTION).await?;
     if !arguments.no_seed {
         seed_database(&state).await?;
     }

@@ -3,7 +3,7 @@
 use absah_pades::SignatureImage;
 use absah_server::db::sessions::unlock_session;
 use absah_server::db::users::{
-    find_user_by_contact, update_kyc_status, update_signature_image, update_staff_role,
+    find_user_by_contact, get_user, update_kyc_status, update_signature_image, update_staff_role,
 };
 use absah_server::domain::contact::{normalize_contact, normalize_email};
 use absah_server::domain::user::KycStatus;
@@ -11,8 +11,10 @@ use absah_server::error::{AppError, AppResult, CommonRefusal};
 use absah_server::localization::Locale;
 use absah_server::services::AppState;
 use absah_server::services::auth::{self, Caller, Client, IdentityInput, RegistrationInput};
+use absah_server::services::certificates::issue_certificate;
 use absah_server::services::contacts::attach_contact;
 use chrono::NaiveDate;
+use diesel_async::AsyncConnection;
 use serde::{Deserialize, Serialize};
 use uuid::Uuid;
 
@@ -88,6 +90,12 @@ pub async fn create_test_user(state: &AppState, user: &NewTestUser) -> AppResult
     }
     if user.is_verified {
         update_kyc_status(connection, session.user_id, KycStatus::Verified).await?;
+        let name = get_user(connection, session.user_id).await?.name;
+        connection
+            .transaction(async |connection| {
+                issue_certificate(connection, state, session.user_id, &name).await
+            })
+            .await?;
     }
     Ok(session)
 }

@@ -1,5 +1,6 @@
 //! The commands of the production binary.
 
+mod ca;
 mod master_key;
 mod serve;
 
@@ -19,6 +20,8 @@ pub struct Cli {
 pub enum Command {
     /// Migrate the database, then serve the API and run background jobs
     Serve(Box<serve::ServeArguments>),
+    /// Create, inspect and maintain the certification authority
+    Ca(Box<ca::CaArguments>),
     /// Protect all stored keys and files with a new master key; stop the servers first
     RotateMasterKey(master_key::RotateArguments),
     /// Print the OpenAPI document
@@ -30,6 +33,7 @@ pub enum Command {
 pub fn run_command(command: Command) -> anyhow::Result<()> {
     match command {
         Command::Serve(arguments) => block_on(serve::serve(*arguments)),
+        Command::Ca(arguments) => block_on(ca::run_ca_command(*arguments)),
         Command::RotateMasterKey(arguments) => block_on(master_key::rotate(arguments)),
         Command::ProcessPdf => run_child(),
         Command::Openapi => {

@@ -26,6 +26,12 @@ pub enum Job {
     },
     DeleteUnrecordedFiles,
     DeleteExpiredRows,
+    RenewAuthorityData,
+    ReportAuthorityExpiries,
+    ProcessExpiringCertificates,
+    NotifyCertificateRevoked {
+        certificate_id: Uuid,
+    },
 }
 
 impl Job {

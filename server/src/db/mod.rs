@@ -1,10 +1,13 @@
 //! PostgreSQL: the connection pool, migrations, and one module of queries per table group.
 
 pub mod accounts;
+pub mod certificates;
 mod connection;
 pub mod contacts;
 pub mod data_keys;
 pub mod files;
+pub mod issued_certificates;
+pub mod issuers;
 pub mod job_queue;
 pub mod live_events;
 mod migrations;

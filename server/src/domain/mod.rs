@@ -1,6 +1,7 @@
 //! Rules as pure functions over plain values: no database, clock or network.
 
 pub mod account;
+pub mod certificate;
 pub mod contact;
 pub mod input;
 pub mod otp;

@@ -2,12 +2,14 @@
 
 mod app;
 mod auth;
+pub mod certificates;
 mod error_response;
 pub mod extractors;
 mod health;
 mod live;
 pub mod multipart;
 mod openapi;
+mod pki;
 mod request_log;
 mod routes;
 mod web_export;

@@ -4,6 +4,8 @@ use utoipa_actix_web::service_config::ServiceConfig;
 
 pub fn configure_api(config: &mut ServiceConfig) {
     config.configure(super::auth::configure);
+    config.configure(super::certificates::configure);
     config.configure(super::health::configure);
     config.configure(super::live::configure);
+    config.configure(super::pki::configure);
 }

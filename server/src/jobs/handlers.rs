@@ -2,7 +2,7 @@
 
 use crate::db::job_queue::Job;
 use crate::error::AppResult;
-use crate::services::{AppState, cleanup, notices};
+use crate::services::{AppState, authority, certificates, cleanup, notices};
 
 /// An error makes apalis retry the job with backoff.
 pub async fn run_job(state: &AppState, job: Job) -> AppResult<()> {
@@ -12,6 +12,14 @@ pub async fn run_job(state: &AppState, job: Job) -> AppResult<()> {
         }
         Job::DeleteFile { file_id } => Ok(state.files.delete(file_id).await?),
         Job::DeleteUnrecordedFiles => cleanup::delete_unrecorded_files(state).await,
+        Job::RenewAuthorityData => authority::renew_authority_data(state).await,
+        Job::ReportAuthorityExpiries => authority::report_expiries(state).await,
+        Job::ProcessExpiringCertificates => {
+            certificates::process_expiring_certificates(state).await
+        }
+        Job::NotifyCertificateRevoked { certificate_id } => {
+            certificates::notify_certificate_revoked(state, certificate_id).await
+        }
         Job::DeleteExpiredRows => cleanup::delete_expired_rows(state).await,
     }
 }

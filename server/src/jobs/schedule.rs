@@ -12,6 +12,9 @@ use crate::services::AppState;
 const TICK_INTERVAL: Duration = Duration::from_secs(10);
 
 const PERIODIC_JOBS: &[(Job, TimeDelta)] = &[
+    (Job::RenewAuthorityData, TimeDelta::hours(1)),
+    (Job::ReportAuthorityExpiries, TimeDelta::days(1)),
+    (Job::ProcessExpiringCertificates, TimeDelta::hours(1)),
     (Job::DeleteExpiredRows, TimeDelta::hours(1)),
     (Job::DeleteUnrecordedFiles, TimeDelta::days(1)),
 ];

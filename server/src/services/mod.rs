@@ -1,6 +1,8 @@
 //! Use cases: one function, and one transaction, for each.
 
 pub mod auth;
+pub mod authority;
+pub mod certificates;
 pub mod cleanup;
 pub mod contacts;
 pub mod live_hub;

@@ -6,6 +6,7 @@ use chrono::{DateTime, SubsecRound, Utc};
 use object_store::ObjectStore;
 use tokio_util::sync::CancellationToken;
 
+use super::authority::AuthorityStore;
 use super::live_hub::LiveHub;
 use crate::clock::Clock;
 use crate::config::Config;
@@ -33,6 +34,7 @@ pub struct AppState {
     pub dependencies: Dependencies,
     pub database: Database,
     pub keyring: Arc<Keyring>,
+    pub authority: AuthorityStore,
     pub files: FileStore,
     pub cpu_pool: CpuPool,
     pub pdf_processor: PdfProcessor,
@@ -51,6 +53,13 @@ impl AppState {
         let cpu_pool = CpuPool::default();
         Ok(Arc::new(Self {
             database: Database::new(database_url, config.database_pool_size)?,
+            authority: AuthorityStore::open(
+                &config.authority,
+                &config.public_url,
+                keyring.clone(),
+                dependencies.clock.clone(),
+                cpu_pool.clone(),
+            )?,
             files: FileStore::new(
                 dependencies.object_store.clone(),
                 keyring.clone(),

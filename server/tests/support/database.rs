@@ -1,8 +1,10 @@
 use std::hash::{DefaultHasher, Hash, Hasher};
 
+use absah_dev::authority::create_authority_if_missing;
 use absah_dev::config::{DEFAULT_DATABASE_URL, DevelopmentSettings, create_config};
 use absah_dev::database::{connect_to_maintenance_database, replace_database_name};
 use absah_dev::fakes::Fakes;
+use absah_pki_testing::MINIMUM_KEY_SIZES;
 use absah_server::db::Connection;
 use absah_server::services::AppState;
 use diesel::dsl::sql;
@@ -105,5 +107,6 @@ async fn fill_template(database_url: Url) {
     };
     let config = create_config(&settings).unwrap();
     let dependencies = Fakes::default().create_dependencies(&config).unwrap();
-    AppState::open(config, dependencies).await.unwrap();
+    let state = AppState::open(config, dependencies).await.unwrap();
+    create_authority_if_missing(&state, MINIMUM_KEY_SIZES).await.unwrap();
 }

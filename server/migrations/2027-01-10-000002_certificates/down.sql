@@ -1,0 +1,1 @@
+DROP TABLE certificates, service_credentials, issued_certificates, crls, issuers, authority_revision;

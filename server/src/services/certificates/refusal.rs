@@ -1,0 +1,9 @@
+use crate::error::define_refusals;
+
+define_refusals! {
+    pub enum CertificateRefusal {
+        IdentityNotVerified => Forbidden,
+        CertificateExpired => Forbidden,
+        CertificateRevoked => Forbidden,
+    }
+}
