@@ -1,5 +1,7 @@
 //! Incremental updates (ISO 32000-2 §7.5.6). Earlier bytes of a file are never changed.
 
+#[cfg(test)]
+mod tests;
 mod xref;
 
 use lopdf::{Dictionary, Object, ObjectId, StringFormat};

@@ -1,0 +1,11 @@
+//! Tests of the public API on generated files. They need no outside tool.
+
+#![allow(clippy::unwrap_used)]
+
+#[path = "../support/mod.rs"]
+mod support;
+
+mod audit_certificate;
+mod normalization;
+mod signing;
+mod signing_failures;

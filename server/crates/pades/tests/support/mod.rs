@@ -1,0 +1,7 @@
+//! Fixtures that the integration and interop tests share.
+
+#![allow(dead_code, reason = "each test binary uses a different part")]
+
+pub mod audit;
+pub mod pdf;
+pub mod signing;
