@@ -87,7 +87,8 @@ impl TextLine {
 
     /// Returns the advance width in ems.
     pub fn get_width(&self) -> f64 {
-        self.runs.iter().map(TextRun::get_width).sum::<f32>().into()
+        // An empty `sum` is -0, and a length divided by it would be negative infinity.
+        self.runs.iter().fold(0.0, |width, run| width + f64::from(run.get_width()))
     }
 
     /// Returns the glyph outlines at `OUTLINE_UNITS_PER_EM`, with the baseline at y = 0.
@@ -236,6 +237,11 @@ mod tests {
     #[test]
     fn drops_invisible_characters_and_line_breaks() {
         assert_eq!(collect_run_texts("\u{2068}Budi\u{2069}\nSantoso\0"), ["Budi Santoso"]);
+    }
+
+    #[test]
+    fn empty_text_fits_any_width() {
+        assert_eq!(1.0 / TextLine::shape("", Typeface::Sans).get_width(), f64::INFINITY);
     }
 
     #[test]

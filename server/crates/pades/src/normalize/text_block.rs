@@ -13,6 +13,8 @@ use crate::{Error, Result};
 const DEFAULT_FONT_SIZE: f64 = 12.0;
 /// The distance between baselines, in ems.
 const LINE_HEIGHT: f64 = 1.2;
+/// How far letters reach below the baseline, in ems.
+const DESCENDER_DEPTH: f64 = 0.22;
 /// The factor by which text that overflows its box shrinks at each attempt.
 const SHRINK_FACTOR: f64 = 0.9;
 
@@ -82,6 +84,9 @@ impl<'a> Canvas<'a> {
 
     /// Draws `text` on one line, vertically centered in `area`.
     pub fn draw_line(&mut self, text: &str, area: [f64; 4], style: &TextStyle) -> Result<()> {
+        if text.is_empty() {
+            return Ok(());
+        }
         check_characters(text)?;
         let [left, bottom, right, top] = area;
         let form = self.text_forms.get_form(self.store, text);
@@ -89,7 +94,8 @@ impl<'a> Canvas<'a> {
         let automatic_size = (top - bottom) / LINE_HEIGHT;
         let font_size = style.font_size.unwrap_or(automatic_size).min(max_font_size);
         let x = left + style.alignment * (right - left - form.width * font_size);
-        let y = (bottom + top - CAP_HEIGHT * font_size) / 2.0;
+        let centered_baseline = (bottom + top - CAP_HEIGHT * font_size) / 2.0;
+        let y = centered_baseline.max(bottom + DESCENDER_DEPTH * font_size);
         self.set_fill_color(&style.color);
         form.draw(&mut self.content, x, y, font_size);
         Ok(())

@@ -19,8 +19,8 @@ const PUSH_BUTTON_FLAG: i64 = 1 << 16;
 const COMBO_FLAG: i64 = 1 << 17;
 const COMB_FLAG: i64 = 1 << 24;
 
-/// The gap between a field's border and its text.
-const TEXT_PADDING: f64 = 1.0;
+/// The gap between a field's left or right border and its text.
+const TEXT_PADDING: f64 = 2.0;
 
 /// Returns whether the `stored` appearance of a text or choice `widget` may not show its value.
 pub fn is_appearance_outdated(widget: Node, stored: Node, form: Node) -> bool {
@@ -57,8 +57,9 @@ pub fn paint_widget(
     if canvas.set_fill_color(&characteristics.get("BG").list_numbers()) {
         canvas.content.append(&bounding_box, "re f");
     }
-    let border_width = get_border_width(widget);
-    if border_width > 0.0 && canvas.set_stroke_color(&characteristics.get("BC").list_numbers()) {
+    let has_border = canvas.set_stroke_color(&characteristics.get("BC").list_numbers());
+    let border_width = if has_border { get_border_width(widget) } else { 0.0 };
+    if border_width > 0.0 {
         // The bounding box clips the outer half of the line.
         canvas.content.append(&[2.0 * border_width], "w");
         canvas.content.append(&bounding_box, "re S");
@@ -66,7 +67,9 @@ pub fn paint_widget(
 
     let get_attribute = |key| widget.get_inherited(key).to_option().unwrap_or(form.get(key));
     let style = TextStyle::parse(get_attribute("DA"), get_attribute("Q"));
-    let area = inset_area(bounding_box, border_width + TEXT_PADDING);
+    let [left, bottom, right, top] = inset_area(bounding_box, border_width);
+    let padding = TEXT_PADDING.min((right - left) / 4.0);
+    let area = [left + padding, bottom, right - padding, top];
     let flags = widget.get_inherited("Ff").to_integer();
     let value = get_displayed_value(widget);
     let cell_count = widget.get_inherited("MaxLen").to_integer();
@@ -78,7 +81,7 @@ pub fn paint_widget(
             let style = style.center();
             for (character, index) in value.chars().zip(0_u32..) {
                 let left = f64::from(index) * cell_width;
-                let cell = [left, area[1], left + cell_width, area[3]];
+                let cell = [left, bottom, left + cell_width, top];
                 canvas.draw_line(&character.to_string(), cell, &style)?;
             }
         }

@@ -89,6 +89,17 @@ fn overlong_paragraph_ends_inside_its_box() {
 }
 
 #[test]
+fn value_uses_the_height_of_a_low_field() {
+    let field = "<</Subtype/Widget/Rect[100 600 300 608]/FT/Tx/T(a)/V(Alice)/DA(/F 11 Tf)>>";
+    let file =
+        PagePdf { page_entries: "/Annots[5 0 R]", extra_objects: &[field], ..PagePdf::default() };
+
+    let [_, top, _, bottom] = compute_bounds(&find_ink(flatten_file("low-field", &file.build())));
+
+    assert!((bottom - top) * 842.0 > 4.5);
+}
+
+#[test]
 fn replaces_blank_appearance_of_filled_field() {
     let appearance = format_stream("/BBox[0 0 200 100]", "/Tx BMC\nEMC");
     let file =

@@ -17,8 +17,8 @@ use crate::rendering::{PageImage, Position, VISIBLE_DIFFERENCE, compute_bounds, 
 use crate::support::pdf::PagePdf;
 use crate::support::signing::{complete_file, create_request, get_signing_time, issue_signer};
 use crate::tools::{
-    count_qpdf_warnings, count_valid_pdfsig_signatures, extract_text, validate_with_pyhanko,
-    write_output_file,
+    collect_syntax_errors, count_qpdf_warnings, count_valid_pdfsig_signatures, extract_text,
+    validate_with_pyhanko, write_output_file,
 };
 
 const SIGNER_NAMES: [&str; 3] = ["Budi Santoso", "Siti Nur’aini", "Nguyễn Thị Ánh"];
@@ -187,6 +187,13 @@ fn qpdf_finds_no_fault_that_the_base_file_lacks() {
             [&file.base_path, &file.signed_path].map(|path| count_qpdf_warnings(path));
 
         assert!(signed_count <= base_count, "{}", file.name);
+    }
+}
+
+#[test]
+fn poppler_reads_every_page_without_error() {
+    for file in SIGNED_FILES.iter() {
+        assert_eq!(collect_syntax_errors(&file.signed_path), "", "{}", file.name);
     }
 }
 

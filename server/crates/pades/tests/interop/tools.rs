@@ -32,6 +32,12 @@ pub fn extract_text(path: &Path) -> String {
     String::from_utf8(output).unwrap().split_whitespace().collect::<Vec<_>>().join(" ")
 }
 
+/// Returns what Poppler objects to while it interprets the content of every page.
+pub fn collect_syntax_errors(path: &Path) -> String {
+    String::from_utf8_lossy(&run_command(Command::new("pdftotext").arg(path).arg("-")).stderr)
+        .into()
+}
+
 /// Counts the signatures that pdfsig finds intact. It does not verify document timestamps.
 pub fn count_valid_pdfsig_signatures(path: &Path) -> usize {
     let output = run_command(Command::new("pdfsig").args(["-no-ocsp", "-nocert"]).arg(path));
