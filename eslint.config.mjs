@@ -104,7 +104,7 @@ export default defineConfig([
     },
   },
   {
-    files: ['index*.tsx', 'src/*.{ts,tsx}'],
+    files: ['index*.tsx', 'src/*.{ts,tsx}', 'src/routes/**'],
     ignores: TEST_FILES,
     rules: restrictImports([DEVELOPMENT_IMPORTS]),
   },
@@ -116,5 +116,8 @@ export default defineConfig([
       'react-hooks/rules-of-hooks': 'off',
     },
   },
-  { files: ['**/*.config.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
+  {
+    files: ['**/*.config.js', 'scripts/*.js'],
+    languageOptions: { globals: { __dirname: 'readonly' } },
+  },
 ])

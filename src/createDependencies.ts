@@ -1,6 +1,6 @@
 import type { Adapters } from '@/adapters'
 import { createApiClient } from '@/api/client'
-import { createQueryClient } from '@/api/queryClient'
+import { createQueryClient, QUERY_ROOTS } from '@/api/queryClient'
 import { createQueryPersister } from '@/api/queryPersister'
 import { createI18n } from '@/core/localization'
 import type { Dependencies } from '@/dependencies'
@@ -23,21 +23,35 @@ export function createDependencies({ apiUrl, adapters }: Options): Dependencies 
     adapters.device.getLanguageCode(),
   )
   const connectionStore = createConnectionStore()
+  const queryClient = createQueryClient()
   const i18n = createI18n(preferenceStore.getState().locale)
   const dependencies: Dependencies = {
     adapters,
-    api: createApiClient({ baseUrl: apiUrl, adapters, connectionStore, i18n, sessionStore }),
+    api: createApiClient({
+      baseUrl: apiUrl,
+      adapters,
+      connectionStore,
+      i18n,
+      sessionStore,
+      onSessionLocked: () =>
+        void queryClient.invalidateQueries({ queryKey: [QUERY_ROOTS.session] }),
+    }),
     connectionStore,
     i18n,
     offlinePin: createOfflinePin(adapters.pinStorage, adapters.device.createUuid),
     preferenceStore,
-    queryClient: createQueryClient(),
+    queryClient,
     queryPersister: createQueryPersister(adapters.cacheStorage),
     sessionStore,
   }
 
   preferenceStore.subscribe(({ locale }, previous) => {
-    if (locale !== previous.locale) void i18n.changeLanguage(locale)
+    if (locale === previous.locale) return
+    void i18n.changeLanguage(locale)
+    // Responses hold text in the language that they were requested in.
+    void queryClient.invalidateQueries({
+      predicate: ({ queryKey }) => queryKey[0] !== QUERY_ROOTS.files,
+    })
   })
   sessionStore.subscribe(({ token }, previous) => {
     if (token !== previous.token) eraseUserData(dependencies)

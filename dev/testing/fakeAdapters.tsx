@@ -70,7 +70,10 @@ function createFakeFiles(api: FakeApi): jest.Mocked<Adapters['files']> {
 export function createFakeAdapters(api: FakeApi) {
   let uuidCount = 0
   return {
-    appState: createEventSource<AppVisibility>(),
+    appState: {
+      ...createEventSource<AppVisibility>(),
+      preventSnapshots: jest.fn().mockResolvedValue(undefined),
+    },
     biometrics: {
       getAvailability: jest.fn().mockResolvedValue('available'),
       authenticate: jest.fn().mockResolvedValue(true),

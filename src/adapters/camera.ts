@@ -1,5 +1,7 @@
 import type { ComponentType } from 'react'
 
+export const JPEG_QUALITY = 0.85
+
 /** `denied` can be asked again; `blocked` changes only in the system's settings. */
 export type CameraPermission = 'granted' | 'denied' | 'blocked'
 

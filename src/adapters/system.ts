@@ -7,6 +7,8 @@ export type AppVisibility = 'active' | 'inactive' | 'background'
 
 export interface AppStateAdapter {
   subscribe(listener: (visibility: AppVisibility) => void): Unsubscribe
+  /** Hides the app in the app switcher where drawing a cover in time is impossible. */
+  preventSnapshots(): Promise<void>
 }
 
 export interface ConnectivityAdapter {
@@ -35,6 +37,10 @@ export interface MailDraft {
   recipient: string
   subject: string
   body: string
+}
+
+export function createMailtoUrl({ recipient, subject, body }: MailDraft): string {
+  return `mailto:${recipient}?subject=${encodeURIComponent(subject)}&body=${encodeURIComponent(body)}`
 }
 
 export interface MailComposerAdapter {

@@ -55,6 +55,8 @@ interface ClientOptions {
   connectionStore: ConnectionStore
   i18n: i18n
   sessionStore: SessionStore
+  /** Called when the server refuses a request because it awaits the PIN. */
+  onSessionLocked: () => void
 }
 
 type PathParameters = Record<string, string | number>
@@ -72,7 +74,7 @@ function expandPath(template: string, parameters: PathParameters = {}): string {
 }
 
 export function createApiClient(clientOptions: ClientOptions): ApiClient {
-  const { baseUrl, adapters, connectionStore, i18n, sessionStore } = clientOptions
+  const { baseUrl, adapters, connectionStore, i18n, sessionStore, onSessionLocked } = clientOptions
 
   function getSessionHeaders(accountId?: string | null): Record<string, string> {
     const { token, activeAccountId } = sessionStore.getState()
@@ -118,6 +120,7 @@ export function createApiClient(clientOptions: ClientOptions): ApiClient {
       // A late refusal of an earlier token or account says nothing about the current one.
       const current = sessionStore.getState()
       if (error.status === 401 && current.token && current.token === sent.token) current.signOut()
+      if (error.code === 'session_locked') onSessionLocked()
       const isActiveAccount = (accountId ?? sent.activeAccountId) === current.activeAccountId
       if (error.code === 'account_access_denied' && isActiveAccount) {
         current.setActiveAccountId(null)
@@ -138,6 +141,7 @@ export function createApiClient(clientOptions: ClientOptions): ApiClient {
       params: options.query,
       data: options.body,
       signal: options.signal,
+      timeout: options.timeoutMs,
       ...config,
       headers: {
         ...config.headers,

@@ -32,6 +32,8 @@ type BodyOption<O> = O extends { requestBody: Json<infer Body> }
 
 export interface CommonOptions {
   signal?: AbortSignal
+  /** Replaces the 30 s timeout of a request that is not a transfer. */
+  timeoutMs?: number
   /** Replaces the active account in `X-Account-Id`. */
   accountId?: string | null
 }

@@ -1,11 +1,12 @@
 export const PIN_LENGTH = 6
 
-const TRIVIAL_SEQUENCES = ['01234567890', '09876543210']
+const RUNS = ['0123456789012345', '9876543210987654']
+const REPEATS = /^(\d\d)\1\1$|^(\d{3})\2$|^(\d)\3(\d)\4(\d)\5$/
 
 /**
- * Recognizes one repeated digit and consecutive digits, so that the user need not type such a PIN
- * twice before it is refused. The server has the complete rule.
+ * Recognizes a run (123456), a repeat (121212, 123123) and pairs (112233). The server refuses the
+ * same PINs; checking here spares the user from typing one twice.
  */
 export function isTrivialPin(pin: string): boolean {
-  return /^(\d)\1+$/.test(pin) || TRIVIAL_SEQUENCES.some((sequence) => sequence.includes(pin))
+  return REPEATS.test(pin) || RUNS.some((run) => run.includes(pin))
 }

@@ -31,7 +31,7 @@ export type RootStackParamList = {
   Invitation: { token: string }
 
   // Tracking
-  DocumentDetail: { documentId: string; accountId?: string }
+  DocumentDetail: { documentId: string }
   AuditTrail: { documentId: string }
   OrganisationMembers: { accountId: string }
 
@@ -51,7 +51,8 @@ export type RootStackParamList = {
   EnableBiometrics: undefined
   RevokeCertificate: undefined
   Contacts: undefined
-  AddContact: { invitationToken?: string } | undefined
+  /** `contact` is a known, unverified contact; `maskedContact` is the one that was invited. */
+  AddContact: { contact?: string; maskedContact?: string } | undefined
   Devices: undefined
   Privacy: undefined
   DeleteAccount: undefined

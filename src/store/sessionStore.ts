@@ -14,14 +14,16 @@ export interface PendingSignIn {
   sentAt: number
 }
 
+type OnboardingStep = 'identity_capture' | 'set_pin'
+
 interface PersistedSession {
   token: string | null
   /** Sent as `X-Account-Id`. Null until the Personal account is known, before Home shows. */
   activeAccountId: string | null
   /** When the PIN lockout ends, in milliseconds since the epoch. */
   signingLockedUntil: number | null
-  /** The user chose "Later" on Identity Capture during onboarding. */
-  isIdentityCapturePostponed: boolean
+  /** The user left Identity Capture during onboarding, with or without a check. */
+  hasLeftIdentityCapture: boolean
   pendingSignIn: PendingSignIn | null
   /** A link that opens once the user has signed in and unlocked. */
   pendingLink: AppLink | null
@@ -30,6 +32,8 @@ interface PersistedSession {
 export interface SessionState extends PersistedSession {
   /** The device shows Unlock. True at every cold start. */
   isAppLocked: boolean
+  /** Keeps a step that the server counts as finished on screen, for its result or its offer. */
+  onboardingStep: OnboardingStep | null
   signIn: (token: string) => void
   /** Forgets the session on this device, which also erases the cache, files and secrets. */
   signOut: () => void
@@ -37,7 +41,8 @@ export interface SessionState extends PersistedSession {
   setAppLocked: (isAppLocked: boolean) => void
   /** Starts the lockout countdown; null ends it. */
   setPinLockout: (remainingSeconds: number | null) => void
-  postponeIdentityCapture: () => void
+  openOnboardingStep: (step: OnboardingStep | null) => void
+  closeIdentityCapture: () => void
   setPendingSignIn: (pendingSignIn: PendingSignIn | null) => void
   setPendingLink: (pendingLink: AppLink | null) => void
 }
@@ -50,9 +55,10 @@ const SIGNED_OUT = {
   token: null,
   activeAccountId: null,
   signingLockedUntil: null,
-  isIdentityCapturePostponed: false,
+  hasLeftIdentityCapture: false,
+  onboardingStep: null,
   pendingSignIn: null,
-} satisfies Partial<PersistedSession>
+} satisfies Partial<SessionState>
 
 export function createSessionStore(secureStorage: KeyValueStorage): SessionStore {
   return createStore<SessionState>()(
@@ -69,7 +75,8 @@ export function createSessionStore(secureStorage: KeyValueStorage): SessionStore
           set({
             signingLockedUntil: remainingSeconds ? Date.now() + remainingSeconds * 1000 : null,
           }),
-        postponeIdentityCapture: () => set({ isIdentityCapturePostponed: true }),
+        openOnboardingStep: (onboardingStep) => set({ onboardingStep }),
+        closeIdentityCapture: () => set({ hasLeftIdentityCapture: true, onboardingStep: null }),
         setPendingSignIn: (pendingSignIn) => set({ pendingSignIn }),
         setPendingLink: (pendingLink) => set({ pendingLink }),
       }),
@@ -80,7 +87,7 @@ export function createSessionStore(secureStorage: KeyValueStorage): SessionStore
           token: state.token,
           activeAccountId: state.activeAccountId,
           signingLockedUntil: state.signingLockedUntil,
-          isIdentityCapturePostponed: state.isIdentityCapturePostponed,
+          hasLeftIdentityCapture: state.hasLeftIdentityCapture,
           pendingSignIn: state.pendingSignIn,
           pendingLink: state.pendingLink,
         }),

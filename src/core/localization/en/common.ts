@@ -11,7 +11,14 @@ export const common = {
   save: 'Save',
   you: 'You',
   tabs: { Documents: 'Documents', Verify: 'Verify', Support: 'Support', Profile: 'Profile' },
+  help: 'Help',
+  signOut: {
+    action: 'Sign out',
+    title: 'Sign out?',
+    message: 'The documents saved on this device are erased. They stay in your account.',
+  },
   errors: {
+    crashed: 'This screen could not be shown. Your documents are safe.',
     cancelled: 'Cancelled.',
     needs_connection: 'Needs connection',
     timeout: 'The server is taking too long. Try again.',

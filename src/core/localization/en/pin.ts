@@ -17,7 +17,7 @@ export const pin = {
     trivial: 'That PIN is easy to guess. Avoid repeated or consecutive digits.',
     startAgain: 'Choose a different PIN',
   },
-  setUp: { header: 'Set your PIN' },
+  change: { header: 'Change PIN', currentTitle: 'Enter your current PIN' },
   biometrics: {
     header: 'Biometrics',
     title: 'Unlock and sign faster',
@@ -32,7 +32,6 @@ export const pin = {
   },
   unlock: {
     title: 'Welcome back',
-    titleWithName: 'Welcome back, {{name}}',
     description: 'Enter your PIN to unlock Absah',
     newDeviceDescription: 'Enter your PIN to finish signing in',
     prompt: 'Unlock Absah',
@@ -46,8 +45,7 @@ export const pin = {
     description:
       'First we make sure that it is you. Your other devices are then signed out, and we notify all your contacts.',
     start: 'Start',
-    livenessTitle: 'Take a selfie',
-    livenessDescription: 'We compare it with the face that you verified when you registered.',
+    cannotReceiveCode: 'I cannot receive this code',
     checkingTitle: 'Checking your selfie',
     checkingDescription: 'This usually takes a few seconds.',
     staffTitle: 'Our team is checking',

@@ -11,7 +11,14 @@ export const common = {
   save: 'Simpan',
   you: 'Anda',
   tabs: { Documents: 'Dokumen', Verify: 'Verifikasi', Support: 'Bantuan', Profile: 'Profil' },
+  help: 'Bantuan',
+  signOut: {
+    action: 'Keluar',
+    title: 'Keluar dari akun?',
+    message: 'Dokumen yang tersimpan di perangkat ini dihapus. Semuanya tetap ada di akun Anda.',
+  },
   errors: {
+    crashed: 'Layar ini tidak dapat ditampilkan. Dokumen Anda aman.',
     cancelled: 'Dibatalkan.',
     needs_connection: 'Perlu koneksi',
     timeout: 'Server terlalu lama merespons. Coba lagi.',

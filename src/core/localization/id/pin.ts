@@ -17,7 +17,7 @@ export const pin = {
     trivial: 'PIN ini mudah ditebak. Hindari angka yang berulang atau berurutan.',
     startAgain: 'Pilih PIN lain',
   },
-  setUp: { header: 'Atur PIN' },
+  change: { header: 'Ubah PIN', currentTitle: 'Masukkan PIN saat ini' },
   biometrics: {
     header: 'Biometrik',
     title: 'Buka dan tanda tangani lebih cepat',
@@ -31,7 +31,6 @@ export const pin = {
   },
   unlock: {
     title: 'Selamat datang kembali',
-    titleWithName: 'Halo, {{name}}',
     description: 'Masukkan PIN untuk membuka Absah',
     newDeviceDescription: 'Masukkan PIN untuk menyelesaikan proses masuk',
     prompt: 'Buka Absah',
@@ -45,8 +44,7 @@ export const pin = {
     description:
       'Kami pastikan dulu bahwa ini Anda. Setelah itu perangkat lain dikeluarkan, dan semua kontak Anda kami beri tahu.',
     start: 'Mulai',
-    livenessTitle: 'Ambil swafoto',
-    livenessDescription: 'Kami mencocokkannya dengan wajah yang Anda verifikasi saat mendaftar.',
+    cannotReceiveCode: 'Saya tidak dapat menerima kode ini',
     checkingTitle: 'Memeriksa swafoto Anda',
     checkingDescription: 'Biasanya hanya perlu beberapa detik.',
     staffTitle: 'Tim kami sedang memeriksa',

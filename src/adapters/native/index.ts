@@ -1,0 +1,41 @@
+import type { Adapters } from '..'
+import { xhrNetwork } from '../network'
+import { nativeBiometrics } from './biometrics'
+import { nativeCamera } from './camera'
+import { nativeFiles } from './files'
+import { nativeLocation } from './location'
+import { NativePdfPage } from './NativePdfPage'
+import { nativeSharing } from './sharing'
+import { createEncryptedStorage, createPreferenceStorage, keychainStorage } from './storage'
+import {
+  nativeAppState,
+  nativeClipboard,
+  nativeConnectivity,
+  nativeDevice,
+  nativeHaptics,
+  nativeLinks,
+  nativeMailComposer,
+} from './system'
+
+export function createNativeAdapters(): Adapters {
+  return {
+    appState: nativeAppState,
+    biometrics: nativeBiometrics,
+    camera: nativeCamera,
+    clipboard: nativeClipboard,
+    connectivity: nativeConnectivity,
+    device: nativeDevice,
+    files: nativeFiles,
+    haptics: nativeHaptics,
+    links: nativeLinks,
+    location: nativeLocation,
+    mailComposer: nativeMailComposer,
+    network: xhrNetwork,
+    PdfPage: NativePdfPage,
+    sharing: nativeSharing,
+    secureStorage: keychainStorage,
+    pinStorage: keychainStorage,
+    cacheStorage: createEncryptedStorage(),
+    preferenceStorage: createPreferenceStorage(),
+  }
+}

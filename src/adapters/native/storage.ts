@@ -1,0 +1,52 @@
+import { getRandomValues } from 'expo-crypto'
+import * as SecureStore from 'expo-secure-store'
+import { createMMKV, deleteMMKV, type MMKV } from 'react-native-mmkv'
+
+import type { KeyValueStorage } from '../storage'
+
+const CACHE_ID = 'absah.cache'
+const CACHE_KEY_NAME = 'absah.cache-key'
+const CACHE_KEY_LENGTH = 32
+// MMKV takes the key as text of at most 32 bytes. 64 symbols give 192 bits without modulo bias.
+const CACHE_KEY_ALPHABET = 'ABCDEFGHIJKLMNOPQRSTUVWXYZabcdefghijklmnopqrstuvwxyz0123456789-_'
+
+// A request that finishes just after the screen locks still writes. No backup holds these entries.
+const KEYCHAIN_OPTIONS = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY }
+
+export const keychainStorage: KeyValueStorage = {
+  getItem: (key) => SecureStore.getItem(key, KEYCHAIN_OPTIONS) || null,
+  setItem: (key, value) => SecureStore.setItem(key, value, KEYCHAIN_OPTIONS),
+  // SecureStore deletes only asynchronously, which could erase a value written afterwards.
+  removeItem: (key) => SecureStore.setItem(key, '', KEYCHAIN_OPTIONS),
+}
+
+function wrapMmkv(mmkv: MMKV): KeyValueStorage {
+  return {
+    getItem: (key) => mmkv.getString(key) ?? null,
+    setItem: (key, value) => mmkv.set(key, value),
+    removeItem(key) {
+      mmkv.remove(key)
+      // MMKV appends, so the removed value stays in the file until it is trimmed.
+      mmkv.trim()
+    },
+  }
+}
+
+function createCacheKey(): string {
+  // A file restored from a backup was encrypted with a key that did not come with it.
+  deleteMMKV(CACHE_ID)
+  const bytes = getRandomValues(new Uint8Array(CACHE_KEY_LENGTH))
+  const key = Array.from(bytes, (byte) => CACHE_KEY_ALPHABET[byte % 64]).join('')
+  keychainStorage.setItem(CACHE_KEY_NAME, key)
+  return key
+}
+
+/** Opens the AES-256 cache, whose key is in the keychain. */
+export function createEncryptedStorage(): KeyValueStorage {
+  const encryptionKey = keychainStorage.getItem(CACHE_KEY_NAME) ?? createCacheKey()
+  return wrapMmkv(createMMKV({ id: CACHE_ID, encryptionKey, encryptionType: 'AES-256' }))
+}
+
+export function createPreferenceStorage(): KeyValueStorage {
+  return wrapMmkv(createMMKV({ id: 'absah.preferences' }))
+}

@@ -1,0 +1,1 @@
+export { IdentityCapture } from './IdentityCapture'

@@ -1,0 +1,25 @@
+export const registration = {
+  title: 'Data diri Anda',
+  description: 'Isi sesuai KTP Anda. Nama ini akan tercantum di sertifikat Anda.',
+  name: 'Nama lengkap',
+  nationalId: 'Nomor Induk Kependudukan (NIK)',
+  nationalIdHint: '16 digit di bagian atas KTP Anda.',
+  dob: 'Tanggal lahir',
+  dobPlaceholder: 'HH/BB/TTTT',
+  email: 'Alamat e-mail',
+  phone: 'Nomor ponsel',
+  confirmed: 'Terkonfirmasi dengan kode yang Anda masukkan.',
+  errors: {
+    name: 'Masukkan nama sesuai KTP Anda.',
+    nationalIdMissing: 'Masukkan 16 digit NIK Anda.',
+    nationalId: 'NIK terdiri dari 16 digit. Anda memasukkan {{digitCount}}.',
+    dob: 'Masukkan tanggal, bulan, dan tahun, misalnya 05/08/1990.',
+    email: 'Masukkan alamat e-mail seperti nama@example.com.',
+    phone: 'Masukkan nomor ponsel seperti 0812 3456 7890.',
+  },
+  edit: {
+    title: 'Perbaiki data Anda',
+    nationalIdHint: 'Sebelumnya {{maskedId}}. Ketik ulang ke-16 digitnya.',
+    saved: 'Data Anda tersimpan',
+  },
+}

@@ -1,0 +1,119 @@
+import { type ReactElement, useState } from 'react'
+import { useTranslation } from 'react-i18next'
+
+import { useSetMe } from '@/api/me'
+import { QUERY_ROOTS } from '@/api/queryClient'
+import type { OtpDelivery } from '@/api/types'
+import { CodeEntry } from '@/components/code-entry'
+import { PinEntry } from '@/components/pin-entry'
+import { useContactForm } from '@/components/useContactForm'
+import { formatContact } from '@/core/contact'
+import { ApiError, hasErrorCode } from '@/core/errors'
+import type { ScreenProps } from '@/core/routeTypes'
+import { useDependencies, useIsOnline } from '@/dependencies'
+import { Button, FormTextField, Screen, showToast, Text } from '@/ui'
+
+type Step =
+  | { name: 'contact' }
+  | { name: 'pin'; contact: string }
+  | { name: 'code'; contact: string; pin: string; delivery: OtpDelivery }
+
+function isContactRefusal(error: unknown): error is ApiError {
+  return (
+    hasErrorCode(error, 'contact_in_use', 'sms_unavailable') ||
+    (error instanceof ApiError && error.details.field === 'contact')
+  )
+}
+
+/** Adds a contact to the user, or verifies one from registration: address, PIN, then its code. */
+export function AddContactScreen({ navigation, route }: ScreenProps<'AddContact'>): ReactElement {
+  const { t } = useTranslation(['signIn', 'common'])
+  const { api, queryClient } = useDependencies()
+  const setMe = useSetMe()
+  const isOnline = useIsOnline()
+  const { contact: knownContact, maskedContact } = route.params ?? {}
+  const { control, handleSubmit, setError } = useContactForm(formatContact(knownContact ?? ''))
+  const [step, setStep] = useState<Step>(
+    knownContact ? { name: 'pin', contact: knownContact } : { name: 'contact' },
+  )
+  const title = t('addContact.header')
+  const submitContact = handleSubmit(({ contact }) => setStep({ name: 'pin', contact }))
+
+  function requestCode(contact: string, pin: string): Promise<OtpDelivery> {
+    return api.post('/me/contacts', { body: { contact, pin } })
+  }
+
+  async function submitPin(contact: string, pin: string): Promise<void> {
+    try {
+      setStep({ name: 'code', contact, pin, delivery: await requestCode(contact, pin) })
+    } catch (error) {
+      if (!isContactRefusal(error)) throw error
+      setError('contact', { message: error.message })
+      setStep({ name: 'contact' })
+    }
+  }
+
+  async function submitCode(contact: string, code: string): Promise<void> {
+    setMe(await api.post('/me/contacts/verify', { body: { contact, code } }))
+    showToast(t('addContact.added', { contact: formatContact(contact) }))
+    navigation.goBack()
+    // Documents that were sent to this contact are now the user's.
+    for (const root of [QUERY_ROOTS.accounts, QUERY_ROOTS.documents, QUERY_ROOTS.invitation]) {
+      void queryClient.invalidateQueries({ queryKey: [root] })
+    }
+  }
+
+  if (step.name !== 'contact') {
+    const { contact } = step
+    return (
+      <Screen
+        title={title}
+        onBack={knownContact ? navigation.goBack : () => setStep({ name: 'contact' })}
+      >
+        {step.name === 'pin' ? (
+          <PinEntry
+            description={t('addContact.pinDescription', { contact: formatContact(contact) })}
+            onSubmit={(pin) => submitPin(contact, pin)}
+          />
+        ) : (
+          <CodeEntry
+            delivery={step.delivery}
+            onSubmit={(code) => submitCode(contact, code)}
+            onResend={() => requestCode(contact, step.pin)}
+          />
+        )}
+      </Screen>
+    )
+  }
+
+  return (
+    <Screen
+      onBack={navigation.goBack}
+      largeTitle={title}
+      footer={
+        <Button
+          label={t('common:continue')}
+          disabledReason={isOnline ? null : t('common:needsConnection')}
+          onPress={() => void submitContact()}
+        />
+      }
+    >
+      <Text variant="bodyLarge" color="muted" className="-mt-1 mb-2">
+        {maskedContact
+          ? t('addContact.invitedDescription', { contact: maskedContact })
+          : t('addContact.description')}
+      </Text>
+      <FormTextField
+        control={control}
+        name="contact"
+        label={t('welcome.contactLabel')}
+        inputMode="email"
+        autoCapitalize="none"
+        autoCorrect={false}
+        autoFocus
+        enterKeyHint="next"
+        onSubmitEditing={() => void submitContact()}
+      />
+    </Screen>
+  )
+}
