@@ -9,6 +9,7 @@ use super::parser::parse_indirect_object;
 use crate::{Error, Result};
 
 /// An occurrence of `number generation obj`.
+#[derive(Clone, Copy, PartialEq)]
 pub(crate) struct ObjectHeader {
     pub offset: usize,
     pub number: u32,
@@ -19,22 +20,44 @@ fn trim_end(bytes: &[u8], predicate: impl Fn(u8) -> bool) -> &[u8] {
     &bytes[..bytes.iter().rposition(|&byte| !predicate(byte)).map_or(0, |index| index + 1)]
 }
 
-/// Splits off the integer that ends `bytes`, ignoring white space after it.
-fn split_last_integer(bytes: &[u8]) -> Option<(&[u8], u32)> {
-    let bytes = trim_end(bytes, is_whitespace);
-    let rest = trim_end(bytes, |byte| byte.is_ascii_digit());
-    Some((rest, parse_unsigned(&bytes[rest.len()..])?))
+fn trim_whitespace(bytes: &[u8]) -> &[u8] {
+    trim_end(bytes, is_whitespace)
+}
+
+fn trim_whitespace_and_comments(mut bytes: &[u8]) -> &[u8] {
+    loop {
+        let trimmed = trim_whitespace(bytes);
+        if memchr::memchr2(b'\r', b'\n', &bytes[trimmed.len()..]).is_none() {
+            return trimmed;
+        }
+        let line_start = memchr::memrchr2(b'\r', b'\n', trimmed).map_or(0, |index| index + 1);
+        match memchr::memchr(b'%', &trimmed[line_start..]) {
+            Some(column) => bytes = &trimmed[..line_start + column],
+            None => return trimmed,
+        }
+    }
+}
+
+/// Parses the two integers that end `bytes`. `trim` removes what may follow each of them.
+fn parse_header_backward(bytes: &[u8], trim: fn(&[u8]) -> &[u8]) -> Option<ObjectHeader> {
+    let split_last_integer = |bytes| {
+        let bytes = trim(bytes);
+        let rest = trim_end(bytes, |byte| byte.is_ascii_digit());
+        Some((rest, parse_unsigned::<u32>(&bytes[rest.len()..])?))
+    };
+    let (rest, _generation) = split_last_integer(bytes)?;
+    let (rest, number) = split_last_integer(rest)?;
+    Some(ObjectHeader { offset: rest.len(), number })
 }
 
 /// Finds every object header from `start` on, those in comments, strings and streams included.
-pub(crate) fn scan_object_headers(
-    bytes: &[u8],
-    start: usize,
-) -> impl Iterator<Item = ObjectHeader> {
-    memmem::find_iter(&bytes[start..], b"obj").filter_map(move |distance| {
-        let (rest, _generation) = split_last_integer(&bytes[..start + distance])?;
-        let (rest, number) = split_last_integer(rest)?;
-        Some(ObjectHeader { offset: rest.len(), number })
+/// Some viewers skip comments within a header and others do not, so it reports both readings.
+pub(crate) fn scan_object_headers(bytes: &[u8], start: usize) -> impl Iterator<Item = ObjectHeader> {
+    memmem::find_iter(&bytes[start..], b"obj").flat_map(move |distance| {
+        let preceding = &bytes[..start + distance];
+        let with_comments = parse_header_backward(preceding, trim_whitespace_and_comments);
+        let plain = parse_header_backward(preceding, trim_whitespace);
+        with_comments.filter(|&header| Some(header) != plain).into_iter().chain(plain)
     })
 }
 

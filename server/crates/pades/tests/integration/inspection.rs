@@ -8,7 +8,7 @@ use absah_pades::{
 use absah_pki::TrustStore;
 use lopdf::{Document, EncryptionState, EncryptionVersion, Permissions};
 
-use crate::raw_revision::{RawRevision, create_blank_pages, create_page_revision, find_last, format_page};
+use crate::support::raw_revision::{RawRevision, create_blank_pages, create_page_revision, find_last, format_page};
 use crate::validation::fixtures::*;
 
 fn encrypt_file(user_password: &str) -> Vec<u8> {

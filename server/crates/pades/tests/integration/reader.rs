@@ -8,7 +8,7 @@ use flate2::Compression;
 use flate2::write::ZlibEncoder;
 use lopdf::{Object, StringFormat, dictionary};
 
-use crate::raw_revision::{RawRevision, create_compressed_file, create_page_revision, find_last, format_page};
+use crate::support::raw_revision::{RawRevision, create_compressed_file, create_page_revision, find_last, format_page};
 
 /// Parses `syntax` as the body of an indirect object.
 pub fn parse_object(syntax: impl AsRef<[u8]>) -> Result<Object> {

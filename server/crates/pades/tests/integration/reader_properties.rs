@@ -11,7 +11,7 @@ use proptest::prelude::*;
 use proptest::sample::{Index, select};
 use proptest::test_runner::RngSeed;
 
-use crate::raw_revision::{RawRevision, create_compressed_file, find_last};
+use crate::support::raw_revision::{RawRevision, create_compressed_file, find_last};
 use crate::reader::parse_object;
 use crate::validation::fixtures::{create_completed_file, get_signing_time};
 

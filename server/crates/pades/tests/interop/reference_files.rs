@@ -1,20 +1,14 @@
 //! The upload result and the validation of every reference file.
 
-use std::path::PathBuf;
-
 use absah_pades::validation::{Integrity, ModificationLevel, SignatureValidation, Validation, Verdict, validate};
 use absah_pades::{Refusal, inspect_upload};
 use absah_pki::TrustStore;
 use chrono::{DateTime, NaiveDateTime, Utc};
 use serde_json::Value;
 
-struct ReferenceFile {
-    name: String,
-    bytes: Vec<u8>,
-    manifest: Value,
-}
+use crate::corpus::{CorpusFile, read_corpus};
 
-impl ReferenceFile {
+impl CorpusFile {
     fn has_trait(&self, name: &str) -> bool {
         self.manifest["traits"].as_array().unwrap().contains(&name.into())
     }
@@ -32,25 +26,12 @@ impl ReferenceFile {
     }
 }
 
-fn load_files(corpus: &str) -> Vec<ReferenceFile> {
-    let root = std::env::var_os("ABSAH_REFERENCE_DIRECTORY").expect("ABSAH_REFERENCE_DIRECTORY is set");
-    let directory = PathBuf::from(root).join("corpus").join(corpus);
-    let manifest: Value = serde_json::from_slice(&std::fs::read(directory.join("manifest.json")).unwrap()).unwrap();
-    let entries = manifest["files"].as_array().unwrap();
-    assert!(!entries.is_empty());
-    let load_file = |entry: &Value| {
-        let name = entry["file"].as_str().unwrap().to_owned();
-        ReferenceFile { bytes: std::fs::read(directory.join(&name)).unwrap(), name, manifest: entry.clone() }
-    };
-    entries.iter().map(load_file).collect()
-}
-
 /// Lists the signing times that either validator read. pdfsig prints 1970 when there is none.
 fn list_expected_times(expected: &Value) -> Vec<DateTime<Utc>> {
     let pdfsig_time = expected["pdfsig"]["signing_time_utc"]
         .as_str()
         .map(|text| NaiveDateTime::parse_from_str(text, "%b %d %Y %H:%M:%S").unwrap().and_utc());
-    let pyhanko_times = ["signing_time", "timestamp_time"]
+    let pyhanko_times = ["signing_time", "signature_timestamp_time"]
         .into_iter()
         .filter_map(|key| expected["pyhanko"][key].as_str())
         .map(|text| DateTime::parse_from_rfc3339(text).unwrap().to_utc());
@@ -59,7 +40,7 @@ fn list_expected_times(expected: &Value) -> Vec<DateTime<Utc>> {
 
 #[test]
 fn unsigned_files_get_the_manifests_upload_result() {
-    for file in load_files("unsigned") {
+    for file in read_corpus("unsigned") {
         let expected = match file.manifest["expected_upload_result"].as_str().unwrap() {
             "accept" => Ok(file.manifest["page_count"].as_u64().unwrap() as usize),
             "reject-page-count" => Err(Refusal::TooManyPages { max_page_count: 100 }),
@@ -76,14 +57,14 @@ fn unsigned_files_get_the_manifests_upload_result() {
 
 #[test]
 fn unsigned_files_validate_as_unsigned() {
-    for file in load_files("unsigned").iter().filter(|file| file.manifest["encrypted"] == false) {
+    for file in read_corpus("unsigned").iter().filter(|file| file.manifest["encrypted"] == false) {
         assert_eq!(file.validate().get_verdict(), Verdict::Unsigned, "{}", file.name);
     }
 }
 
 #[test]
 fn signed_files_are_kept_unless_certified_locked_or_tampered() {
-    for file in load_files("signed") {
+    for file in read_corpus("signed") {
         let expected = if file.has_trait("signed-bytes-altered") {
             Err(Refusal::Tampered)
         } else if ["docmdp-p1", "docmdp-p2", "docmdp-p3"].iter().any(|name| file.has_trait(name)) {
@@ -102,7 +83,7 @@ fn signed_files_are_kept_unless_certified_locked_or_tampered() {
 
 #[test]
 fn signature_is_intact_when_either_validator_says_so() {
-    for file in load_files("signed") {
+    for file in read_corpus("signed") {
         for (actual, expected) in file.list_signatures() {
             let is_intact = expected["pdfsig"]["intact"] == true || expected["pyhanko"]["intact"] == true;
 
@@ -114,7 +95,7 @@ fn signature_is_intact_when_either_validator_says_so() {
 
 #[test]
 fn signer_name_matches_the_certificate() {
-    for file in load_files("signed") {
+    for file in read_corpus("signed") {
         for (actual, expected) in file.list_signatures() {
             let name = actual.signer.unwrap().name;
 
@@ -125,7 +106,7 @@ fn signer_name_matches_the_certificate() {
 
 #[test]
 fn signing_time_matches_a_validator() {
-    for file in load_files("signed") {
+    for file in read_corpus("signed") {
         for (actual, expected) in file.list_signatures() {
             let times: Vec<_> = list_expected_times(expected).iter().map(DateTime::timestamp).collect();
 
@@ -138,7 +119,7 @@ fn signing_time_matches_a_validator() {
 
 #[test]
 fn only_the_file_with_a_changed_byte_is_tampered() {
-    for file in load_files("signed") {
+    for file in read_corpus("signed") {
         let validation = file.validate();
 
         let is_tampered = validation.get_verdict() == Verdict::Tampered;
@@ -157,7 +138,7 @@ fn reports_exactly_the_edits_after_signing() {
         // The manifest lists no edit, but four updates fill fields between the two signatures.
         ("itext-certified-p2-then-approval.pdf", ModificationLevel::FormValues),
     ];
-    let files = load_files("signed");
+    let files = read_corpus("signed");
 
     let mut edits: Vec<_> = (files.iter())
         .map(|file| (file.name.as_str(), file.validate().signatures[0].modification_level))

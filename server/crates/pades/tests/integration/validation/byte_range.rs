@@ -3,7 +3,7 @@
 use absah_pades::validation::{Integrity, UnsupportedReason, Verdict};
 
 use super::fixtures::*;
-use crate::raw_revision::find_last;
+use crate::support::raw_revision::find_last;
 
 /// Replaces the four numbers of the last `/ByteRange` in place.
 fn edit_byte_range(mut file: Vec<u8>, edit: impl FnOnce(&mut [usize])) -> Vec<u8> {

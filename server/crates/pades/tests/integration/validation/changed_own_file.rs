@@ -5,11 +5,11 @@ use absah_pades::validation::{ModificationLevel, Verdict, validate};
 use absah_pki_testing::TestAuthority;
 
 use super::fixtures::*;
-use crate::raw_revision::{RawRevision, find_last, format_page};
+use crate::support::raw_revision::{RawRevision, find_last, format_page};
 
-const FIRST_DATE: &str = "Absah_Budi_2_date";
+const FIRST_DATE: &str = "Absah_Budi_3_date";
 const FIRST_SIGNATURE: &str = "Absah_Budi_1_signature";
-const SECOND_DATE: &str = "Absah_Siti_2_date";
+const SECOND_DATE: &str = "Absah_Siti_3_date";
 const SECOND_SIGNATURE: &str = "Absah_Siti_1_signature";
 
 fn override_field(file: &[u8], name: &str, entries: &str) -> RawRevision {

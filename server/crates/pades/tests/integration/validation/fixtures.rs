@@ -2,26 +2,14 @@
 
 use absah_pades::reader::Reader;
 use absah_pades::validation::{Validation, Verdict, validate};
-use absah_pades::{
-    Field, FieldType, Placement, SignatureImage, SignatureRequest, SignerFields, Stamp,
-    add_document_timestamp, create_fields, sign_fields,
-};
-use absah_pki::{DocumentSigner, RevocationStatus};
+use absah_pki::RevocationStatus;
 use absah_pki_testing::TestAuthority;
-use chrono::{DateTime, TimeZone, Utc};
+use chrono::{DateTime, Utc};
 use lopdf::Dictionary;
 
-use crate::raw_revision::{RawRevision, create_page_revision, format_page};
-
-pub const SIGNER_NAMES: [&str; 2] = ["Budi", "Siti"];
-
-pub fn get_signing_time() -> DateTime<Utc> {
-    Utc.with_ymd_and_hms(2027, 1, 10, 9, 0, 0).unwrap()
-}
-
-pub fn issue_signer(name: &str) -> DocumentSigner {
-    TestAuthority::get_shared().issue_signer(name, get_signing_time())
-}
+use crate::support::raw_revision::{RawRevision, create_page_revision, format_page};
+use crate::support::signing::{complete_file, send_file, sign_as};
+pub use crate::support::signing::{get_signing_time, issue_signer};
 
 pub fn validate_at(file: &[u8], now: DateTime<Utc>) -> Validation {
     validate(file, &TestAuthority::get_shared().trust_store(), now).unwrap()
@@ -41,49 +29,27 @@ pub fn get_verdict(file: &[u8]) -> Verdict {
     validate_unrevoked(file).get_verdict()
 }
 
-/// Gives each of `SIGNER_NAMES` a signature box and a date box.
-pub fn send_file(mut file: Vec<u8>) -> Vec<u8> {
-    let create_field = |field_type, x, y| Field {
-        field_type,
-        placement: Placement { page_number: 1, x, y, width: 0.3, height: 0.1 },
-    };
-    let signers = SIGNER_NAMES.into_iter().zip([0.1, 0.6]).map(|(name, x)| SignerFields {
-        signer_id: name.to_owned(),
-        fields: vec![create_field(FieldType::Signature, x, 0.4), create_field(FieldType::Date, x, 0.5)],
-    });
-    create_fields(&mut file, &signers.collect::<Vec<_>>()).unwrap();
+/// Sends `file` to Budi and Siti, and has Budi sign.
+fn sign_as_first(file: Vec<u8>) -> Vec<u8> {
+    let mut file = send_file(file, &["Budi", "Siti"]);
+    sign_as(&mut file, "Budi", "Budi");
     file
 }
 
-pub fn sign_as(mut file: Vec<u8>, name: &str) -> Vec<u8> {
-    let image = SignatureImage::from_strokes(&[vec![[0.0, 0.0], [90.0, 40.0], [180.0, 0.0]]]).unwrap();
-    let stamp = Stamp {
-        image: &image,
-        label: "Signed electronically",
-        signer_name: name,
-        time_text: "10 Jan 2027 16:00 WIB",
-        date_text: "10 January 2027",
-        status_url: "https://absah.example/status/1",
-    };
-    let request = SignatureRequest { signer_id: name, signed_at: get_signing_time(), stamp };
-    sign_fields(&mut file, &request, &issue_signer(name)).unwrap();
-    file
-}
-
-/// Sends `file` to both signers, has them sign, and adds the document timestamp.
-pub fn complete_file(file: Vec<u8>) -> Vec<u8> {
-    let mut file = SIGNER_NAMES.into_iter().fold(send_file(file), sign_as);
-    let authority = TestAuthority::get_shared().timestamp_authority();
-    add_document_timestamp(&mut file, get_signing_time(), authority).unwrap();
+/// Sends `file` to Budi and Siti, has both sign, and adds the document timestamp.
+pub fn run_workflow(file: Vec<u8>) -> Vec<u8> {
+    let mut file = sign_as_first(file);
+    sign_as(&mut file, "Siti", "Siti");
+    complete_file(&mut file, get_signing_time());
     file
 }
 
 pub fn create_completed_file() -> Vec<u8> {
-    complete_file(create_page_revision().create_file())
+    run_workflow(create_page_revision().create_file())
 }
 
 pub fn create_half_signed_file() -> Vec<u8> {
-    sign_as(send_file(create_page_revision().create_file()), "Budi")
+    sign_as_first(create_page_revision().create_file())
 }
 
 pub fn find_field_number(file: &[u8], name: &str) -> u32 {

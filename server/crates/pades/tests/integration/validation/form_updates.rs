@@ -3,7 +3,7 @@
 use absah_pades::validation::{ModificationLevel, Verdict};
 
 use super::fixtures::*;
-use crate::raw_revision::RawRevision;
+use crate::support::raw_revision::RawRevision;
 
 const COMMENT: &str = "<< /Subtype /Text /Rect [0 0 20 20] /Contents (Comment) >>";
 

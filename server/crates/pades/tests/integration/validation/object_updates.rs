@@ -3,7 +3,7 @@
 use absah_pades::validation::{UnsupportedReason, Verdict};
 
 use super::fixtures::*;
-use crate::raw_revision::{OBJECT_STREAM_NUMBER, RawRevision, create_compressed_file, create_page_revision, find_last, format_page};
+use crate::support::raw_revision::{OBJECT_STREAM_NUMBER, RawRevision, create_compressed_file, create_page_revision, find_last, format_page};
 
 const OTHER_CONTENT: &str = "4 0 obj << /Length 0 >> stream\n\nendstream endobj\n";
 
@@ -196,7 +196,7 @@ fn rejects_an_update_that_cuts_the_signed_revision_out_of_the_chain() {
 
 #[test]
 fn rejects_a_replaced_object_stream() {
-    let file = complete_file(create_compressed_file());
+    let file = run_workflow(create_compressed_file());
     assert_eq!(get_verdict(&file), Verdict::Valid);
 
     let update = RawRevision::default().with_free_entry(OBJECT_STREAM_NUMBER);

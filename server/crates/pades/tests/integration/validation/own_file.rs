@@ -5,7 +5,8 @@ use absah_pki::TrustStore;
 use chrono::TimeDelta;
 
 use super::fixtures::*;
-use crate::raw_revision::create_page_revision;
+use crate::support::raw_revision::create_page_revision;
+use crate::support::signing::send_file;
 
 #[test]
 fn completed_file_is_valid_from_its_embedded_data_alone() {
@@ -50,7 +51,7 @@ fn file_with_an_empty_signature_field_is_incomplete() {
 
 #[test]
 fn sent_file_is_unsigned() {
-    assert_eq!(get_verdict(&send_file(create_page_revision().create_file())), Verdict::Unsigned);
+    assert_eq!(get_verdict(&send_file(create_page_revision().create_file(), &["Budi"])), Verdict::Unsigned);
 }
 
 #[test]
@@ -65,7 +66,7 @@ fn file_from_an_unknown_issuer_is_untrusted_but_intact() {
 
 #[test]
 fn countersigned_file_of_another_provider_is_valid() {
-    let validation = validate_unrevoked(&complete_file(create_signed_form()));
+    let validation = validate_unrevoked(&run_workflow(create_signed_form()));
 
     assert_eq!(validation.get_verdict(), Verdict::Valid, "{validation:#?}");
 }

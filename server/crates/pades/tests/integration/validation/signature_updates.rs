@@ -3,7 +3,7 @@
 use absah_pades::validation::Verdict;
 
 use super::fixtures::*;
-use crate::raw_revision::RawRevision;
+use crate::support::raw_revision::RawRevision;
 
 const STAMP: &str = "/Rect [300 80 420 160] /AP << /N 8 0 R >>";
 const INVISIBLE: &str = "/Rect [0 0 0 0]";
