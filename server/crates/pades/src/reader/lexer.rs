@@ -31,6 +31,13 @@ pub(crate) fn parse_unsigned<T: FromStr>(token: &[u8]) -> Option<T> {
     str::from_utf8(token).ok()?.parse().ok()
 }
 
+/// Decodes `bytes` if they are one hexadecimal string, with its angle brackets, and nothing else.
+pub(crate) fn parse_hex_string(bytes: &[u8]) -> Option<Vec<u8>> {
+    let budget = Budget::default();
+    let mut lexer = Lexer::new(bytes.strip_prefix(b"<")?, 0, &budget);
+    lexer.read_hex_string().ok().filter(|_| lexer.remaining_bytes().is_empty())
+}
+
 /// A cursor that charges every byte that it passes to a budget.
 pub(crate) struct Lexer<'a> {
     bytes: &'a [u8],

@@ -23,7 +23,7 @@ use lopdf::{Object, ObjectId};
 use self::budget::Budget;
 pub use self::fields::FormField;
 use self::lexer::Lexer;
-pub(crate) use self::lexer::is_whitespace;
+pub(crate) use self::lexer::{is_whitespace, parse_hex_string};
 use self::object_stream::ObjectStream;
 pub use self::pages::Page;
 pub use self::revision::Revision;

@@ -78,15 +78,15 @@ pub(crate) fn has_encrypt_key(bytes: &[u8]) -> bool {
         .any(|offset| bytes.get(offset + KEY.len()).is_some_and(|&byte| !is_regular(byte)))
 }
 
-/// Parses each well-formed object whose source holds `key`, without any cross-reference section.
-pub(crate) fn scan_objects_with_key(bytes: &[u8], key: &[u8]) -> Result<Vec<Object>> {
-    let mut key_offsets = memmem::find_iter(bytes, key).peekable();
+/// Parses each well-formed object from `start` on whose source holds `key`, listed or not.
+pub(crate) fn scan_objects_with_key(bytes: &[u8], start: usize, key: &[u8]) -> Result<Vec<Object>> {
+    let mut key_offsets = memmem::find_iter(&bytes[start..], key).map(|distance| start + distance).peekable();
     if key_offsets.peek().is_none() {
         return Ok(Vec::new());
     }
     let budget = Budget::default();
     let header_offsets: Vec<_> =
-        scan_object_headers(bytes, 0).map(|header| header.offset).collect();
+        scan_object_headers(bytes, start).map(|header| header.offset).collect();
     let mut object_offsets: Vec<_> = key_offsets
         .filter_map(|key_offset| {
             header_offsets[..header_offsets.partition_point(|&offset| offset < key_offset)].last()

@@ -5,7 +5,7 @@ use std::collections::HashMap;
 use absah_pki::DigestAlgorithm;
 use aws_lc_rs::digest::{Context, Digest};
 
-use crate::reader::{Revision, is_whitespace};
+use crate::reader::{Revision, is_whitespace, parse_hex_string};
 
 /// A `/ByteRange` that covers the file from byte 0 to `end`, except for its `/Contents` string.
 #[derive(Clone, Copy, Debug, PartialEq, Eq, PartialOrd, Ord)]
@@ -25,10 +25,7 @@ impl ByteRange {
     pub fn parse(values: &[usize], contents: &[u8], bytes: &[u8]) -> Option<Self> {
         let &[0, gap_start, gap_end, length] = values else { return None };
         let declared_end = gap_end.checked_add(length).filter(|&end| end <= bytes.len() + 1)?;
-        let [b'<', digits @ .., b'>'] = bytes.get(gap_start..gap_end)? else { return None };
-        let mut decoded = vec![0; contents.len()];
-        hex::decode_to_slice(digits, &mut decoded).ok()?;
-        (decoded == contents).then_some(Self {
+        (parse_hex_string(bytes.get(gap_start..gap_end)?)? == contents).then_some(Self {
             gap_start,
             gap_end,
             end: declared_end.min(bytes.len()),

@@ -62,14 +62,14 @@ pub(crate) fn validate_file(
         }
         Ok(_) => {
             // A dictionary whose range no longer fits is debris from flattening a signed file.
-            let mut signatures = scan_signatures(bytes)?;
+            let mut signatures = scan_signatures(bytes, 0)?;
             signatures.retain(|signature| signature.byte_range.is_some());
             (signatures, "no form field leads to the signature".to_owned())
         }
         Err(Error::Malformed(_)) if reader.is_err() && has_encrypt_key(bytes) => {
             return Err(Error::Encrypted);
         }
-        Err(Error::Malformed(message)) => (scan_signatures(bytes)?, message),
+        Err(Error::Malformed(message)) => (scan_signatures(bytes, 0)?, message),
         Err(error) => return Err(error),
     };
     Ok((validate_scanned_signatures(bytes, &signatures, diagnostic, trust_store, now)?, Vec::new()))

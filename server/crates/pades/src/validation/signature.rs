@@ -125,10 +125,10 @@ fn read_field_signature<'r>(
     })
 }
 
-/// Lists the signature dictionaries in `bytes` without reading its cross-reference sections.
-pub(crate) fn scan_signatures(bytes: &[u8]) -> Result<Vec<SignatureDictionary>> {
+/// Lists the signature dictionaries from offset `start` on, without reading cross-reference sections.
+pub(crate) fn scan_signatures(bytes: &[u8], start: usize) -> Result<Vec<SignatureDictionary>> {
     let mut signatures = Vec::new();
-    for object in scan_objects_with_key(bytes, b"/ByteRange")? {
+    for object in scan_objects_with_key(bytes, start, b"/ByteRange")? {
         let Object::Dictionary(dictionary) = &object else { continue };
         let dictionary = get_entry(dictionary, b"V").as_dict().unwrap_or(dictionary);
         if dictionary.has(b"ByteRange") && !is_usage_rights_signature(dictionary) {
@@ -137,6 +137,16 @@ pub(crate) fn scan_signatures(bytes: &[u8]) -> Result<Vec<SignatureDictionary>> 
         }
     }
     Ok(signatures)
+}
+
+/// Returns whether the update `view` holds a signature dictionary that was made to cover it.
+pub(crate) fn is_update_signed(view: View) -> Result<bool> {
+    let reader = view.reader();
+    let start = reader.revisions()[view.revision_index() - 1].end;
+    // The range may include an end-of-line marker after `%%EOF`.
+    let bytes = &reader.bytes()[..reader.bytes().len().min(view.revision().end + 2)];
+    let mut ranges = scan_signatures(bytes, start)?.into_iter().filter_map(|signature| signature.byte_range);
+    Ok(ranges.any(|range| range.ends_with_revision(view.revision(), bytes)))
 }
 
 /// Such a signature enables viewer features, and is nobody's approval (§12.8.2.3).

@@ -84,8 +84,11 @@ proptest! {
     #[test]
     fn changing_any_signed_byte_is_never_valid(index: Index, mask in 1..=255_u8) {
         let mut file = COMPLETED_FILE.clone();
-        // The last signature, the document timestamp, covers all that precedes its dictionary.
-        let offset = index.index(find_last(&file, "ETSI.RFC3161"));
+        // The document timestamp covers all but its own `/Contents` string.
+        let gap_start = find_last(&file, "/Contents<") + "/Contents".len();
+        let gap_length = file[gap_start..].iter().position(|&byte| byte == b'>').unwrap() + 1;
+        let signed_index = index.index(file.len() - gap_length);
+        let offset = if signed_index < gap_start { signed_index } else { signed_index + gap_length };
 
         file[offset] ^= mask;
 

@@ -26,7 +26,8 @@ impl CorpusFile {
     }
 }
 
-/// Lists the signing times that either validator read. pdfsig prints 1970 when there is none.
+/// Lists the signing times that either validator read. pdfsig prints 1970 when there is none,
+/// and pyHanko omits the zone when the file does.
 fn list_expected_times(expected: &Value) -> Vec<DateTime<Utc>> {
     let pdfsig_time = expected["pdfsig"]["signing_time_utc"]
         .as_str()
@@ -34,7 +35,7 @@ fn list_expected_times(expected: &Value) -> Vec<DateTime<Utc>> {
     let pyhanko_times = ["signing_time", "signature_timestamp_time"]
         .into_iter()
         .filter_map(|key| expected["pyhanko"][key].as_str())
-        .map(|text| DateTime::parse_from_rfc3339(text).unwrap().to_utc());
+        .map(|text| text.parse().or_else(|_| format!("{text}Z").parse::<DateTime<Utc>>()).unwrap());
     pyhanko_times.chain(pdfsig_time).filter(|time| time.timestamp() > 0).collect()
 }
 

@@ -6,11 +6,13 @@ use aws_lc_rs::digest::{Context, SHA256};
 use chrono::{DateTime, Utc};
 
 const BYTE_RANGE_PLACEHOLDER: &str = "[0 0000000000 0000000000 0000000000]";
+/// Tests can use any lower object number without setting `/Size`.
+const MIN_SIZE: u32 = 1000;
 const CONTENTS_SIZE_BYTES: usize = 12_000;
 
 type SignDigest = Box<dyn Fn(&[u8; 32]) -> Vec<u8>>;
 
-/// Objects and a cross-reference table. `/Size` is 1000, and the catalog of a new file is object 1.
+/// Objects and a cross-reference table. The catalog of a new file is object 1.
 #[derive(Default)]
 pub struct RawRevision {
     body: Vec<u8>,
@@ -90,14 +92,15 @@ impl RawRevision {
     }
 
     pub fn create_file(self) -> Vec<u8> {
-        self.write_after(b"%PDF-1.7\n", "/Root 1 0 R")
+        self.write_after(b"%PDF-1.7\n", &format!("/Size {MIN_SIZE} /Root 1 0 R"))
     }
 
     pub fn append_to(self, file: &[u8]) -> Vec<u8> {
         let reader = Reader::open(file).unwrap();
         let (catalog_number, _) = reader.latest_view().get_catalog_id().unwrap();
-        let previous_offset = reader.latest_revision().xref_offset;
-        self.write_after(file, &format!("/Root {catalog_number} 0 R /Prev {previous_offset}"))
+        let size = reader.next_object_number().max(MIN_SIZE);
+let previous_offset = reader.latest_revision().xref_offset;
+        self.write_after(file, &format!("/Size {size} /Root {catalog_number} 0 R /Prev {previous_offset}"))
     }
 
     fn write_after(self, prefix: &[u8], default_entries: &str) -> Vec<u8> {
@@ -111,7 +114,7 @@ impl RawRevision {
             };
             table += &format!("{number} 1\n{row} \n");
         }
-        let trailer = format!("trailer\n<< /Size 1000 {default_entries} {} >>", self.trailer_entries);
+        let trailer = format!("trailer\n<< {default_entries} {} >>", self.trailer_entries);
         file.extend(format!("{table}{trailer}\nstartxref\n{}\n%%EOF\n", file.len()).bytes());
         if let Some(sign_digest) = self.sign_digest {
             let signed_length = file.len() - self.unsigned_suffix_length;

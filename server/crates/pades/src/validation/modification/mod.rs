@@ -11,9 +11,9 @@ mod widgets;
 
 use std::collections::BTreeSet;
 
-use self::update::{AnalysisError, AnalysisState, Snapshot, UpdateAnalysis};
+use self::update::{AnalysisError, AnalysisState, Snapshot, UpdateAnalysis, require};
 use super::report::ModificationLevel;
-use super::signature::FieldSignature;
+use super::signature::{FieldSignature, is_update_signed};
 use crate::reader::{Reader, View};
 use crate::{Error, Result};
 
@@ -132,6 +132,9 @@ fn analyze_update<'r>(
     let (reader, index) = (view.reader(), view.revision_index());
     let old = snapshot.take().map_or_else(|| Snapshot::read(reader.view_at(index - 1)), Ok)?;
     reader.check_update(index)?;
+    require(!signatures.is_empty() || !is_update_signed(view)?, || {
+        "no form field leads to the update's signature".into()
+    })?;
     let new = snapshot.insert(Snapshot::read(view)?);
     UpdateAnalysis::new(&old, new, signatures, state, changes).run()
 }

@@ -50,6 +50,16 @@ fn syntax_inside_the_gap_is_tampered() {
 }
 
 #[test]
+fn accepts_white_space_as_padding() {
+    let mut file = create_signed_form();
+    let offset = find_last(&file, "00> >>");
+
+    file[offset..][..2].copy_from_slice(b" \n");
+
+    assert_eq!(get_verdict(&file), Verdict::Valid);
+}
+
+#[test]
 fn signature_without_a_byte_range_is_tampered() {
     let revision = create_form_revision().with_object(13, "<< /SubFilter /adbe.pkcs7.detached /Contents <00> >>");
 

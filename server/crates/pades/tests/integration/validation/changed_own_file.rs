@@ -1,4 +1,4 @@
-//! Each way of changing a file that this crate signed. None may be `Valid`.
+//! Each way of changing a file that this crate signed. No change may be `Valid`.
 
 use absah_pades::reader::Reader;
 use absah_pades::validation::{ModificationLevel, Verdict, validate};
@@ -14,6 +14,23 @@ const SECOND_SIGNATURE: &str = "Absah_Siti_1_signature";
 
 fn override_field(file: &[u8], name: &str, entries: &str) -> RawRevision {
     override_entries(file, find_field_number(file, name), entries)
+}
+
+#[test]
+fn update_that_changes_nothing_is_valid() {
+    let file = create_completed_file();
+
+    assert_eq!(get_verdict(&override_field(&file, FIRST_DATE, "").append_to(&file)), Verdict::Valid);
+}
+
+#[test]
+fn timestamp_that_is_detached_from_its_field_is_tampered() {
+    let mut file = create_completed_file();
+    let offset = find_last(&file, "/V ");
+
+    file[offset + 1] = b'W';
+
+    assert_eq!(get_verdict(&file), Verdict::Tampered);
 }
 
 #[test]

@@ -89,8 +89,8 @@ pub fn create_form_revision() -> RawRevision {
         .with_object(6, "<< /Fields [10 0 R 11 0 R 12 0 R] /SigFlags 3 /DA (/Helv 0 Tf 0 g) >>")
         .with_object(7, "[10 0 R 11 0 R 12 0 R]")
         .with_stream(8, "/Subtype /Form /BBox [0 0 100 20]", "0 0 100 20 re f")
-        .with_object(10, format_widget("Tx", "Amount", "/Rect [50 600 150 620] /V (100) /AP << /N 8 0 R >>"))
-        .with_object(11, format_widget("Tx", "Remark", "/Rect [50 560 150 580]"))
+        .with_object(10, format_widget("Tx", "Amount", "/Rect [400 600 500 620] /V (100) /AP << /N 8 0 R >>"))
+        .with_object(11, format_widget("Tx", "Remark", "/Rect [400 560 500 580]"))
         .with_object(12, format_widget("Sig", "First", "/Rect [60 80 180 160] /V 13 0 R /AP << /N 8 0 R >>"))
 }
 

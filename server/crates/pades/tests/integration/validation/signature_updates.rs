@@ -76,7 +76,7 @@ fn stamp_that_covers_the_page_is_modified() {
 
 #[test]
 fn stamp_over_a_filled_field_is_modified() {
-    assert_eq!(get_verdict_after(add_second_signature("/Rect [50 600 150 620] /AP << /N 8 0 R >>")), Verdict::Modified);
+    assert_eq!(get_verdict_after(add_second_signature("/Rect [400 600 500 620] /AP << /N 8 0 R >>")), Verdict::Modified);
 }
 
 #[test]
@@ -91,21 +91,21 @@ fn page_sized_field_that_is_signed_in_a_later_update_is_modified() {
 
 #[test]
 fn accepts_a_value_that_its_signer_fills_and_locks() {
-    let remark = format_widget("Tx", "Remark", "/Rect [50 560 150 580] /V (Paid)");
+    let remark = format_widget("Tx", "Remark", "/Rect [400 560 500 580] /V (Paid)");
 
     assert_eq!(get_verdict_after(add_second_signature(&format_lock("Remark")).with_object(11, remark)), Verdict::Valid);
 }
 
 #[test]
 fn value_that_a_later_signer_overwrites_is_modified() {
-    let amount = format_widget("Tx", "Amount", "/Rect [50 600 150 620] /V (900) /AP << /N 8 0 R >>");
+    let amount = format_widget("Tx", "Amount", "/Rect [400 600 500 620] /V (900) /AP << /N 8 0 R >>");
 
     assert_eq!(get_verdict_after(add_second_signature(&format_lock("Amount")).with_object(10, amount)), Verdict::Modified);
 }
 
 #[test]
 fn value_that_only_a_timestamp_locks_is_modified() {
-    let remark = format_widget("Tx", "Remark", "/Rect [50 560 150 580] /V (Paid)");
+    let remark = format_widget("Tx", "Remark", "/Rect [400 560 500 580] /V (Paid)");
     let entries = format!("{} {INVISIBLE}", format_lock("Remark"));
 
     assert_eq!(get_verdict_after(add_timestamp(&entries).with_object(11, remark)), Verdict::Modified);
