@@ -64,6 +64,9 @@ pub struct Config {
     /// Directory of the app's web export, served at /
     #[arg(long, env)]
     pub web_directory: Option<PathBuf>,
+    /// Directory of other providers' root certificates (PEM or DER) that verification trusts
+    #[arg(long, env)]
+    pub trust_anchor_directory: Option<PathBuf>,
     /// Comma-separated networks of the proxies whose X-Forwarded-For header is trusted
     #[arg(long, env, value_delimiter = ',')]
     pub trusted_proxies: Vec<IpNet>,

@@ -12,6 +12,7 @@ mod openapi;
 mod pki;
 mod request_log;
 mod routes;
+mod verification;
 mod web_export;
 
 pub use app::{ExtraRoutes, create_app};

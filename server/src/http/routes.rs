@@ -8,4 +8,5 @@ pub fn configure_api(config: &mut ServiceConfig) {
     config.configure(super::health::configure);
     config.configure(super::live::configure);
     config.configure(super::pki::configure);
+    config.configure(super::verification::configure);
 }

@@ -9,5 +9,6 @@ pub mod live_hub;
 pub mod notices;
 pub mod rate_limit;
 mod state;
+pub mod verification;
 
 pub use state::{AppState, Dependencies};

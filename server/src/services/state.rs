@@ -2,12 +2,14 @@
 
 use std::sync::Arc;
 
+use absah_pki::Certificate;
 use chrono::{DateTime, SubsecRound, Utc};
 use object_store::ObjectStore;
 use tokio_util::sync::CancellationToken;
 
 use super::authority::AuthorityStore;
 use super::live_hub::LiveHub;
+use super::verification::read_trust_anchors;
 use crate::clock::Clock;
 use crate::config::Config;
 use crate::cpu_pool::CpuPool;
@@ -38,6 +40,8 @@ pub struct AppState {
     pub files: FileStore,
     pub cpu_pool: CpuPool,
     pub pdf_processor: PdfProcessor,
+    /// Other providers' roots, from the operator's directory.
+    pub trust_anchors: Vec<Certificate>,
     pub live_hub: LiveHub,
     /// Cancelled when the process starts to shut down.
     pub shutdown: CancellationToken,
@@ -46,6 +50,9 @@ pub struct AppState {
 impl AppState {
     /// Migrates the database and loads its keys.
     pub async fn open(config: Config, dependencies: Dependencies) -> anyhow::Result<Arc<Self>> {
+        let anchor_directory = config.trust_anchor_directory.as_deref();
+        let trust_anchors =
+            anchor_directory.map(read_trust_anchors).transpose()?.unwrap_or_default();
         let database_url = &config.database.database_url;
         run_migrations(database_url).await?;
         let mut connection = connect(database_url).await?;
@@ -68,6 +75,7 @@ impl AppState {
             pdf_processor: PdfProcessor::new(dependencies.pdf_program.clone()),
             live_hub: LiveHub::default(),
             shutdown: CancellationToken::new(),
+            trust_anchors,
             keyring,
             cpu_pool,
             dependencies,

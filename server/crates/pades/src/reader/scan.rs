@@ -52,7 +52,10 @@ fn parse_header_backward(bytes: &[u8], trim: fn(&[u8]) -> &[u8]) -> Option<Objec
 
 /// Finds every object header from `start` on, those in comments, strings and streams included.
 /// Some viewers skip comments within a header and others do not, so it reports both readings.
-pub(crate) fn scan_object_headers(bytes: &[u8], start: usize) -> impl Iterator<Item = ObjectHeader> {
+pub(crate) fn scan_object_headers(
+    bytes: &[u8],
+    start: usize,
+) -> impl Iterator<Item = ObjectHeader> {
     memmem::find_iter(&bytes[start..], b"obj").flat_map(move |distance| {
         let preceding = &bytes[..start + distance];
         let with_comments = parse_header_backward(preceding, trim_whitespace_and_comments);
@@ -80,7 +83,8 @@ pub(crate) fn has_encrypt_key(bytes: &[u8]) -> bool {
 
 /// Parses each well-formed object from `start` on whose source holds `key`, listed or not.
 pub(crate) fn scan_objects_with_key(bytes: &[u8], start: usize, key: &[u8]) -> Result<Vec<Object>> {
-    let mut key_offsets = memmem::find_iter(&bytes[start..], key).map(|distance| start + distance).peekable();
+    let mut key_offsets =
+        memmem::find_iter(&bytes[start..], key).map(|distance| start + distance).peekable();
     if key_offsets.peek().is_none() {
         return Ok(Vec::new());
     }

@@ -145,7 +145,8 @@ pub(crate) fn is_update_signed(view: View) -> Result<bool> {
     let start = reader.revisions()[view.revision_index() - 1].end;
     // The range may include an end-of-line marker after `%%EOF`.
     let bytes = &reader.bytes()[..reader.bytes().len().min(view.revision().end + 2)];
-    let mut ranges = scan_signatures(bytes, start)?.into_iter().filter_map(|signature| signature.byte_range);
+    let mut ranges =
+        scan_signatures(bytes, start)?.into_iter().filter_map(|signature| signature.byte_range);
     Ok(ranges.any(|range| range.ends_with_revision(view.revision(), bytes)))
 }
 
