@@ -16,7 +16,6 @@ function createMetroConfig(projectDirectory) {
 
   return withNativeWind(config, {
     input: path.join(ROOT_DIRECTORY, 'src/theme/global.css'),
-    configPath: path.join(ROOT_DIRECTORY, 'tailwind.config.js'),
     disableTypeScriptGeneration: true,
     inlineRem: 16,
   })

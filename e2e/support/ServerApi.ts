@@ -64,16 +64,27 @@ export class ServerApi {
   }
 
   /** Creates a user with `TEST_PIN` and a signature image, by default verified. */
-  async createUser(name: string, options: { isVerified?: boolean; isStaff?: boolean; phone?: string } = {}) {
+  async createUser(
+    name: string,
+    options: { isVerified?: boolean; isStaff?: boolean; phone?: string } = {},
+  ) {
     const email = createEmailAddress(name)
-    const session = await this.request<TestUser>(null, 'POST', '/dev/users', { name, email, ...options })
+    const session = await this.request<TestUser>(null, 'POST', '/dev/users', {
+      name,
+      email,
+      ...options,
+    })
     const user: TestUser = { ...session, name, email }
     await this.request(user, 'PATCH', '/me', { locale: 'en' })
     return user
   }
 
   listMessages(contact: string) {
-    return this.request<Message[]>(null, 'GET', `/dev/messages?contact=${encodeURIComponent(contact)}`)
+    return this.request<Message[]>(
+      null,
+      'GET',
+      `/dev/messages?contact=${encodeURIComponent(contact)}`,
+    )
   }
 
   /** Runs `action`, then waits for the new one-time code that it sends to `contact`. */
@@ -110,7 +121,10 @@ export class ServerApi {
       recipients: options.recipients.map((recipient) =>
         typeof recipient === 'object' && 'role' in recipient
           ? recipient
-          : { contact: typeof recipient === 'string' ? recipient : recipient.email, role: 'signer' },
+          : {
+              contact: typeof recipient === 'string' ? recipient : recipient.email,
+              role: 'signer',
+            },
       ),
     })
     const fields = recipients
@@ -132,7 +146,11 @@ export class ServerApi {
     const otp = await this.waitForCode(signer.email, () =>
       this.request(signer, 'POST', '/signing-challenges', { documentIds: [id], pin: TEST_PIN }),
     )
-    return this.request<Document>(signer, 'POST', `/documents/${id}/sign`, { sha256, otp, timeZone: 'Asia/Jakarta' })
+    return this.request<Document>(signer, 'POST', `/documents/${id}/sign`, {
+      sha256,
+      otp,
+      timeZone: 'Asia/Jakarta',
+    })
   }
 
   async downloadSignedFile(user: TestUser, documentId: string) {

@@ -39,7 +39,12 @@ export async function openAppAs(page: Page, user: TestUser, path = '/') {
 }
 
 /** Runs `openPicker`, and answers the file picker that it opens. */
-export async function chooseFile(page: Page, openPicker: () => Promise<unknown>, buffer: Buffer, name = 'perjanjian.pdf') {
+export async function chooseFile(
+  page: Page,
+  openPicker: () => Promise<unknown>,
+  buffer: Buffer,
+  name = 'perjanjian.pdf',
+) {
   const [chooser] = await Promise.all([page.waitForEvent('filechooser'), openPicker()])
   await chooser.setFiles({ name, mimeType: 'application/pdf', buffer })
 }

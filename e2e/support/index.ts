@@ -18,7 +18,9 @@ export const test = baseTest.extend<{ server: ServerApi; hasDevelopmentMenu: boo
 
   async context({ context, hasDevelopmentMenu }, use) {
     const errors: string[] = []
-    context.on('weberror', (webError) => errors.push(webError.error().stack ?? String(webError.error())))
+    context.on('weberror', (webError) =>
+      errors.push(webError.error().stack ?? String(webError.error())),
+    )
     if (!hasDevelopmentMenu) {
       await context.addInitScript((key) => {
         if (location.protocol === 'http:') localStorage.setItem(key, 'true')

@@ -12,11 +12,18 @@ export function createNationalId() {
 /** Starts on Welcome, and ends on the screen after the code. */
 export async function signInWithCode(page: Page, server: ServerApi, contact: string) {
   await page.getByRole('textbox', { name: 'Phone number or e-mail' }).fill(contact)
-  await enterCode(page, await server.waitForCode(contact, () => getButton(page, 'Send code').click()))
+  await enterCode(
+    page,
+    await server.waitForCode(contact, () => getButton(page, 'Send code').click()),
+  )
 }
 
 /** Fills and submits Registration after a sign-in by e-mail. */
-export async function submitRegistration(page: Page, name: string, nationalId = createNationalId()) {
+export async function submitRegistration(
+  page: Page,
+  name: string,
+  nationalId = createNationalId(),
+) {
   await page.getByLabel('Full name').fill(name)
   await page.getByLabel('National ID number (NIK)').fill(nationalId)
   await page.getByLabel('Date of birth').fill('5/8/1990')
@@ -32,7 +39,9 @@ export async function giveConsent(page: Page) {
 export async function captureSelfie(page: Page) {
   await getButton(page, 'I am ready').click()
   await expect(getText(page, 'Look straight ahead')).toBeVisible()
-  await expect(getText(page, 'Your selfie frames are deleted after the check.')).toBeHidden({ timeout: 60_000 })
+  await expect(getText(page, 'Your selfie frames are deleted after the check.')).toBeHidden({
+    timeout: 60_000,
+  })
 }
 
 /** Starts on the consent step, and ends once the card and the selfie are captured. */

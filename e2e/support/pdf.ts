@@ -16,7 +16,12 @@ export async function createPdf({ title = 'Perjanjian Sewa', pageCount = 1 } = {
     page.drawText(title, { x: 60, y: 770, size: 20, font: boldFont })
     for (let index = 0; index < 4; index += 1) {
       const y = 720 - index * 85
-      page.drawText(`Pasal ${(pageNumber - 1) * 4 + index + 1}`, { x: 60, y, size: 13, font: boldFont })
+      page.drawText(`Pasal ${(pageNumber - 1) * 4 + index + 1}`, {
+        x: 60,
+        y,
+        size: 13,
+        font: boldFont,
+      })
       page.drawText(clause, { x: 60, y: y - 20, size: 12, lineHeight: 17, maxWidth: 475, font })
     }
     page.drawText(String(pageNumber), { x: 295, y: 40, size: 11, font })

@@ -1,6 +1,7 @@
 import { useNavigationContainerRef } from '@react-navigation/native'
 import { type ReactElement, useState } from 'react'
 
+import type { RootStackParamList } from '@/core/routeTypes'
 import { OrganisationScreen } from '@/pages/accounts/OrganisationScreen'
 import { AddContactScreen } from '@/pages/add-contact/AddContactScreen'
 import { AuditTrailScreen } from '@/pages/document/AuditTrailScreen'
@@ -8,12 +9,20 @@ import { DocumentDetailScreen } from '@/pages/document/DocumentDetailScreen'
 import { ForgotPinScreen } from '@/pages/forgot-pin/ForgotPinScreen'
 import { IdentityCaptureScreen } from '@/pages/identity-capture/IdentityCaptureScreen'
 import { InvitationScreen } from '@/pages/invitation/InvitationScreen'
+import { NewDocumentScreen } from '@/pages/new-document/NewDocumentScreen'
+import { PlaceFieldsScreen } from '@/pages/place-fields/PlaceFieldsScreen'
+import { ReadScreen } from '@/pages/read/ReadScreen'
+import { RecipientsScreen } from '@/pages/recipients/RecipientsScreen'
 import { EditRegistrationScreen } from '@/pages/registration/EditRegistrationScreen'
 import { ChangePinScreen } from '@/pages/set-pin/ChangePinScreen'
 import { EnableBiometricsScreen } from '@/pages/set-pin/EnableBiometricsScreen'
+import { BulkSignScreen } from '@/pages/sign/BulkSignScreen'
+import { ConfirmSignatureScreen } from '@/pages/sign/ConfirmSignatureScreen'
+import { SignedScreen } from '@/pages/sign/SignedScreen'
+import { SignScreen } from '@/pages/sign/SignScreen'
+import { SignatureScreen } from '@/pages/signature/SignatureScreen'
 
 import { helpScreens } from './helpScreens'
-import type { RootStackParamList } from "@/core/routeTypes"
 import { Stack, StackHost } from './StackHost'
 import { TabNavigator } from './TabNavigator'
 import { usePendingLink } from './usePendingLink'
@@ -42,6 +51,18 @@ export function MainNavigator(): ReactElement {
       <Stack.Screen name="OrganisationMembers" component={OrganisationScreen} />
 
       {/* Sending and signing */}
+      <Stack.Screen name="NewDocument" component={NewDocumentScreen} />
+      <Stack.Screen name="Recipients" component={RecipientsScreen} />
+      <Stack.Screen name="ConfirmSignature" component={ConfirmSignatureScreen} />
+      <Stack.Screen name="Signed" component={SignedScreen} />
+      {/* iOS swipes back from anywhere by default, which would take these screens' gestures. */}
+      <Stack.Group screenOptions={{ fullScreenGestureEnabled: false }}>
+        <Stack.Screen name="PlaceFields" component={PlaceFieldsScreen} />
+        <Stack.Screen name="Read" component={ReadScreen} />
+        <Stack.Screen name="Sign" component={SignScreen} />
+        <Stack.Screen name="BulkSign" component={BulkSignScreen} />
+        <Stack.Screen name="Signature" component={SignatureScreen} />
+      </Stack.Group>
 
       {/* Profile, support and staff */}
       {helpScreens}
