@@ -21,6 +21,11 @@ use crate::{
     thresholds::Thresholds,
 };
 
+/// Line detection dominates a check's time, and grows with the square of its resolution. The low
+/// one reads a card that fills the photo; the high one also reads a card photographed from afar.
+const LOW_CARD_RESOLUTION: f32 = 640.0;
+const HIGH_CARD_RESOLUTION: f32 = 1120.0;
+
 struct MeasuredCard {
     text: CardText,
     portrait: Option<MeasuredFace>,
@@ -96,12 +101,41 @@ impl IdentityChecker {
     /// Returns `None` if the photo shows no readable card.
     fn measure_card(&self, claim: &CardClaim) -> Result<Option<MeasuredCard>, CheckError> {
         let image = decode_image(&claim.image)?;
-        let Some(text) = self.card_reader.read_card(&image)? else { return Ok(None) };
+        let Some(text) = self.read_card_text(&image, claim)? else { return Ok(None) };
         let portrait = match self.detector.detect_portrait(&image, text.angle)? {
             Some(face) => self.measure_face(&image, face)?,
             None => None,
         };
         Ok(Some(MeasuredCard { text, portrait }))
+    }
+
+    /// Reads the card again at the high resolution unless the low one confirms `claim`.
+    fn read_card_text(
+        &self,
+        image: &RgbImage,
+        claim: &CardClaim,
+    ) -> Result<Option<CardText>, InferenceError> {
+        let is_confirmed = |text: &CardText| {
+            self.judge_card_text(text, claim, &mut Scores::new()) == [Outcome::Passed; 2]
+        };
+        match self.card_reader.read_card(image, LOW_CARD_RESOLUTION)? {
+            Some(text) if is_confirmed(&text) => Ok(Some(text)),
+            text => Ok(self.card_reader.read_card(image, HIGH_CARD_RESOLUTION)?.or(text)),
+        }
+    }
+
+    /// Returns the outcomes of the number and of the name.
+    fn judge_card_text(
+        &self,
+        text: &CardText,
+        claim: &CardClaim,
+        scores: &mut Scores,
+    ) -> [Outcome; 2] {
+        let matcher = &claim.matches_national_id;
+        [
+            judge_national_id(&text.number_readings, matcher, &self.thresholds, scores),
+            judge_name(&text.name_readings, &claim.name, &self.thresholds, scores),
+        ]
     }
 
     fn measure_face(
@@ -149,10 +183,7 @@ impl IdentityChecker {
                 if portrait.is_none() {
                     outcome = outcome.combine(Outcome::Rejected(Reason::CardPortraitMissing));
                 }
-                let matcher = &claim.matches_national_id;
-                let number =
-                    judge_national_id(&text.number_readings, matcher, thresholds, &mut scores);
-                let name = judge_name(&text.name_readings, &claim.name, thresholds, &mut scores);
+                let [number, name] = self.judge_card_text(text, claim, &mut scores);
                 is_national_id_confirmed = number == Outcome::Passed;
                 outcome = outcome.combine(number).combine(name);
             }

@@ -19,7 +19,6 @@ pub const LINE_DETECTOR_FILE: ModelFile = ModelFile {
     sha256: "30a86f5731181461d08021402766601e4302a9b9b9666be8aff402696339cdff",
 };
 
-const INPUT_LONG_SIDE: f32 = 960.0;
 /// Both sides of the input must be multiples of this.
 const INPUT_ALIGNMENT: usize = 32;
 const PIXEL_FORMAT: PixelFormat = PixelFormat {
@@ -42,9 +41,14 @@ impl LineDetector {
     }
 
     /// Returns a region for each line, with its width along the text. It may be upside down.
-    pub fn detect_lines(&self, image: &RgbImage) -> Result<Vec<Region>, InferenceError> {
+    /// The network sees the image scaled to `resolution` pixels on its long side.
+    pub fn detect_lines(
+        &self,
+        image: &RgbImage,
+        resolution: f32,
+    ) -> Result<Vec<Region>, InferenceError> {
         let bounds = Region::from_image(image);
-        let pixel_size = bounds.width.max(bounds.height) / INPUT_LONG_SIDE;
+        let pixel_size = bounds.width.max(bounds.height) / resolution;
         let [width, height] = [bounds.width, bounds.height].map(|side| {
             ((side / pixel_size).round() as usize).max(1).next_multiple_of(INPUT_ALIGNMENT)
         });

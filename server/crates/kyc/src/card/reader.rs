@@ -56,8 +56,13 @@ impl CardReader {
     }
 
     /// Reads a card at any rotation. Returns `None` if no line looks like a national ID.
-    pub fn read_card(&self, image: &RgbImage) -> Result<Option<CardText>, InferenceError> {
-        let mut lines = self.detector.detect_lines(image)?;
+    /// `resolution` is the long side, in pixels, at which lines are detected.
+    pub fn read_card(
+        &self,
+        image: &RgbImage,
+        resolution: f32,
+    ) -> Result<Option<CardText>, InferenceError> {
+        let mut lines = self.detector.detect_lines(image, resolution)?;
         lines.sort_by(|first, second| second.area().total_cmp(&first.area()));
         let Some(number_line) = self.find_number_line(image, &lines)? else { return Ok(None) };
 
