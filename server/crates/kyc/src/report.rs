@@ -1,6 +1,6 @@
 use std::collections::BTreeMap;
 
-use strum::{Display, EnumIter, EnumString};
+use strum::{Display, EnumIter};
 
 use crate::face::FaceEmbedding;
 
@@ -11,7 +11,7 @@ pub type Scores = BTreeMap<String, f32>;
 pub type ModelHashes = BTreeMap<String, String>;
 
 /// Why a check did not pass.
-#[derive(Clone, Copy, Debug, PartialEq, Eq, Display, EnumIter, EnumString)]
+#[derive(Clone, Copy, Debug, PartialEq, Eq, Display, EnumIter)]
 #[strum(serialize_all = "snake_case")]
 pub enum Reason {
     NoFace,

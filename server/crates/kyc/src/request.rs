@@ -1,11 +1,9 @@
-use serde::{Deserialize, Serialize};
-use strum::{Display, EnumString};
+use strum::Display;
 
 use crate::face::FaceEmbedding;
 
 /// What the person is asked to do. Left and right are the person's own, in an unmirrored frame.
-#[derive(Clone, Copy, Debug, PartialEq, Eq, Serialize, Deserialize, Display, EnumString)]
-#[serde(rename_all = "snake_case")]
+#[derive(Clone, Copy, Debug, PartialEq, Eq, Display)]
 #[strum(serialize_all = "snake_case")]
 pub enum Prompt {
     Neutral,

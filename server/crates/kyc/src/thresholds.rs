@@ -1,8 +1,10 @@
-use serde::{Deserialize, Serialize};
+use std::str::FromStr;
+
+use serde::Deserialize;
 
 /// The limits that the rules apply. Distances are Euclidean, between face embeddings, and their
 /// defaults suit [`crate::DlibFaceMatcher`]. In JSON, an absent field keeps its default.
-#[derive(Clone, Copy, Debug, PartialEq, Serialize, Deserialize)]
+#[derive(Clone, Copy, Debug, PartialEq, Deserialize)]
 #[serde(default, deny_unknown_fields)]
 pub struct Thresholds {
     /// The neutral frame's largest absolute yaw.
@@ -46,6 +48,14 @@ impl Default for Thresholds {
     }
 }
 
+impl FromStr for Thresholds {
+    type Err = serde_json::Error;
+
+    fn from_str(json: &str) -> Result<Self, Self::Err> {
+        serde_json::from_str(json)
+    }
+}
+
 #[cfg(test)]
 mod tests {
     use super::*;
@@ -53,13 +63,13 @@ mod tests {
     #[test]
     fn absent_fields_keep_their_defaults() {
         let thresholds: Thresholds =
-            serde_json::from_str(r#"{"max_match_distance": 0.4}"#).unwrap();
+            r#"{"max_match_distance": 0.4}"#.parse().unwrap();
 
         assert_eq!(thresholds, Thresholds { max_match_distance: 0.4, ..Thresholds::default() });
     }
 
     #[test]
     fn misspelled_field_is_refused() {
-        assert!(serde_json::from_str::<Thresholds>(r#"{"max_match_distanse": 0.4}"#).is_err());
+        assert!(r#"{"max_match_distanse": 0.4}"#.parse::<Thresholds>().is_err());
     }
 }
