@@ -3,6 +3,7 @@
 use std::net::IpAddr;
 use std::path::PathBuf;
 
+use absah_kyc::Thresholds;
 use clap::{Args, Parser};
 use ipnet::IpNet;
 use url::Url;
@@ -89,6 +90,17 @@ impl Config {
     pub fn build_public_url(&self, path: &str) -> String {
         format!("{}{path}", self.public_url.as_str().trim_end_matches('/'))
     }
+}
+
+/// The automatic identity check.
+#[derive(Clone, Args)]
+pub struct KycConfig {
+    /// Directory that holds the identity check's models, laid out like node_modules
+    #[arg(long, env)]
+    pub model_directory: PathBuf,
+    /// JSON object of the thresholds to change, such as {"max_match_distance": 0.42}
+    #[arg(long, env, default_value = "{}")]
+    pub kyc_thresholds: Thresholds,
 }
 
 /// How the production server sends mail and SMS.

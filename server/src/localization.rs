@@ -26,7 +26,7 @@ macro_rules! include_areas {
     };
 }
 
-const SOURCES: &[(&str, &str)] = include_areas!["auth", "certificates", "common", "pdf",];
+const SOURCES: &[(&str, &str)] = include_areas!["auth", "certificates", "common", "kyc", "pdf",];
 
 type Bundle = FluentBundle<FluentResource>;
 

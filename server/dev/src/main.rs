@@ -1,17 +1,25 @@
 //! The development entry point: the production server, with stand-ins handed in.
 
 use absah_dev::authority::create_authority_if_missing;
+use std::path::PathBuf;
+use std::sync::Arc;
+use std::time::Duration;
+
 use absah_dev::config::{DevelopmentSettings, create_config};
 use absah_dev::database::create_database_if_missing;
-use absah_dev::fakes::Fakes;
+use absah_dev::fakes::{FakeKycChecker, Fakes};
 use absah_dev::routes::create_dev_routes;
 use absah_dev::seed::seed_database;
+use absah_kyc::Thresholds;
 use absah_pki::KeySizes;
 use absah_server::logging::init_text_logging;
 use absah_server::pdf_process::{CHILD_SUBCOMMAND, run_child};
 use absah_server::server::{bind_listener, run_server, shut_down_on_signal};
 use absah_server::services::AppState;
+use absah_server::services::kyc::ModelKycChecker;
 use clap::{Parser, Subcommand};
+
+const FAKE_KYC_DELAY: Duration = Duration::from_millis(1500);
 
 /// Absah's development server. It also reads the production server's settings.
 #[derive(Parser)]
@@ -24,6 +32,15 @@ struct Arguments {
     /// Create no test logins or sample documents
     #[arg(long)]
     no_seed: bool,
+    /// Run the real identity check in place of the stand-in
+    #[arg(long)]
+    real_kyc: bool,
+    /// Directory of the models for --real-kyc
+    #[arg(long, env, default_value = concat!(env!("CARGO_MANIFEST_DIR"), "/../../node_modules"))]
+    model_directory: PathBuf,
+    /// JSON object of the thresholds to change for --real-kyc
+    #[arg(long, env, default_value = "{}")]
+    kyc_thresholds: Thresholds,
 }
 
 #[derive(Subcommand)]
@@ -46,8 +63,13 @@ async fn serve(arguments: Arguments) -> anyhow::Result<()> {
     let listener = bind_listener(&config)?;
     create_database_if_missing(&config.database.database_url).await?;
 
-    let fakes = Fakes::default();
-    let dependencies = fakes.create_dependencies(&config)?;
+    let kyc_checker = Arc::new(FakeKycChecker::with_delay(FAKE_KYC_DELAY));
+    let fakes = Fakes { kyc_checker, ..Fakes::default() };
+    let mut dependencies = fakes.create_dependencies(&config)?;
+    if arguments.real_kyc {
+        let checker = ModelKycChecker::load(&arguments.model_directory, arguments.kyc_thresholds)?;
+        dependencies.kyc_checker = Arc::new(checker);
+    }
     let state = AppState::open(config, dependencies).await?;
     create_authority_if_missing(&state, KeySizes::PRODUCTION).await?;
     if !arguments.no_seed {

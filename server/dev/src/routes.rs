@@ -2,8 +2,9 @@
 
 use std::sync::Arc;
 
+use absah_server::db::users::find_user_by_contact;
 use absah_server::domain::contact::normalize_contact;
-use absah_server::error::AppResult;
+use absah_server::error::{AppResult, CommonRefusal};
 use absah_server::http::{ExtraRoutes, State};
 use absah_server::jobs::enqueue_due_jobs;
 use actix_web::web::{Data, Json, Query};
@@ -11,7 +12,7 @@ use actix_web::{HttpResponse, get, post};
 use chrono::TimeDelta;
 use serde::{Deserialize, Serialize};
 
-use crate::fakes::{Fakes, SentMessage};
+use crate::fakes::{FakeOutcome, Fakes, SentMessage};
 use crate::seed::TEST_LOGINS;
 use crate::users::{NewTestUser, TEST_PIN, TestSession, create_test_session, create_test_user};
 
@@ -25,6 +26,7 @@ pub fn create_dev_routes(fakes: Fakes) -> ExtraRoutes {
         config.service(create_user);
         config.service(create_session);
         config.service(advance_clock);
+        config.service(set_kyc_outcome);
     })
 }
 
@@ -42,6 +44,12 @@ struct SessionBody {
 #[serde(rename_all = "camelCase")]
 struct ClockBody {
     advance_seconds: i32,
+}
+
+#[derive(Deserialize)]
+struct KycOutcomeBody {
+    contact: String,
+    outcome: FakeOutcome,
 }
 
 #[derive(Serialize)]
@@ -90,5 +98,17 @@ async fn advance_clock(
 ) -> AppResult<HttpResponse> {
     fakes.clock.advance(TimeDelta::seconds(body.advance_seconds.into()));
     enqueue_due_jobs(&state).await?;
+    Ok(HttpResponse::NoContent().finish())
+}
+
+#[post("/dev/kyc-outcome")]
+async fn set_kyc_outcome(
+    state: State,
+    fakes: Data<Fakes>,
+    body: Json<KycOutcomeBody>,
+) -> AppResult<HttpResponse> {
+    let contact = normalize_contact(&body.contact)?;
+    let user = find_user_by_contact(&mut *state.database.get().await?, &contact).await?;
+    fakes.kyc_checker.set_next_outcome(user.ok_or(CommonRefusal::NotFound)?.id, body.outcome);
     Ok(HttpResponse::NoContent().finish())
 }

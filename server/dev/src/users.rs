@@ -13,10 +13,13 @@ use absah_server::services::AppState;
 use absah_server::services::auth::{self, Caller, Client, IdentityInput, RegistrationInput};
 use absah_server::services::certificates::issue_certificate;
 use absah_server::services::contacts::attach_contact;
+use absah_server::services::kyc::enroll_face;
 use chrono::NaiveDate;
 use diesel_async::AsyncConnection;
 use serde::{Deserialize, Serialize};
 use uuid::Uuid;
+
+use crate::fakes::FakeKycChecker;
 
 pub const TEST_PIN: &str = "246813";
 const DEVICE_NAME: &str = "Test login";
@@ -90,6 +93,7 @@ pub async fn create_test_user(state: &AppState, user: &NewTestUser) -> AppResult
     }
     if user.is_verified {
         update_kyc_status(connection, session.user_id, KycStatus::Verified).await?;
+        enroll_face(connection, state, session.user_id, &FakeKycChecker::create_face()).await?;
         let name = get_user(connection, session.user_id).await?.name;
         connection
             .transaction(async |connection| {

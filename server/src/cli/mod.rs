@@ -3,6 +3,7 @@
 mod ca;
 mod master_key;
 mod serve;
+mod staff;
 
 use clap::{Parser, Subcommand};
 
@@ -24,6 +25,9 @@ pub enum Command {
     Ca(Box<ca::CaArguments>),
     /// Protect all stored keys and files with a new master key; stop the servers first
     RotateMasterKey(master_key::RotateArguments),
+    /// Manage who reviews identity checks and answers support messages
+    #[command(subcommand)]
+    Staff(staff::StaffCommand),
     /// Print the OpenAPI document
     Openapi,
     #[command(name = CHILD_SUBCOMMAND, hide = true)]
@@ -35,6 +39,7 @@ pub fn run_command(command: Command) -> anyhow::Result<()> {
         Command::Serve(arguments) => block_on(serve::serve(*arguments)),
         Command::Ca(arguments) => block_on(ca::run_ca_command(*arguments)),
         Command::RotateMasterKey(arguments) => block_on(master_key::rotate(arguments)),
+        Command::Staff(command) => block_on(staff::run_staff_command(command)),
         Command::ProcessPdf => run_child(),
         Command::Openapi => {
             println!("{}", render_openapi()?);

@@ -24,6 +24,10 @@ pub enum Job {
     DeleteFile {
         file_id: Uuid,
     },
+    EvaluateKycCheck {
+        check_id: Uuid,
+    },
+    ExpireKycChecks,
     DeleteUnrecordedFiles,
     DeleteExpiredRows,
     RenewAuthorityData,

@@ -9,6 +9,7 @@ pub mod files;
 pub mod issued_certificates;
 pub mod issuers;
 pub mod job_queue;
+pub mod kyc;
 pub mod live_events;
 mod migrations;
 pub mod otps;

@@ -4,6 +4,7 @@ pub mod account;
 pub mod certificate;
 pub mod contact;
 pub mod input;
+pub mod kyc;
 pub mod otp;
 pub mod pin;
 pub mod user;

@@ -6,6 +6,7 @@ pub mod certificates;
 mod error_response;
 pub mod extractors;
 mod health;
+mod kyc;
 mod live;
 pub mod multipart;
 mod openapi;

@@ -2,7 +2,7 @@
 
 use crate::db::job_queue::Job;
 use crate::error::AppResult;
-use crate::services::{AppState, authority, certificates, cleanup, notices};
+use crate::services::{AppState, authority, certificates, cleanup, kyc, notices};
 
 /// An error makes apalis retry the job with backoff.
 pub async fn run_job(state: &AppState, job: Job) -> AppResult<()> {
@@ -11,6 +11,8 @@ pub async fn run_job(state: &AppState, job: Job) -> AppResult<()> {
             Ok(notices::deliver_message(state, &encrypted_message).await?)
         }
         Job::DeleteFile { file_id } => Ok(state.files.delete(file_id).await?),
+        Job::EvaluateKycCheck { check_id } => kyc::evaluate_check(state, check_id).await,
+        Job::ExpireKycChecks => kyc::expire_checks(state).await,
         Job::DeleteUnrecordedFiles => cleanup::delete_unrecorded_files(state).await,
         Job::RenewAuthorityData => authority::renew_authority_data(state).await,
         Job::ReportAuthorityExpiries => authority::report_expiries(state).await,

@@ -5,6 +5,7 @@ pub mod authority;
 pub mod certificates;
 pub mod cleanup;
 pub mod contacts;
+pub mod kyc;
 pub mod live_hub;
 pub mod notices;
 pub mod rate_limit;

@@ -8,6 +8,7 @@ use object_store::ObjectStore;
 use tokio_util::sync::CancellationToken;
 
 use super::authority::AuthorityStore;
+use super::kyc::KycChecker;
 use super::live_hub::LiveHub;
 use super::verification::read_trust_anchors;
 use crate::clock::Clock;
@@ -24,6 +25,7 @@ use crate::storage::FileStore;
 #[derive(Clone)]
 pub struct Dependencies {
     pub clock: Arc<dyn Clock>,
+    pub kyc_checker: Arc<dyn KycChecker>,
     pub mail_sender: Arc<dyn MailSender>,
     /// `None` turns phone sign-in off.
     pub sms_sender: Option<Arc<dyn SmsSender>>,

@@ -62,8 +62,7 @@ mod tests {
 
     #[test]
     fn absent_fields_keep_their_defaults() {
-        let thresholds: Thresholds =
-            r#"{"max_match_distance": 0.4}"#.parse().unwrap();
+        let thresholds: Thresholds = r#"{"max_match_distance": 0.4}"#.parse().unwrap();
 
         assert_eq!(thresholds, Thresholds { max_match_distance: 0.4, ..Thresholds::default() });
     }

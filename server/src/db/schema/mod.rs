@@ -2,15 +2,19 @@
 
 mod authority;
 mod core;
+mod kyc;
 
 pub use self::authority::*;
 pub use self::core::*;
+pub use self::kyc::*;
 
 diesel::allow_tables_to_appear_in_same_query!(
     account_members,
     accounts,
     contacts,
     files,
+    kyc_checks,
+    kyc_images,
     membership_invitations,
     sessions,
     signing_challenges,

@@ -17,7 +17,8 @@ pub use pin::{
 };
 pub use refusal::AuthRefusal;
 pub use registration::{
-    IdentityInput, RegistrationInput, hash_national_id, normalize_identity, register_user,
+    IdentityInput, NATIONAL_ID_KEY_PURPOSE, RegistrationInput, hash_national_id,
+    normalize_identity, register_user,
 };
 pub use session::{
     AuthenticatedSession, SESSION_IDLE_TIMEOUT, authenticate_token, create_session, end_session,

@@ -20,6 +20,8 @@ use crate::localization::Locale;
 use crate::services::AppState;
 use crate::services::contacts::attach_contact;
 
+pub const NATIONAL_ID_KEY_PURPOSE: &str = "national id";
+
 #[derive(Deserialize, ToSchema)]
 #[serde(rename_all = "camelCase")]
 pub struct IdentityInput {
@@ -40,7 +42,7 @@ pub struct RegistrationInput {
 
 /// Returns the keyed hash that stands in for the 16 digits, which are never stored.
 pub fn hash_national_id(state: &AppState, national_id: &str) -> Vec<u8> {
-    state.keyring.compute_keyed_hash("national id", national_id)
+    state.keyring.compute_keyed_hash(NATIONAL_ID_KEY_PURPOSE, national_id)
 }
 
 pub fn normalize_identity(state: &AppState, input: &IdentityInput) -> AppResult<IdentityColumns> {

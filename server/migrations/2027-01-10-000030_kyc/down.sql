@@ -1,0 +1,1 @@
+DROP TABLE pin_resets, enrolled_faces, kyc_images, kyc_checks, kyc_challenges;
