@@ -26,7 +26,8 @@ macro_rules! include_areas {
     };
 }
 
-const SOURCES: &[(&str, &str)] = include_areas!["auth", "certificates", "common", "kyc", "pdf",];
+const SOURCES: &[(&str, &str)] =
+    include_areas!["accounts", "auth", "certificates", "common", "kyc", "pdf", "profile",];
 
 type Bundle = FluentBundle<FluentResource>;
 

@@ -125,3 +125,16 @@ pub async fn delete_member(
         .await
         .map(drop)
 }
+
+/// Returns `(account_id, member_count)` for each of `account_ids`.
+pub async fn count_members(
+    connection: &mut Connection,
+    account_ids: &[Uuid],
+) -> QueryResult<Vec<(Uuid, i64)>> {
+    account_members::table
+        .filter(account_members::account_id.eq_any(account_ids))
+        .group_by(account_members::account_id)
+        .select((account_members::account_id, diesel::dsl::count_star()))
+        .load(connection)
+        .await
+}

@@ -11,12 +11,15 @@ pub mod issuers;
 pub mod job_queue;
 pub mod kyc;
 pub mod live_events;
+pub mod membership_invitations;
 mod migrations;
 pub mod otps;
 pub mod rate_limits;
 pub mod schema;
 pub mod sessions;
 pub mod signing_challenges;
+pub mod support_messages;
+pub mod user_erasure;
 pub mod users;
 
 pub use connection::{Connection, Database, PooledConnection, connect, connect_sqlx};

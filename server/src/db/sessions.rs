@@ -149,3 +149,21 @@ pub async fn delete_sessions_idle_since(
         .await
         .map(drop)
 }
+
+/// Ends the user's sessions that signed in with `contact`, except `kept_id`, which moves to
+/// `next_contact`.
+pub async fn detach_contact(
+    connection: &mut Connection,
+    user_id: Uuid,
+    contact: &str,
+    kept_id: Uuid,
+    next_contact: &str,
+) -> QueryResult<()> {
+    let affected =
+        sessions::table.filter(sessions::user_id.eq(user_id)).filter(sessions::contact.eq(contact));
+    diesel::update(affected.filter(sessions::id.eq(kept_id)))
+        .set(sessions::contact.eq(next_contact))
+        .execute(connection)
+        .await?;
+    diesel::delete(affected).execute(connection).await.map(drop)
+}

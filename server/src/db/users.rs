@@ -217,3 +217,14 @@ pub async fn update_signature_image(
         .await
         .map(drop)
 }
+
+pub async fn list_names(
+    connection: &mut Connection,
+    ids: &[Uuid],
+) -> QueryResult<Vec<(Uuid, String)>> {
+    users::table
+        .filter(users::id.eq_any(ids))
+        .select((users::id, users::name))
+        .load(connection)
+        .await
+}

@@ -1,5 +1,6 @@
 //! The HTTP API. A handler parses the request, calls one service and shapes the response.
 
+mod accounts;
 mod app;
 mod auth;
 pub mod certificates;
@@ -11,8 +12,10 @@ mod live;
 pub mod multipart;
 mod openapi;
 mod pki;
+pub mod profile;
 mod request_log;
 mod routes;
+mod support;
 mod verification;
 mod web_export;
 

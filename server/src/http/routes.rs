@@ -3,6 +3,7 @@
 use utoipa_actix_web::service_config::ServiceConfig;
 
 pub fn configure_api(config: &mut ServiceConfig) {
+    config.configure(super::accounts::configure);
     config.configure(super::auth::configure);
     config.configure(super::certificates::configure);
     config.configure(super::health::configure);
@@ -10,4 +11,6 @@ pub fn configure_api(config: &mut ServiceConfig) {
     config.configure(super::live::configure);
     config.configure(super::pki::configure);
     config.configure(super::verification::configure);
+    config.configure(super::profile::configure);
+    config.configure(super::support::configure);
 }

@@ -1,5 +1,6 @@
 //! Use cases: one function, and one transaction, for each.
 
+pub mod accounts;
 pub mod auth;
 pub mod authority;
 pub mod certificates;
@@ -8,8 +9,11 @@ pub mod contacts;
 pub mod kyc;
 pub mod live_hub;
 pub mod notices;
+pub mod profile;
 pub mod rate_limit;
 mod state;
+pub mod support;
+pub mod user_contacts;
 pub mod verification;
 
 pub use state::{AppState, Dependencies};

@@ -6,4 +6,13 @@
 mod support;
 
 mod generated_files;
+mod http_surface;
+mod jobs;
+mod live_socket;
+mod organisations;
+mod pin;
+mod profile;
+mod registration;
 mod sign_in;
+mod storage;
+mod support_chat;

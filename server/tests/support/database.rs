@@ -31,6 +31,12 @@ impl TestDatabase {
         Self::copy("template0").await
     }
 
+    /// Cuts every connection to this database, as a PostgreSQL restart does.
+    pub async fn terminate_connections(&self) {
+        let mut connection = connect_to_maintenance_database(&get_server_url()).await.unwrap();
+        connection.batch_execute(&build_terminate_statement(&self.name)).await.unwrap();
+    }
+
     async fn copy(template_name: &str) -> Self {
         let name = format!("absah_test_{}", Uuid::new_v4().simple());
         let mut connection = connect_to_maintenance_database(&get_server_url()).await.unwrap();
@@ -56,6 +62,13 @@ impl Drop for TestDatabase {
         });
         thread.join().unwrap();
     }
+}
+
+fn build_terminate_statement(database_name: &str) -> String {
+    format!(
+        "SELECT pg_terminate_backend(pid) FROM pg_stat_activity
+         WHERE datname = '{database_name}' AND usename = current_user"
+    )
 }
 
 fn get_server_url() -> Url {
@@ -87,11 +100,11 @@ async fn prepare_template(connection: &mut Connection) -> String {
             .unwrap();
         connection.batch_execute(&format!("CREATE DATABASE {name}")).await.unwrap();
         fill_template(replace_database_name(&get_server_url(), &name)).await;
-        let finish_template = format!(
-            "SELECT pg_terminate_backend(pid) FROM pg_stat_activity WHERE datname = '{name}' AND usename = current_user;
-             COMMENT ON DATABASE {name} IS '{build_time}'"
-        );
-        connection.batch_execute(&finish_template).await.unwrap();
+        connection.batch_execute(&build_terminate_statement(&name)).await.unwrap();
+        connection
+            .batch_execute(&format!("COMMENT ON DATABASE {name} IS '{build_time}'"))
+            .await
+            .unwrap();
     }
     connection.batch_execute("SELECT pg_advisory_unlock_all()").await.unwrap();
     name

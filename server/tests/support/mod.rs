@@ -6,7 +6,11 @@
 mod app;
 mod client;
 mod database;
+mod live_socket;
+mod organisation;
 
 pub use app::{TestApp, wait_until};
 pub use client::{TestClient, TestResponse, TestUser};
 pub use database::TestDatabase;
+pub use live_socket::LiveSocket;
+pub use organisation::{create_organisation, invite_member};

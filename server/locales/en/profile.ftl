@@ -1,0 +1,27 @@
+error-registration_locked = Your details cannot be changed during or after a successful identity check. Contact support.
+error-signature_empty = Draw or type your signature first.
+error-signature_too_complex = This signature is too long. Make a shorter one.
+error-signature_character_unsupported = “{ $character }” cannot be typed in a signature. Remove it, or draw your signature.
+error-contact_already_added = You have already added this contact.
+error-too_many_contacts = You can have at most { $maxContactCount } contacts. Remove one first.
+error-last_contact = You need one confirmed contact to sign in. Add another first.
+
+notice-otp-add_contact = { $code } is your Absah code
+    .body = Enter this code in the app to add this address to the account of { $name }. It works for 5 minutes. If you did not ask for it, do not share it with anyone.
+    .sms = { $code } is the code to add this number to an Absah account. It works for 5 minutes. Do not share it.
+notice-contact-added = A contact was added to your account
+    .body = { $contact } can now be used to sign in to your Absah account. If that was not you, remove it under Profile and change your PIN.
+    .sms = Absah: a contact was added to your account. Not you? Remove it under Profile and change your PIN.
+notice-contact-removed = A contact was removed from your account
+    .body = { $contact } can no longer be used to sign in to your Absah account. If that was not you, contact support at once.
+    .sms = Absah: a contact was removed from your account. Not you? Contact support at once.
+notice-account-deleted = Your Absah account was deleted
+    .body = Your certificate is revoked and your personal data is erased. Documents that you already signed stay valid, and the other parties keep their copies.
+    .sms = Absah: your account was deleted and your certificate is revoked. Documents that you already signed stay valid.
+notice-support-request = { $name } wrote to support
+    .body = Answer in the staff inbox of the app.
+    .action = Open Absah
+notice-support-reply = Absah support answered you
+    .body = { $name } answered your message. You can continue the chat under Support in the app.
+    .action = Open Absah
+    .sms = Absah support answered your message. Read it under Support in the app.

@@ -1,0 +1,27 @@
+error-registration_locked = Data Anda tidak dapat diubah selama atau setelah identitas terverifikasi. Hubungi layanan bantuan.
+error-signature_empty = Gambar atau ketik tanda tangan Anda terlebih dahulu.
+error-signature_too_complex = Tanda tangan ini terlalu panjang. Buat yang lebih singkat.
+error-signature_character_unsupported = “{ $character }” tidak dapat diketik dalam tanda tangan. Hapus karakter itu, atau gambar tanda tangan Anda.
+error-contact_already_added = Kontak ini sudah Anda tambahkan.
+error-too_many_contacts = Anda dapat memiliki paling banyak { $maxContactCount } kontak. Hapus salah satu terlebih dahulu.
+error-last_contact = Anda memerlukan satu kontak terkonfirmasi untuk masuk. Tambahkan kontak lain terlebih dahulu.
+
+notice-otp-add_contact = { $code } adalah kode Absah Anda
+    .body = Masukkan kode ini di aplikasi untuk menambahkan alamat ini ke akun { $name }. Kode berlaku 5 menit. Jika Anda tidak memintanya, jangan berikan kepada siapa pun.
+    .sms = { $code } adalah kode untuk menambahkan nomor ini ke akun Absah. Berlaku 5 menit. Jangan berikan kepada siapa pun.
+notice-contact-added = Kontak baru ditambahkan ke akun Anda
+    .body = { $contact } kini dapat dipakai untuk masuk ke akun Absah Anda. Jika itu bukan Anda, hapus kontak tersebut di Profil dan ubah PIN Anda.
+    .sms = Absah: kontak baru ditambahkan ke akun Anda. Bukan Anda? Hapus di Profil dan ubah PIN Anda.
+notice-contact-removed = Sebuah kontak dihapus dari akun Anda
+    .body = { $contact } tidak dapat lagi dipakai untuk masuk ke akun Absah Anda. Jika itu bukan Anda, segera hubungi layanan bantuan.
+    .sms = Absah: sebuah kontak dihapus dari akun Anda. Bukan Anda? Segera hubungi layanan bantuan.
+notice-account-deleted = Akun Absah Anda telah dihapus
+    .body = Sertifikat Anda telah dicabut dan data pribadi Anda telah dihapus. Dokumen yang sudah Anda tanda tangani tetap sah, dan pihak lain tetap menyimpan salinannya.
+    .sms = Absah: akun Anda telah dihapus dan sertifikat Anda dicabut. Dokumen yang sudah Anda tanda tangani tetap sah.
+notice-support-request = { $name } menghubungi layanan bantuan
+    .body = Balas melalui kotak masuk petugas di aplikasi.
+    .action = Buka Absah
+notice-support-reply = Layanan bantuan Absah membalas Anda
+    .body = { $name } telah membalas pesan Anda. Lanjutkan percakapan di menu Bantuan pada aplikasi.
+    .action = Buka Absah
+    .sms = Layanan bantuan Absah telah membalas pesan Anda. Baca di menu Bantuan pada aplikasi.
