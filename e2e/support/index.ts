@@ -12,6 +12,7 @@ export { expect }
 export const test = baseTest.extend<{ server: ServerApi; hasDevelopmentMenu: boolean }>({
   hasDevelopmentMenu: [false, { option: true }],
 
+  // eslint-disable-next-line no-empty-pattern -- Playwright reads the pattern for dependencies
   baseURL: ({}, use) => use(process.env.E2E_SERVER_URL),
 
   server: ({ baseURL }, use) => use(new ServerApi(baseURL!)),
