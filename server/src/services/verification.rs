@@ -27,13 +27,17 @@ pub fn read_trust_anchors(directory: &Path) -> anyhow::Result<Vec<Certificate>> 
         let path = entry?.path();
         let extension = path.extension().unwrap_or_default();
         if CERTIFICATE_EXTENSIONS.iter().any(|known| extension.eq_ignore_ascii_case(known)) {
-            let read_file = || anyhow::Ok(Certificate::from_file_contents(&std::fs::read(&path)?)?);
-            anchors.extend(
-                read_file().with_context(|| format!("invalid trust anchor {}", path.display()))?,
-            );
+            let context = || format!("invalid trust anchor {}", path.display());
+            anchors.extend(read_certificate_file(&path).with_context(context)?);
         }
     }
     Ok(anchors)
+}
+
+fn read_certificate_file(path: &Path) -> anyhow::Result<Vec<Certificate>> {
+    let certificates = Certificate::from_file_contents(&std::fs::read(path)?)?;
+    anyhow::ensure!(!certificates.is_empty(), "file holds no certificate");
+    Ok(certificates)
 }
 
 /// Counts a request by `client`. Call it before reading the file, so that a refusal is cheap.

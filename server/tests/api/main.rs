@@ -16,3 +16,6 @@ mod registration;
 mod sign_in;
 mod storage;
 mod support_chat;
+mod pdf_process;
+mod sign_in;
+mod verification;

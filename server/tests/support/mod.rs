@@ -8,6 +8,7 @@ mod client;
 mod database;
 mod live_socket;
 mod organisation;
+pub mod pades;
 
 pub use app::{TestApp, wait_until};
 pub use client::{TestClient, TestResponse, TestUser};

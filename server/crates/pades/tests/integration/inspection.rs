@@ -3,12 +3,15 @@
 use absah_pades::reader::Reader;
 use absah_pades::validation::validate;
 use absah_pades::{
-    MAX_SIGNATURE_COUNT, MAX_UPLOAD_SIZE_BYTES, MAX_VERIFY_PAGE_COUNT, PageSize, Refusal, inspect_upload,
+    MAX_SIGNATURE_COUNT, MAX_UPLOAD_SIZE_BYTES, MAX_VERIFY_PAGE_COUNT, PageSize, Refusal,
+    inspect_upload,
 };
 use absah_pki::TrustStore;
 use lopdf::{Document, EncryptionState, EncryptionVersion, Permissions};
 
-use crate::support::raw_revision::{RawRevision, create_blank_pages, create_page_revision, find_last, format_page};
+use crate::support::raw_revision::{
+    RawRevision, create_blank_pages, create_page_revision, find_last, format_page,
+};
 use crate::validation::fixtures::*;
 
 fn encrypt_file(user_password: &str) -> Vec<u8> {
@@ -42,7 +45,8 @@ fn keeps_a_well_formed_file_as_it_is() {
 fn reports_the_displayed_page_size() {
     let page = format_page("/CropBox [100 100 400 700] /Rotate 90");
 
-    let upload = inspect_upload(&create_page_revision().with_object(3, page).create_file()).unwrap();
+    let upload =
+        inspect_upload(&create_page_revision().with_object(3, page).create_file()).unwrap();
 
     assert_eq!(upload.pages, [PageSize { width: 600.0, height: 300.0 }]);
 }
@@ -52,7 +56,11 @@ fn normalizes_an_unsigned_file_that_the_strict_reader_refuses() {
     let file = create_page_revision().create_file();
     let without_startxref = &file[..find_last(&file, "startxref")];
 
-    for damaged in [&[b"\xef\xbb\xbf", &file[..]].concat(), &[&file[..], b"trailing"].concat(), without_startxref] {
+    for damaged in [
+        &[b"\xef\xbb\xbf", &file[..]].concat(),
+        &[&file[..], b"trailing"].concat(),
+        without_startxref,
+    ] {
         let normalized = inspect_upload(damaged).unwrap().normalized_bytes.unwrap();
 
         Reader::open(&normalized).unwrap().check_objects().unwrap();
@@ -81,7 +89,10 @@ fn refuses_a_file_over_the_size_limit() {
 #[test]
 fn accepts_100_pages_and_refuses_101() {
     assert_eq!(inspect_upload(&create_blank_pages(100)).unwrap().pages.len(), 100);
-    assert_eq!(inspect_upload(&create_blank_pages(101)), Err(Refusal::TooManyPages { max_page_count: 100 }));
+    assert_eq!(
+        inspect_upload(&create_blank_pages(101)),
+        Err(Refusal::TooManyPages { max_page_count: 100 })
+    );
 }
 
 #[test]
@@ -114,7 +125,8 @@ fn locates_an_existing_signature() {
 
     let [signature] = &upload.existing_signatures[..] else { panic!("{upload:?}") };
     let placement = signature.placement;
-    let percentages = [placement.x, placement.y, placement.width, placement.height].map(|fraction| (fraction * 100.0).round());
+    let percentages = [placement.x, placement.y, placement.width, placement.height]
+        .map(|fraction| (fraction * 100.0).round());
     assert_eq!(signature.signer_name.as_deref(), Some("Agus"));
     assert_eq!((placement.page_number, percentages), (1, [10.0, 80.0, 20.0, 10.0]));
 }
@@ -126,7 +138,10 @@ fn accepts_a_completed_file_of_its_own() {
 
 #[test]
 fn refuses_a_certified_file() {
-    assert_eq!(inspect_upload(&sign_form(create_form_revision(), &format_doc_mdp(3))), Err(Refusal::Certified));
+    assert_eq!(
+        inspect_upload(&sign_form(create_form_revision(), &format_doc_mdp(3))),
+        Err(Refusal::Certified)
+    );
 }
 
 #[test]
@@ -145,7 +160,10 @@ fn refuses_a_tampered_file() {
 
 #[test]
 fn refuses_a_signed_file_that_does_not_parse_rather_than_repairing_it() {
-    assert_eq!(inspect_upload(&[&create_signed_form()[..], b"trailing"].concat()), Err(Refusal::Tampered));
+    assert_eq!(
+        inspect_upload(&[&create_signed_form()[..], b"trailing"].concat()),
+        Err(Refusal::Tampered)
+    );
 }
 
 #[test]
@@ -159,7 +177,10 @@ fn refuses_a_signed_file_that_could_not_be_validated_after_countersigning() {
 fn validation_refuses_too_many_pages() {
     let file = create_blank_pages(MAX_VERIFY_PAGE_COUNT as u32 + 1);
 
-    assert_eq!(get_validation_refusal(&file), Refusal::TooManyPages { max_page_count: MAX_VERIFY_PAGE_COUNT });
+    assert_eq!(
+        get_validation_refusal(&file),
+        Refusal::TooManyPages { max_page_count: MAX_VERIFY_PAGE_COUNT }
+    );
 }
 
 #[test]

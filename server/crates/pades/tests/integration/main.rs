@@ -6,6 +6,10 @@
 mod support;
 
 mod audit_certificate;
+mod inspection;
 mod normalization;
+mod reader;
+mod reader_properties;
 mod signing;
 mod signing_failures;
+mod validation;

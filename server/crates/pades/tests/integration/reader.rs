@@ -8,7 +8,9 @@ use flate2::Compression;
 use flate2::write::ZlibEncoder;
 use lopdf::{Object, StringFormat, dictionary};
 
-use crate::support::raw_revision::{RawRevision, create_compressed_file, create_page_revision, find_last, format_page};
+use crate::support::raw_revision::{
+    RawRevision, create_compressed_file, create_page_revision, find_last, format_page,
+};
 
 /// Parses `syntax` as the body of an indirect object.
 pub fn parse_object(syntax: impl AsRef<[u8]>) -> Result<Object> {
@@ -44,19 +46,26 @@ fn parses_escapes_in_literal_strings() {
 
 #[test]
 fn pads_a_hexadecimal_string_of_odd_length() {
-    assert_eq!(parse_object("<4 1\n5>").unwrap(), Object::String(b"AP".to_vec(), StringFormat::Hexadecimal));
+    assert_eq!(
+        parse_object("<4 1\n5>").unwrap(),
+        Object::String(b"AP".to_vec(), StringFormat::Hexadecimal)
+    );
 }
 
 #[test]
 fn distinguishes_references_from_numbers() {
-    let expected = vec![1.into(), Object::Reference((2, 0)), 3.into(), Object::Real(-0.5), Object::Real(4.0)];
+    let expected =
+        vec![1.into(), Object::Reference((2, 0)), 3.into(), Object::Real(-0.5), Object::Real(4.0)];
 
     assert_eq!(parse_object("[1 2 0 R +3 % comment\n-.5 4.]").unwrap(), Object::Array(expected));
 }
 
 #[test]
 fn keeps_the_last_of_two_equal_keys() {
-    assert_eq!(parse_object("<</A 1/#41 2>>").unwrap(), Object::Dictionary(dictionary! { "A" => 2 }));
+    assert_eq!(
+        parse_object("<</A 1/#41 2>>").unwrap(),
+        Object::Dictionary(dictionary! { "A" => 2 })
+    );
 }
 
 #[test]
@@ -80,9 +89,15 @@ fn shows_an_object_as_of_each_revision() {
 
 #[test]
 fn ignores_an_object_that_no_entry_lists() {
-    let file = RawRevision::default().with_object(1, "1").with_unlisted_bytes("1 0 obj 2 endobj\n").create_file();
+    let file = RawRevision::default()
+        .with_object(1, "1")
+        .with_unlisted_bytes("1 0 obj 2 endobj\n")
+        .create_file();
 
-    assert_eq!(Reader::open(&file).unwrap().latest_view().get_object((1, 0)).unwrap(), &Object::Integer(1));
+    assert_eq!(
+        Reader::open(&file).unwrap().latest_view().get_object((1, 0)).unwrap(),
+        &Object::Integer(1)
+    );
 }
 
 #[test]
@@ -99,7 +114,10 @@ fn reads_pages_from_an_object_stream() {
 fn reads_objects_that_only_the_stream_of_a_hybrid_section_lists() {
     let compressed = create_compressed_file();
     let entries = format!("/Prev 0 /XRefStm {}", find_last(&compressed, "5 0 obj"));
-    let file = RawRevision::default().with_free_entry(3).with_trailer_entries(&entries).append_to(&compressed);
+    let file = RawRevision::default()
+        .with_free_entry(3)
+        .with_trailer_entries(&entries)
+        .append_to(&compressed);
 
     let reader = Reader::open(&file).unwrap();
 
@@ -133,7 +151,9 @@ fn qualifies_field_names_and_inherits_their_type() {
 
 #[test]
 fn rejects_an_entry_that_points_at_another_object() {
-    assert_malformed(read_file(&create_page_revision().with_entry_at(5, "%PDF-1.7\n".len()).create_file()));
+    assert_malformed(read_file(
+        &create_page_revision().with_entry_at(5, "%PDF-1.7\n".len()).create_file(),
+    ));
 }
 
 #[test]
@@ -155,14 +175,18 @@ fn rejects_a_wrong_stream_length() {
 
 #[test]
 fn rejects_a_reference_with_another_generation() {
-    assert_malformed(read_file(&create_page_revision().with_object(1, "<< /Pages 2 1 R >>").create_file()));
+    assert_malformed(read_file(
+        &create_page_revision().with_object(1, "<< /Pages 2 1 R >>").create_file(),
+    ));
 }
 
 #[test]
 fn rejects_a_cycle_of_cross_reference_sections() {
     let offset = find_last(&create_page_revision().create_file(), "xref\n0 1");
 
-    assert_malformed(read_file(&create_page_revision().with_trailer_entries(&format!("/Prev {offset}")).create_file()));
+    assert_malformed(read_file(
+        &create_page_revision().with_trailer_entries(&format!("/Prev {offset}")).create_file(),
+    ));
 }
 
 #[test]
@@ -181,7 +205,8 @@ fn limits_nesting_depth() {
 
 #[test]
 fn limits_a_cycle_of_references() {
-    let revision = create_page_revision().with_object(3, format_page("/Rotate 6 0 R")).with_object(6, "6 0 R");
+    let revision =
+        create_page_revision().with_object(3, format_page("/Rotate 6 0 R")).with_object(6, "6 0 R");
 
     assert_exceeds(read_file(&revision.create_file()), Limit::NestingDepth);
 }
@@ -199,7 +224,8 @@ fn limits_cross_reference_section_count() {
     let mut previous_offset = 0;
     for _ in 0..=MAX_XREF_SECTION_COUNT {
         let offset = file.len();
-        file += &format!("xref\ntrailer << /Prev {previous_offset} >>\nstartxref\n{offset}\n%%EOF\n");
+        file +=
+            &format!("xref\ntrailer << /Prev {previous_offset} >>\nstartxref\n{offset}\n%%EOF\n");
         previous_offset = offset;
     }
 
@@ -210,7 +236,9 @@ fn limits_cross_reference_section_count() {
 fn limits_decompressed_bytes() {
     let mut encoder = ZlibEncoder::new(Vec::new(), Compression::fast());
     encoder.write_all(&vec![0; MAX_DECOMPRESSED_BYTES + 1]).unwrap();
-    let file = RawRevision::default().with_stream(1, "/Filter /FlateDecode", encoder.finish().unwrap()).create_file();
+    let file = RawRevision::default()
+        .with_stream(1, "/Filter /FlateDecode", encoder.finish().unwrap())
+        .create_file();
     let reader = Reader::open(&file).unwrap();
     let view = reader.latest_view();
 
@@ -225,7 +253,8 @@ fn limits_bytes_that_are_scanned_repeatedly() {
     let file = RawRevision::default().with_object(1, malformed_string).create_file();
     let reader = Reader::open(&file).unwrap();
 
-    let last_result = (0..300).map(|_| reader.latest_view().get_object((1, 0))).reduce(|_, last| last);
+    let last_result =
+        (0..300).map(|_| reader.latest_view().get_object((1, 0))).reduce(|_, last| last);
 
     assert_exceeds(last_result.unwrap(), Limit::ScannedBytes);
 }

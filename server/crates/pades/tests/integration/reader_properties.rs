@@ -11,15 +11,36 @@ use proptest::prelude::*;
 use proptest::sample::{Index, select};
 use proptest::test_runner::RngSeed;
 
-use crate::support::raw_revision::{RawRevision, create_compressed_file, find_last};
 use crate::reader::parse_object;
+use crate::support::raw_revision::{RawRevision, create_compressed_file, find_last};
 use crate::validation::fixtures::{create_completed_file, get_signing_time};
 
 static COMPLETED_FILE: LazyLock<Vec<u8>> = LazyLock::new(create_completed_file);
 
 const TOKENS: &[&str] = &[
-    "<<", ">>", "[", "]", "(", ")", "<", ">", "/", "/A", "#", "\\", "%", "\n", " ", "0", "1 0 R", "-", ".",
-    "99999999999999999999", "null", "stream", "endobj",
+    "<<",
+    ">>",
+    "[",
+    "]",
+    "(",
+    ")",
+    "<",
+    ">",
+    "/",
+    "/A",
+    "#",
+    "\\",
+    "%",
+    "\n",
+    " ",
+    "0",
+    "1 0 R",
+    "-",
+    ".",
+    "99999999999999999999",
+    "null",
+    "stream",
+    "endobj",
 ];
 
 fn generate_object() -> impl Strategy<Value = Object> {
@@ -37,7 +58,8 @@ fn generate_object() -> impl Strategy<Value = Object> {
     scalar.prop_recursive(4, 32, 6, move |child| {
         prop_oneof![
             vec(child.clone(), 0..6).prop_map(Object::Array),
-            vec((bytes(), child), 0..6).prop_map(|entries| Object::Dictionary(entries.into_iter().collect())),
+            vec((bytes(), child), 0..6)
+                .prop_map(|entries| Object::Dictionary(entries.into_iter().collect())),
         ]
     })
 }

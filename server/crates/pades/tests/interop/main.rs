@@ -9,6 +9,7 @@ mod audit_certificate;
 mod corpus;
 mod countersigning;
 mod flattening;
+mod reference_files;
 mod rendering;
 mod signing_corpus;
 mod stamp;

@@ -1,6 +1,8 @@
 //! The upload result and the validation of every reference file.
 
-use absah_pades::validation::{Integrity, ModificationLevel, SignatureValidation, Validation, Verdict, validate};
+use absah_pades::validation::{
+    Integrity, ModificationLevel, SignatureValidation, Validation, Verdict, validate,
+};
 use absah_pades::{Refusal, inspect_upload};
 use absah_pki::TrustStore;
 use chrono::{DateTime, NaiveDateTime, Utc};
@@ -45,7 +47,9 @@ fn unsigned_files_get_the_manifests_upload_result() {
         let expected = match file.manifest["expected_upload_result"].as_str().unwrap() {
             "accept" => Ok(file.manifest["page_count"].as_u64().unwrap() as usize),
             "reject-page-count" => Err(Refusal::TooManyPages { max_page_count: 100 }),
-            "reject-encrypted" if file.has_trait("encrypted-owner-password-only") => Err(Refusal::Restricted),
+            "reject-encrypted" if file.has_trait("encrypted-owner-password-only") => {
+                Err(Refusal::Restricted)
+            }
             "reject-encrypted" => Err(Refusal::PasswordProtected),
             other => panic!("unknown expected_upload_result {other}"),
         };
@@ -76,7 +80,8 @@ fn signed_files_are_kept_unless_certified_locked_or_tampered() {
             Ok((true, None))
         };
 
-        let actual = inspect_upload(&file.bytes).map(|upload| (upload.is_signed, upload.normalized_bytes));
+        let actual =
+            inspect_upload(&file.bytes).map(|upload| (upload.is_signed, upload.normalized_bytes));
 
         assert_eq!(actual, expected, "{}", file.name);
     }
@@ -86,7 +91,8 @@ fn signed_files_are_kept_unless_certified_locked_or_tampered() {
 fn signature_is_intact_when_either_validator_says_so() {
     for file in read_corpus("signed") {
         for (actual, expected) in file.list_signatures() {
-            let is_intact = expected["pdfsig"]["intact"] == true || expected["pyhanko"]["intact"] == true;
+            let is_intact =
+                expected["pdfsig"]["intact"] == true || expected["pyhanko"]["intact"] == true;
 
             let expected = if is_intact { Integrity::Intact } else { Integrity::Broken };
             assert_eq!(actual.integrity, expected, "{}", file.name);
@@ -109,11 +115,16 @@ fn signer_name_matches_the_certificate() {
 fn signing_time_matches_a_validator() {
     for file in read_corpus("signed") {
         for (actual, expected) in file.list_signatures() {
-            let times: Vec<_> = list_expected_times(expected).iter().map(DateTime::timestamp).collect();
+            let times: Vec<_> =
+                list_expected_times(expected).iter().map(DateTime::timestamp).collect();
 
             let time = actual.signer.unwrap().signed_at.map(|time| time.timestamp());
 
-            assert!(time.map_or(times.is_empty(), |time| times.contains(&time)), "{}: {time:?} {expected}", file.name);
+            assert!(
+                time.map_or(times.is_empty(), |time| times.contains(&time)),
+                "{}: {time:?} {expected}",
+                file.name
+            );
         }
     }
 }
@@ -125,7 +136,13 @@ fn only_the_file_with_a_changed_byte_is_tampered() {
 
         let is_tampered = validation.get_verdict() == Verdict::Tampered;
 
-        assert_eq!(is_tampered, file.has_trait("signed-bytes-altered"), "{}: {:?}", file.name, validation.diagnostic);
+        assert_eq!(
+            is_tampered,
+            file.has_trait("signed-bytes-altered"),
+            "{}: {:?}",
+            file.name,
+            validation.diagnostic
+        );
     }
 }
 

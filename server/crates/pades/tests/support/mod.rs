@@ -4,4 +4,5 @@
 
 pub mod audit;
 pub mod pdf;
+pub mod raw_revision;
 pub mod signing;

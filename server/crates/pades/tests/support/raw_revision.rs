@@ -70,19 +70,35 @@ impl RawRevision {
     }
 
     /// Adds a signature dictionary that covers this revision. `entries` override the default ones.
-    pub fn with_signature(self, number: u32, entries: &str, signer: DocumentSigner, time: DateTime<Utc>) -> Self {
+    pub fn with_signature(
+        self,
+        number: u32,
+        entries: &str,
+        signer: DocumentSigner,
+        time: DateTime<Utc>,
+    ) -> Self {
         let sign_digest = move |digest: &[u8; 32]| signer.sign_digest(digest, time).unwrap();
         let entries = format!("/Type /Sig /SubFilter /ETSI.CAdES.detached {entries}");
         self.with_signature_dictionary(number, &entries, Box::new(sign_digest))
     }
 
-    pub fn with_timestamp(self, number: u32, authority: &'static TimestampAuthority, time: DateTime<Utc>) -> Self {
+    pub fn with_timestamp(
+        self,
+        number: u32,
+        authority: &'static TimestampAuthority,
+        time: DateTime<Utc>,
+    ) -> Self {
         let sign_digest = move |digest: &[u8; 32]| authority.create_token(digest, time).unwrap();
         let entries = "/Type /DocTimeStamp /SubFilter /ETSI.RFC3161";
         self.with_signature_dictionary(number, entries, Box::new(sign_digest))
     }
 
-    fn with_signature_dictionary(mut self, number: u32, entries: &str, sign_digest: SignDigest) -> Self {
+    fn with_signature_dictionary(
+        mut self,
+        number: u32,
+        entries: &str,
+        sign_digest: SignDigest,
+    ) -> Self {
         self.sign_digest = Some(sign_digest);
         let contents = "00".repeat(CONTENTS_SIZE_BYTES);
         self.with_object(
@@ -99,8 +115,11 @@ impl RawRevision {
         let reader = Reader::open(file).unwrap();
         let (catalog_number, _) = reader.latest_view().get_catalog_id().unwrap();
         let size = reader.next_object_number().max(MIN_SIZE);
-let previous_offset = reader.latest_revision().xref_offset;
-        self.write_after(file, &format!("/Size {size} /Root {catalog_number} 0 R /Prev {previous_offset}"))
+        let previous_offset = reader.latest_revision().xref_offset;
+        self.write_after(
+            file,
+            &format!("/Size {size} /Root {catalog_number} 0 R /Prev {previous_offset}"),
+        )
     }
 
     fn write_after(self, prefix: &[u8], default_entries: &str) -> Vec<u8> {
@@ -118,7 +137,7 @@ let previous_offset = reader.latest_revision().xref_offset;
         file.extend(format!("{table}{trailer}\nstartxref\n{}\n%%EOF\n", file.len()).bytes());
         if let Some(sign_digest) = self.sign_digest {
             let signed_length = file.len() - self.unsigned_suffix_length;
- fill_signature(&mut file[..signed_length], sign_digest);
+            fill_signature(&mut file[..signed_length], sign_digest);
         }
         file
     }
@@ -164,10 +183,17 @@ pub fn create_blank_pages(page_count: u32) -> Vec<u8> {
     let kids: String = page_numbers.clone().map(|number| format!("{number} 0 R ")).collect();
     let revision = RawRevision::default()
         .with_object(1, "<< /Type /Catalog /Pages 2 0 R >>")
-        .with_object(2, format!("<< /Type /Pages /Kids [{kids}] /Count {page_count} /MediaBox [0 0 600 800] >>"))
+        .with_object(
+            2,
+            format!(
+                "<< /Type /Pages /Kids [{kids}] /Count {page_count} /MediaBox [0 0 600 800] >>"
+            ),
+        )
         .with_trailer_entries(&format!("/Size {}", page_numbers.end));
     page_numbers
-        .fold(revision, |revision, number| revision.with_object(number, "<< /Type /Page /Parent 2 0 R >>"))
+        .fold(revision, |revision, number| {
+            revision.with_object(number, "<< /Type /Page /Parent 2 0 R >>")
+        })
         .create_file()
 }
 
@@ -183,11 +209,17 @@ pub fn create_compressed_file() -> Vec<u8> {
     let index = format!("1 0 2 {} 3 {} ", members[0].len(), members[0].len() + members[1].len());
     let entries = format!("/Type /ObjStm /N 3 /First {}", index.len());
     let header = "%PDF-1.7\n";
-    let revision = RawRevision::default()
-        .with_unlisted_bytes(header)
-        .with_stream(OBJECT_STREAM_NUMBER, &entries, index + &members.concat());
+    let revision = RawRevision::default().with_unlisted_bytes(header).with_stream(
+        OBJECT_STREAM_NUMBER,
+        &entries,
+        index + &members.concat(),
+    );
     let xref_offset = revision.body.len();
-    let rows = format!("02000400 02000401 02000402 01{:04x}00 01{xref_offset:04x}00>", header.len());
+    let rows =
+        format!("02000400 02000401 02000402 01{:04x}00 01{xref_offset:04x}00>", header.len());
     let entries = "/Type /XRef /Size 6 /Index [1 5] /W [1 2 1] /Root 1 0 R /Filter /ASCIIHexDecode";
-    revision.with_stream(5, entries, rows).with_unlisted_bytes(format!("startxref\n{xref_offset}\n%%EOF\n")).body
+    revision
+        .with_stream(5, entries, rows)
+        .with_unlisted_bytes(format!("startxref\n{xref_offset}\n%%EOF\n"))
+        .body
 }

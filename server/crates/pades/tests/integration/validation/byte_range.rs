@@ -10,7 +10,8 @@ fn edit_byte_range(mut file: Vec<u8>, edit: impl FnOnce(&mut [usize])) -> Vec<u8
     let start = find_last(&file, "/ByteRange [") + "/ByteRange [".len();
     let length = file[start..].iter().position(|&byte| byte == b']').unwrap();
     let text = &mut file[start..][..length];
-    let mut values: Vec<_> = str::from_utf8(text).unwrap().split(' ').map(|value| value.parse().unwrap()).collect();
+    let mut values: Vec<_> =
+        str::from_utf8(text).unwrap().split(' ').map(|value| value.parse().unwrap()).collect();
     edit(&mut values);
     let values: Vec<_> = values.iter().map(usize::to_string).collect();
     text.copy_from_slice(format!("{:length$}", values.join(" ")).as_bytes());
@@ -61,7 +62,8 @@ fn accepts_white_space_as_padding() {
 
 #[test]
 fn signature_without_a_byte_range_is_tampered() {
-    let revision = create_form_revision().with_object(13, "<< /SubFilter /adbe.pkcs7.detached /Contents <00> >>");
+    let revision = create_form_revision()
+        .with_object(13, "<< /SubFilter /adbe.pkcs7.detached /Contents <00> >>");
 
     assert_eq!(get_verdict(&revision.create_file()), Verdict::Tampered);
 }
@@ -75,7 +77,8 @@ fn field_that_reuses_an_earlier_signature_is_tampered() {
 
 #[test]
 fn unknown_sub_filter_is_neither_intact_nor_broken() {
-    let validation = validate_unrevoked(&sign_form(create_form_revision(), "/SubFilter /adbe.x509.rsa_sha1"));
+    let validation =
+        validate_unrevoked(&sign_form(create_form_revision(), "/SubFilter /adbe.x509.rsa_sha1"));
 
     assert_eq!(validation.get_verdict(), Verdict::Unsupported(UnsupportedReason::Algorithm));
     assert_eq!(validation.signatures[0].integrity, Integrity::Unsupported);

@@ -10,7 +10,10 @@ use super::fixtures::*;
 const AFTER_EXPIRY: TimeDelta = TimeDelta::days(400);
 
 fn create_revocation(offset: TimeDelta) -> RevocationStatus {
-    RevocationStatus::Revoked { revoked_at: get_signing_time() + offset, reason: RevocationReason::KeyCompromise }
+    RevocationStatus::Revoked {
+        revoked_at: get_signing_time() + offset,
+        reason: RevocationReason::KeyCompromise,
+    }
 }
 
 /// Returns the verdict of a valid file after `edit` has changed what is known of its signer.
@@ -33,9 +36,14 @@ fn embedded_revocation_before_signing_is_invalid() {
     let signer = issue_signer("Agus");
     let signed_at = get_signing_time() + TimeDelta::days(2);
     let revocation = create_revocation(TimeDelta::days(1));
-    let response = TestAuthority::get_shared().create_ocsp_response(signer.certificate(), revocation, signed_at);
+    let response = TestAuthority::get_shared().create_ocsp_response(
+        signer.certificate(),
+        revocation,
+        signed_at,
+    );
     let file = create_form_revision().with_signature(13, "", signer, signed_at).create_file();
-    let update = override_entries(&file, 1, "/DSS << /OCSPs [30 0 R] >>").with_stream(30, "", response);
+    let update =
+        override_entries(&file, 1, "/DSS << /OCSPs [30 0 R] >>").with_stream(30, "", response);
 
     let verdict = validate_at(&update.append_to(&file), signed_at).get_verdict();
 
@@ -53,7 +61,9 @@ fn signing_after_expiry_is_invalid() {
 
 #[test]
 fn revocation_after_a_trusted_timestamp_is_valid() {
-    let verdict = get_verdict_with(TimeDelta::days(2), |signer| signer.revocation = create_revocation(TimeDelta::days(1)));
+    let verdict = get_verdict_with(TimeDelta::days(2), |signer| {
+        signer.revocation = create_revocation(TimeDelta::days(1))
+    });
 
     assert_eq!(verdict, Verdict::Valid);
 }

@@ -20,7 +20,10 @@ fn override_field(file: &[u8], name: &str, entries: &str) -> RawRevision {
 fn update_that_changes_nothing_is_valid() {
     let file = create_completed_file();
 
-    assert_eq!(get_verdict(&override_field(&file, FIRST_DATE, "").append_to(&file)), Verdict::Valid);
+    assert_eq!(
+        get_verdict(&override_field(&file, FIRST_DATE, "").append_to(&file)),
+        Verdict::Valid
+    );
 }
 
 #[test]
@@ -63,7 +66,8 @@ fn replaced_page_content_is_tampered() {
 fn added_page_is_tampered() {
     let file = create_completed_file();
 
-    let update = override_entries(&file, 2, "/Kids [3 0 R 900 0 R] /Count 2").with_object(900, format_page(""));
+    let update = override_entries(&file, 2, "/Kids [3 0 R 900 0 R] /Count 2")
+        .with_object(900, format_page(""));
 
     assert_eq!(get_verdict(&update.append_to(&file)), Verdict::Tampered);
 }
@@ -71,8 +75,9 @@ fn added_page_is_tampered() {
 #[test]
 fn added_annotation_is_modified() {
     let file = create_completed_file();
-    let update = override_entries(&file, 3, &format!("/Annots [{} 900 0 R]", format_annotations(&file)))
-        .with_object(900, "<< /Subtype /FreeText /Rect [72 690 200 720] /Contents (Rp 900) >>");
+    let update =
+        override_entries(&file, 3, &format!("/Annots [{} 900 0 R]", format_annotations(&file)))
+            .with_object(900, "<< /Subtype /FreeText /Rect [72 690 200 720] /Contents (Rp 900) >>");
 
     let validation = validate_unrevoked(&update.append_to(&file));
 
@@ -96,7 +101,11 @@ fn replaced_appearance_of_a_signed_field_is_tampered() {
     let file = create_completed_file();
 
     for name in [FIRST_SIGNATURE, FIRST_DATE] {
-        let update = override_field(&file, name, "/AP << /N 900 0 R >>").with_stream(900, "/BBox [0 0 9 9]", "0 0 9 9 re f");
+        let update = override_field(&file, name, "/AP << /N 900 0 R >>").with_stream(
+            900,
+            "/BBox [0 0 9 9]",
+            "0 0 9 9 re f",
+        );
 
         assert_eq!(get_verdict(&update.append_to(&file)), Verdict::Tampered, "{name}");
     }
@@ -127,7 +136,10 @@ fn renamed_or_freed_empty_field_is_tampered_rather_than_complete() {
     let file = create_half_signed_file();
     let number = find_field_number(&file, SECOND_SIGNATURE);
 
-    for update in [override_entries(&file, number, "/T (Other)"), RawRevision::default().with_free_entry(number)] {
+    for update in [
+        override_entries(&file, number, "/T (Other)"),
+        RawRevision::default().with_free_entry(number),
+    ] {
         assert_eq!(get_verdict(&update.append_to(&file)), Verdict::Tampered);
     }
 }
@@ -145,7 +157,11 @@ fn date_filled_without_its_signature_is_modified() {
 fn timestamp_in_a_signers_field_does_not_complete_the_file() {
     let file = create_half_signed_file();
     let authority = TestAuthority::get_shared().timestamp_authority();
-    let update = override_field(&file, SECOND_SIGNATURE, "/V 900 0 R").with_timestamp(900, authority, get_signing_time());
+    let update = override_field(&file, SECOND_SIGNATURE, "/V 900 0 R").with_timestamp(
+        900,
+        authority,
+        get_signing_time(),
+    );
 
     let validation = validate_unrevoked(&update.append_to(&file));
 
@@ -157,7 +173,11 @@ fn appended_bytes_are_tampered() {
     let file = create_completed_file();
 
     for suffix in ["\n", " ", "\0", "% comment\n", "4 0 obj null endobj\n", "%%EOF\n"] {
-        assert_eq!(get_verdict(&[&file, suffix.as_bytes()].concat()), Verdict::Tampered, "{suffix:?}");
+        assert_eq!(
+            get_verdict(&[&file, suffix.as_bytes()].concat()),
+            Verdict::Tampered,
+            "{suffix:?}"
+        );
     }
 }
 
@@ -180,13 +200,25 @@ fn truncation_inside_a_revision_is_never_valid() {
     let file = create_completed_file();
     let trust_store = TestAuthority::get_shared().trust_store();
     let reader = Reader::open(&file).unwrap();
-    let is_revision_end = |length| reader.revisions().iter().any(|revision| (revision.end..=revision.end + 1).contains(&length));
+    let is_revision_end = |length| {
+        reader
+            .revisions()
+            .iter()
+            .any(|revision| (revision.end..=revision.end + 1).contains(&length))
+    };
 
-    for length in (0..file.len()).step_by(499).chain([file.len() - 2]).filter(|&length| !is_revision_end(length)) {
+    for length in (0..file.len())
+        .step_by(499)
+        .chain([file.len() - 2])
+        .filter(|&length| !is_revision_end(length))
+    {
         let result = validate(&file[..length], &trust_store, get_signing_time());
 
         let verdict = result.map(|validation| validation.get_verdict());
-        assert!(matches!(verdict, Err(_) | Ok(Verdict::Unsigned | Verdict::Tampered)), "{length}: {verdict:?}");
+        assert!(
+            matches!(verdict, Err(_) | Ok(Verdict::Unsigned | Verdict::Tampered)),
+            "{length}: {verdict:?}"
+        );
     }
 }
 

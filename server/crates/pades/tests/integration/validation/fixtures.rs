@@ -65,15 +65,20 @@ pub fn override_entries(file: &[u8], number: u32, entries: &str) -> RawRevision 
     let mut syntax = Vec::new();
     lopdf::Writer::write_object(&mut syntax, &dictionary.clone().into()).unwrap();
     let without_end = syntax.strip_suffix(b">>").unwrap();
-    RawRevision::default().with_object(number, [without_end, b" ", entries.as_bytes(), b" >>"].concat())
+    RawRevision::default()
+        .with_object(number, [without_end, b" ", entries.as_bytes(), b" >>"].concat())
 }
 
 /// Returns the references in the page's `/Annots`, as PDF syntax.
 pub fn format_annotations(file: &[u8]) -> String {
     let reader = Reader::open(file).unwrap();
     let view = reader.latest_view();
-    let annotations = view.get_array(view.get_object_dictionary((3, 0)).unwrap(), b"Annots").unwrap();
-    annotations.iter().map(|element| format!("{} 0 R ", element.as_reference().unwrap().0)).collect()
+    let annotations =
+        view.get_array(view.get_object_dictionary((3, 0)).unwrap(), b"Annots").unwrap();
+    annotations
+        .iter()
+        .map(|element| format!("{} 0 R ", element.as_reference().unwrap().0))
+        .collect()
 }
 
 pub fn format_widget(field_type: &str, name: &str, entries: &str) -> String {
@@ -89,14 +94,22 @@ pub fn create_form_revision() -> RawRevision {
         .with_object(6, "<< /Fields [10 0 R 11 0 R 12 0 R] /SigFlags 3 /DA (/Helv 0 Tf 0 g) >>")
         .with_object(7, "[10 0 R 11 0 R 12 0 R]")
         .with_stream(8, "/Subtype /Form /BBox [0 0 100 20]", "0 0 100 20 re f")
-        .with_object(10, format_widget("Tx", "Amount", "/Rect [400 600 500 620] /V (100) /AP << /N 8 0 R >>"))
+        .with_object(
+            10,
+            format_widget("Tx", "Amount", "/Rect [400 600 500 620] /V (100) /AP << /N 8 0 R >>"),
+        )
         .with_object(11, format_widget("Tx", "Remark", "/Rect [400 560 500 580]"))
-        .with_object(12, format_widget("Sig", "First", "/Rect [60 80 180 160] /V 13 0 R /AP << /N 8 0 R >>"))
+        .with_object(
+            12,
+            format_widget("Sig", "First", "/Rect [60 80 180 160] /V 13 0 R /AP << /N 8 0 R >>"),
+        )
 }
 
 /// Signs the field `First`. `signature_entries` go into the signature dictionary.
 pub fn sign_form(revision: RawRevision, signature_entries: &str) -> Vec<u8> {
-    revision.with_signature(13, signature_entries, issue_signer("Agus"), get_signing_time()).create_file()
+    revision
+        .with_signature(13, signature_entries, issue_signer("Agus"), get_signing_time())
+        .create_file()
 }
 
 pub fn create_signed_form() -> Vec<u8> {
@@ -106,21 +119,31 @@ pub fn create_signed_form() -> Vec<u8> {
 /// Starts an update of a signed form that adds `field` as object 20, on the page and in the form.
 pub fn add_field(field: &str) -> RawRevision {
     RawRevision::default()
-        .with_object(6, "<< /Fields [10 0 R 11 0 R 12 0 R 20 0 R] /SigFlags 3 /DA (/Helv 0 Tf 0 g) >>")
+        .with_object(
+            6,
+            "<< /Fields [10 0 R 11 0 R 12 0 R 20 0 R] /SigFlags 3 /DA (/Helv 0 Tf 0 g) >>",
+        )
         .with_object(7, "[10 0 R 11 0 R 12 0 R 20 0 R]")
         .with_object(20, field)
 }
 
 /// Starts an update of a signed form with a second signer's new field. `entries` go into the field.
 pub fn add_second_signature(entries: &str) -> RawRevision {
-    add_field(&format_widget("Sig", "Second", &format!("/V 21 0 R {entries}")))
-        .with_signature(21, "", issue_signer("Dewi"), get_signing_time())
+    add_field(&format_widget("Sig", "Second", &format!("/V 21 0 R {entries}"))).with_signature(
+        21,
+        "",
+        issue_signer("Dewi"),
+        get_signing_time(),
+    )
 }
 
 /// Like `add_second_signature`, with a document timestamp.
 pub fn add_timestamp(entries: &str) -> RawRevision {
-    add_field(&format_widget("Sig", "Time", &format!("/V 21 0 R {entries}")))
-        .with_timestamp(21, TestAuthority::get_shared().timestamp_authority(), get_signing_time())
+    add_field(&format_widget("Sig", "Time", &format!("/V 21 0 R {entries}"))).with_timestamp(
+        21,
+        TestAuthority::get_shared().timestamp_authority(),
+        get_signing_time(),
+    )
 }
 
 pub fn format_doc_mdp(permission: u8) -> String {

@@ -42,7 +42,8 @@ fn appearance_that_changes_without_its_value_is_modified() {
 fn forcing_regenerated_appearances_modifies_filled_fields() {
     let file = create_signed_form();
 
-    let validation = validate_unrevoked(&override_entries(&file, 6, "/NeedAppearances true").append_to(&file));
+    let validation =
+        validate_unrevoked(&override_entries(&file, 6, "/NeedAppearances true").append_to(&file));
 
     assert_eq!(validation.signatures[0].modified_field_names, ["Amount"]);
 }
@@ -68,7 +69,11 @@ fn rejects_a_change_to_more_than_a_fields_value() {
     let file = create_signed_form();
 
     for entries in ["/Rect [0 0 600 800]", "/Ff 8192", "/AA << >>", "/FT /Btn"] {
-        assert_eq!(get_verdict(&override_entries(&file, 10, entries).append_to(&file)), Verdict::Tampered, "{entries}");
+        assert_eq!(
+            get_verdict(&override_entries(&file, 10, entries).append_to(&file)),
+            Verdict::Tampered,
+            "{entries}"
+        );
     }
 }
 
@@ -111,7 +116,8 @@ fn changed_or_removed_annotation_is_modified() {
 fn annotation_may_bring_named_icons_but_no_scripts() {
     let file = create_signed_form();
     let get_verdict_with_names = |names: &str| {
-        let catalog = format!("<< /Type /Catalog /Pages 2 0 R /AcroForm 6 0 R /Names << {names} >> >>");
+        let catalog =
+            format!("<< /Type /Catalog /Pages 2 0 R /AcroForm 6 0 R /Names << {names} >> >>");
         get_verdict(&add_comment().with_object(1, catalog).append_to(&file))
     };
 
@@ -138,14 +144,20 @@ fn field_mdp_decides_which_fields_may_be_filled() {
 
 #[test]
 fn doc_mdp_allows_form_values_from_level_2() {
-    let verdicts = [1, 2, 3].map(|level| get_verdict(&fill_remark(&sign_form(create_form_revision(), &format_doc_mdp(level)))));
+    let verdicts = [1, 2, 3].map(|level| {
+        get_verdict(&fill_remark(&sign_form(create_form_revision(), &format_doc_mdp(level))))
+    });
 
     assert_eq!(verdicts, [Verdict::Tampered, Verdict::Modified, Verdict::Modified]);
 }
 
 #[test]
 fn doc_mdp_allows_annotations_from_level_3() {
-    let verdicts = [1, 2, 3].map(|level| get_verdict(&add_comment().append_to(&sign_form(create_form_revision(), &format_doc_mdp(level)))));
+    let verdicts = [1, 2, 3].map(|level| {
+        get_verdict(
+            &add_comment().append_to(&sign_form(create_form_revision(), &format_doc_mdp(level))),
+        )
+    });
 
     assert_eq!(verdicts, [Verdict::Tampered, Verdict::Tampered, Verdict::Modified]);
 }

@@ -3,7 +3,10 @@
 use absah_pades::validation::{UnsupportedReason, Verdict};
 
 use super::fixtures::*;
-use crate::support::raw_revision::{OBJECT_STREAM_NUMBER, RawRevision, create_compressed_file, create_page_revision, find_last, format_page};
+use crate::support::raw_revision::{
+    OBJECT_STREAM_NUMBER, RawRevision, create_compressed_file, create_page_revision, find_last,
+    format_page,
+};
 
 const OTHER_CONTENT: &str = "4 0 obj << /Length 0 >> stream\n\nendstream endobj\n";
 
@@ -45,7 +48,11 @@ fn rejects_changed_page_attributes() {
     for entries in ["/CropBox [0 0 600 650]", "/Rotate 180", "/UserUnit 2", "/AA << >>"] {
         let page = format_page(&format!("/Annots 7 0 R {entries}"));
 
-        assert_eq!(get_verdict_after(RawRevision::default().with_object(3, page)), Verdict::Tampered, "{entries}");
+        assert_eq!(
+            get_verdict_after(RawRevision::default().with_object(3, page)),
+            Verdict::Tampered,
+            "{entries}"
+        );
     }
 }
 
@@ -53,7 +60,12 @@ fn rejects_changed_page_attributes() {
 fn rejects_changed_catalog_entries() {
     let file = create_signed_form();
 
-    for entries in ["/OpenAction << /S /JavaScript >>", "/OCProperties << >>", "/Names << /JavaScript << >> >>", "/StructTreeRoot << >>"] {
+    for entries in [
+        "/OpenAction << /S /JavaScript >>",
+        "/OCProperties << >>",
+        "/Names << /JavaScript << >> >>",
+        "/StructTreeRoot << >>",
+    ] {
         let update = override_entries(&file, 1, entries);
 
         assert_eq!(get_verdict(&update.append_to(&file)), Verdict::Tampered, "{entries}");
@@ -103,7 +115,10 @@ fn rejects_validation_data_that_overwrites_page_content() {
 #[test]
 fn rejects_metadata_that_a_page_draws_through_an_aliased_catalog() {
     let page = format_page("/Annots 7 0 R /Resources << /XObject 1 0 R >>");
-    let file = sign_form(create_form_revision().with_object(3, page).with_stream(4, "", "/Metadata Do"), "");
+    let file = sign_form(
+        create_form_revision().with_object(3, page).with_stream(4, "", "/Metadata Do"),
+        "",
+    );
 
     let update = override_entries(&file, 1, "/Metadata 8 0 R");
 
@@ -172,14 +187,19 @@ fn rejects_a_second_trailer() {
 fn rejects_two_entries_for_one_object() {
     let file = create_signed_form();
 
-    let update = RawRevision::default().with_free_entry(4).with_entry_at(4, find_last(&file, "\n4 0 obj") + 1);
+    let update = RawRevision::default()
+        .with_free_entry(4)
+        .with_entry_at(4, find_last(&file, "\n4 0 obj") + 1);
 
     assert_eq!(get_verdict(&update.append_to(&file)), Verdict::Tampered);
 }
 
 #[test]
 fn rejects_a_size_that_hides_objects() {
-    assert_eq!(get_verdict_after(RawRevision::default().with_trailer_entries("/Size 4")), Verdict::Tampered);
+    assert_eq!(
+        get_verdict_after(RawRevision::default().with_trailer_entries("/Size 4")),
+        Verdict::Tampered
+    );
 }
 
 #[test]

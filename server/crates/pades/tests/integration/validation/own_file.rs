@@ -51,7 +51,10 @@ fn file_with_an_empty_signature_field_is_incomplete() {
 
 #[test]
 fn sent_file_is_unsigned() {
-    assert_eq!(get_verdict(&send_file(create_page_revision().create_file(), &["Budi"])), Verdict::Unsigned);
+    assert_eq!(
+        get_verdict(&send_file(create_page_revision().create_file(), &["Budi"])),
+        Verdict::Unsigned
+    );
 }
 
 #[test]

@@ -28,16 +28,23 @@ fn accepts_an_invisible_timestamp() {
 
 #[test]
 fn accepts_an_empty_signature_field_that_draws_nothing() {
-    let update = add_field(&format_widget("Sig", "Next", "/Rect [300 80 420 160] /AP << /N 30 0 R >>"))
-        .with_stream(30, "", "% DSBlank\nq Q");
+    let update =
+        add_field(&format_widget("Sig", "Next", "/Rect [300 80 420 160] /AP << /N 30 0 R >>"))
+            .with_stream(30, "", "% DSBlank\nq Q");
 
     assert_eq!(get_verdict_after(update), Verdict::Valid);
 }
 
 #[test]
 fn empty_signature_field_that_draws_is_modified() {
-    for entries in [STAMP, "/Rect [72 690 200 720] /MK << /BG [1] >>", "/Rect [72 690 200 720] /V (Rp 900)"] {
-        assert_eq!(get_verdict_after(add_field(&format_widget("Sig", "Cover", entries))), Verdict::Modified, "{entries}");
+    for entries in
+        [STAMP, "/Rect [72 690 200 720] /MK << /BG [1] >>", "/Rect [72 690 200 720] /V (Rp 900)"]
+    {
+        assert_eq!(
+            get_verdict_after(add_field(&format_widget("Sig", "Cover", entries))),
+            Verdict::Modified,
+            "{entries}"
+        );
     }
 }
 
@@ -46,7 +53,10 @@ fn empty_signature_field_that_stops_drawing_is_modified() {
     let revision = create_form_revision().with_object(11, format_widget("Sig", "Cover", STAMP));
     let file = sign_form(revision, "");
 
-    assert_eq!(get_verdict(&override_entries(&file, 11, "/AP null").append_to(&file)), Verdict::Modified);
+    assert_eq!(
+        get_verdict(&override_entries(&file, 11, "/AP null").append_to(&file)),
+        Verdict::Modified
+    );
 }
 
 #[test]
@@ -71,20 +81,31 @@ fn visible_timestamp_is_modified() {
 
 #[test]
 fn stamp_that_covers_the_page_is_modified() {
-    assert_eq!(get_verdict_after(add_second_signature("/Rect [0 200 600 550] /AP << /N 8 0 R >>")), Verdict::Modified);
+    assert_eq!(
+        get_verdict_after(add_second_signature("/Rect [0 200 600 550] /AP << /N 8 0 R >>")),
+        Verdict::Modified
+    );
 }
 
 #[test]
 fn stamp_over_a_filled_field_is_modified() {
-    assert_eq!(get_verdict_after(add_second_signature("/Rect [400 600 500 620] /AP << /N 8 0 R >>")), Verdict::Modified);
+    assert_eq!(
+        get_verdict_after(add_second_signature("/Rect [400 600 500 620] /AP << /N 8 0 R >>")),
+        Verdict::Modified
+    );
 }
 
 #[test]
 fn page_sized_field_that_is_signed_in_a_later_update_is_modified() {
-    let file = add_field(&format_widget("Sig", "Cover", "/Rect [0 0 600 800]")).append_to(&create_signed_form());
+    let file = add_field(&format_widget("Sig", "Cover", "/Rect [0 0 600 800]"))
+        .append_to(&create_signed_form());
 
-    let update = override_entries(&file, 20, "/V 21 0 R /AP << /N 8 0 R >>")
-        .with_signature(21, "", issue_signer("Dewi"), get_signing_time());
+    let update = override_entries(&file, 20, "/V 21 0 R /AP << /N 8 0 R >>").with_signature(
+        21,
+        "",
+        issue_signer("Dewi"),
+        get_signing_time(),
+    );
 
     assert_eq!(get_verdict(&update.append_to(&file)), Verdict::Modified);
 }
@@ -93,14 +114,21 @@ fn page_sized_field_that_is_signed_in_a_later_update_is_modified() {
 fn accepts_a_value_that_its_signer_fills_and_locks() {
     let remark = format_widget("Tx", "Remark", "/Rect [400 560 500 580] /V (Paid)");
 
-    assert_eq!(get_verdict_after(add_second_signature(&format_lock("Remark")).with_object(11, remark)), Verdict::Valid);
+    assert_eq!(
+        get_verdict_after(add_second_signature(&format_lock("Remark")).with_object(11, remark)),
+        Verdict::Valid
+    );
 }
 
 #[test]
 fn value_that_a_later_signer_overwrites_is_modified() {
-    let amount = format_widget("Tx", "Amount", "/Rect [400 600 500 620] /V (900) /AP << /N 8 0 R >>");
+    let amount =
+        format_widget("Tx", "Amount", "/Rect [400 600 500 620] /V (900) /AP << /N 8 0 R >>");
 
-    assert_eq!(get_verdict_after(add_second_signature(&format_lock("Amount")).with_object(10, amount)), Verdict::Modified);
+    assert_eq!(
+        get_verdict_after(add_second_signature(&format_lock("Amount")).with_object(10, amount)),
+        Verdict::Modified
+    );
 }
 
 #[test]
@@ -108,12 +136,18 @@ fn value_that_only_a_timestamp_locks_is_modified() {
     let remark = format_widget("Tx", "Remark", "/Rect [400 560 500 580] /V (Paid)");
     let entries = format!("{} {INVISIBLE}", format_lock("Remark"));
 
-    assert_eq!(get_verdict_after(add_timestamp(&entries).with_object(11, remark)), Verdict::Modified);
+    assert_eq!(
+        get_verdict_after(add_timestamp(&entries).with_object(11, remark)),
+        Verdict::Modified
+    );
 }
 
 #[test]
 fn later_signature_does_not_excuse_changed_content() {
-    assert_eq!(get_verdict_after(add_second_signature(STAMP).with_stream(4, "", "")), Verdict::Tampered);
+    assert_eq!(
+        get_verdict_after(add_second_signature(STAMP).with_stream(4, "", "")),
+        Verdict::Tampered
+    );
 }
 
 #[test]
