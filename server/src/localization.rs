@@ -26,8 +26,16 @@ macro_rules! include_areas {
     };
 }
 
-const SOURCES: &[(&str, &str)] =
-    include_areas!["accounts", "auth", "certificates", "common", "kyc", "pdf", "profile",];
+const SOURCES: &[(&str, &str)] = include_areas![
+    "accounts",
+    "auth",
+    "certificates",
+    "common",
+    "documents",
+    "kyc",
+    "pdf",
+    "profile",
+];
 
 type Bundle = FluentBundle<FluentResource>;
 

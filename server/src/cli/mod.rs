@@ -1,5 +1,6 @@
 //! The commands of the production binary.
 
+mod audit;
 mod ca;
 mod master_key;
 mod serve;
@@ -28,6 +29,8 @@ pub enum Command {
     /// Manage who reviews identity checks and answers support messages
     #[command(subcommand)]
     Staff(staff::StaffCommand),
+    /// Check the hash chain of every document's audit events
+    VerifyAudit(audit::VerifyArguments),
     /// Print the OpenAPI document
     Openapi,
     #[command(name = CHILD_SUBCOMMAND, hide = true)]
@@ -41,6 +44,7 @@ pub fn run_command(command: Command) -> anyhow::Result<()> {
         Command::RotateMasterKey(arguments) => block_on(master_key::rotate(arguments)),
         Command::Staff(command) => block_on(staff::run_staff_command(command)),
         Command::ProcessPdf => run_child(),
+        Command::VerifyAudit(arguments) => block_on(audit::verify(arguments)),
         Command::Openapi => {
             println!("{}", render_openapi()?);
             Ok(())

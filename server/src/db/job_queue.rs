@@ -36,6 +36,7 @@ pub enum Job {
     NotifyCertificateRevoked {
         certificate_id: Uuid,
     },
+    ProcessDueDocuments,
 }
 
 impl Job {

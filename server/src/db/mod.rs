@@ -5,6 +5,7 @@ pub mod certificates;
 mod connection;
 pub mod contacts;
 pub mod data_keys;
+pub mod documents;
 pub mod files;
 pub mod issued_certificates;
 pub mod issuers;

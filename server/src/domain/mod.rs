@@ -8,3 +8,4 @@ pub mod kyc;
 pub mod otp;
 pub mod pin;
 pub mod user;
+pub mod workflow;

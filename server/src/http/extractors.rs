@@ -15,6 +15,7 @@ use crate::localization::Locale;
 use crate::services::auth::{
     AuthRefusal, AuthenticatedSession, Caller, Client, authenticate_token, resolve_caller,
 };
+use crate::services::documents::Requester;
 
 const ACCOUNT_ID_HEADER: &str = "x-account-id";
 
@@ -52,6 +53,7 @@ implement_extractor!(AuthenticatedSession, extract_session);
 implement_extractor!(PossiblyLocked, extract_possibly_locked);
 implement_extractor!(Caller, extract_caller);
 implement_extractor!(Staff, extract_staff);
+implement_extractor!(Requester, extract_requester);
 
 async fn extract_session(request: &HttpRequest) -> AppResult<AuthenticatedSession> {
     let token = get_header(request, header::AUTHORIZATION.as_str())
@@ -78,6 +80,10 @@ async fn extract_caller(request: &HttpRequest) -> AppResult<Caller> {
 async fn extract_staff(request: &HttpRequest) -> AppResult<Staff> {
     let caller = extract_caller(request).await?;
     if caller.user.is_staff { Ok(Staff(caller)) } else { Err(AuthRefusal::StaffRequired.into()) }
+}
+
+async fn extract_requester(request: &HttpRequest) -> AppResult<Requester> {
+    Requester::load(get_state(request), &extract_caller(request).await?).await
 }
 
 fn get_state(request: &HttpRequest) -> &State {

@@ -4,6 +4,7 @@ mod accounts;
 mod app;
 mod auth;
 pub mod certificates;
+mod documents;
 mod error_response;
 pub mod extractors;
 mod health;

@@ -6,6 +6,7 @@ pub fn configure_api(config: &mut ServiceConfig) {
     config.configure(super::accounts::configure);
     config.configure(super::auth::configure);
     config.configure(super::certificates::configure);
+    config.configure(super::documents::configure);
     config.configure(super::health::configure);
     config.configure(super::kyc::configure);
     config.configure(super::live::configure);

@@ -2,7 +2,7 @@
 
 use crate::db::job_queue::Job;
 use crate::error::AppResult;
-use crate::services::{AppState, authority, certificates, cleanup, kyc, notices};
+use crate::services::{AppState, authority, certificates, cleanup, documents, kyc, notices};
 
 /// An error makes apalis retry the job with backoff.
 pub async fn run_job(state: &AppState, job: Job) -> AppResult<()> {
@@ -22,6 +22,7 @@ pub async fn run_job(state: &AppState, job: Job) -> AppResult<()> {
         Job::NotifyCertificateRevoked { certificate_id } => {
             certificates::notify_certificate_revoked(state, certificate_id).await
         }
+        Job::ProcessDueDocuments => documents::process_due_documents(state).await,
         Job::DeleteExpiredRows => cleanup::delete_expired_rows(state).await,
     }
 }

@@ -18,6 +18,7 @@ const PERIODIC_JOBS: &[(Job, TimeDelta)] = &[
     (Job::ExpireKycChecks, TimeDelta::hours(1)),
     (Job::DeleteExpiredRows, TimeDelta::hours(1)),
     (Job::DeleteUnrecordedFiles, TimeDelta::days(1)),
+    (Job::ProcessDueDocuments, TimeDelta::minutes(1)),
 ];
 
 /// Enqueues each periodic job that has not been enqueued in its current time slot.

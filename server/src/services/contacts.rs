@@ -4,6 +4,7 @@ use uuid::Uuid;
 
 use super::AppState;
 use super::auth::AuthRefusal;
+use super::documents::link_contact_to_user;
 use crate::db::{Connection, contacts, users};
 use crate::error::AppResult;
 
@@ -17,5 +18,6 @@ pub async fn attach_contact(
     if !contacts::insert_contact(connection, user_id, contact, state.now()).await? {
         return Err(AuthRefusal::ContactInUse.into());
     }
+    link_contact_to_user(connection, state, contact).await?;
     Ok(users::clear_unverified_contact(connection, user_id, contact).await?)
 }

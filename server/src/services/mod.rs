@@ -6,6 +6,7 @@ pub mod authority;
 pub mod certificates;
 pub mod cleanup;
 pub mod contacts;
+pub mod documents;
 pub mod kyc;
 pub mod live_hub;
 pub mod notices;

@@ -13,6 +13,7 @@ use crate::domain::account::{AccountRole, AccountType};
 use crate::error::{AppResult, CommonRefusal};
 use crate::services::AppState;
 use crate::services::auth::Caller;
+use crate::services::documents::handle_member_removed;
 
 pub struct MemberOverview {
     pub members: Vec<Member>,
@@ -158,7 +159,7 @@ pub async fn leave_all_organisations(
 
 async fn detach_member(
     connection: &mut Connection,
-    _state: &AppState,
+    state: &AppState,
     organisation: &LockedOrganisation,
     user_id: Uuid,
 ) -> AppResult<()> {
@@ -170,5 +171,6 @@ async fn detach_member(
     )
     .await?;
     accounts::delete_member(connection, account_id, user_id).await?;
+    handle_member_removed(connection, state, account_id, user_id).await?;
     organisation.publish_change(connection).await
 }

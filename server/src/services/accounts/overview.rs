@@ -14,6 +14,7 @@ use crate::domain::input::normalize_line;
 use crate::error::{AppError, AppResult, CommonRefusal, FieldContext};
 use crate::services::AppState;
 use crate::services::auth::Caller;
+use crate::services::documents::count_waiting_documents;
 use crate::services::rate_limit::{HourlyLimit, enforce_hourly_limit};
 
 const MAX_ORGANISATION_NAME_LENGTH: usize = 100;
@@ -36,7 +37,7 @@ pub async fn list_accounts(state: &AppState, caller: &Caller) -> AppResult<Vec<A
     let account_ids: Vec<Uuid> = memberships.iter().map(|(account, _)| account.id).collect();
     let member_counts =
         HashMap::<_, _>::from_iter(accounts::count_members(connection, &account_ids).await?);
-    let waiting_counts = HashMap::<Uuid, i64>::new();
+    let waiting_counts = count_waiting_documents(connection, caller.user.id).await?;
     let overviews = memberships.into_iter().map(|(account, role)| AccountOverview {
         id: account.id,
         account_type: account.account_type,

@@ -1,0 +1,80 @@
+//! Lists of documents and of recent recipients.
+
+use std::collections::HashMap;
+
+use uuid::Uuid;
+
+use crate::db::Connection;
+use crate::db::accounts::{find_role, list_memberships};
+use crate::db::documents::{
+    self as rows, DocumentFilter, ListCursor, ListEntryRow, ListQuery, ListScope,
+    RecentRecipientRow,
+};
+use crate::domain::account::AccountRole;
+use crate::domain::input::clean_line;
+use crate::domain::workflow::normalize_search_text;
+use crate::error::AppResult;
+use crate::services::AppState;
+use crate::services::auth::AuthRefusal;
+
+pub const PAGE_SIZE: usize = 30;
+const MAX_SEARCH_TERM_COUNT: usize = 10;
+const MAX_RECENT_RECIPIENT_COUNT: i64 = 20;
+
+pub struct DocumentPage {
+    pub entries: Vec<ListEntryRow>,
+    pub next_cursor: Option<ListCursor>,
+    /// Of the whole account, whatever the search text. A filter without documents is absent.
+    pub filter_counts: HashMap<DocumentFilter, i64>,
+}
+
+/// Returns the page after `cursor`. A document matches when its title, sender or recipients
+/// contain every word of `search_text`.
+pub async fn list_documents(
+    state: &AppState,
+    user_id: Uuid,
+    account_id: Uuid,
+    filter: Option<DocumentFilter>,
+    search_text: &str,
+    cursor: Option<ListCursor>,
+) -> AppResult<DocumentPage> {
+    let search_text = normalize_search_text(&clean_line(search_text));
+    let words = search_text.split_whitespace().take(MAX_SEARCH_TERM_COUNT);
+    let search_terms = words.map(str::to_owned).collect();
+    // One extra row tells whether another page follows.
+    let query = ListQuery { filter, search_terms, cursor, row_limit: PAGE_SIZE as i64 + 1 };
+    let mut connection = state.database.get().await?;
+    let role = find_role(&mut connection, account_id, user_id).await?;
+    let is_account_owner = role.ok_or(AuthRefusal::AccountAccessDenied)? == AccountRole::Owner;
+    let scope = ListScope { user_id, account_id, is_account_owner };
+    let mut entries = rows::list_entry_page(&mut connection, scope, &query).await?;
+    let has_next_page = entries.len() > PAGE_SIZE;
+    entries.truncate(PAGE_SIZE);
+    let next_cursor = entries
+        .last()
+        .filter(|_| has_next_page)
+        .map(|entry| ListCursor { updated_at: entry.updated_at, document_id: entry.document_id });
+    let counts = rows::count_entries_by_filter(&mut connection, scope).await?;
+    Ok(DocumentPage { entries, next_cursor, filter_counts: counts.into_iter().collect() })
+}
+
+pub async fn list_recent_recipients(
+    state: &AppState,
+    user_id: Uuid,
+    account_id: Uuid,
+) -> AppResult<Vec<RecentRecipientRow>> {
+    let mut connection = state.database.get().await?;
+    let row_limit = MAX_RECENT_RECIPIENT_COUNT;
+    Ok(rows::list_recent_recipients(&mut connection, user_id, account_id, row_limit).await?)
+}
+
+/// Returns the number of documents that await the user, for each account that has any.
+pub async fn count_waiting_documents(
+    connection: &mut Connection,
+    user_id: Uuid,
+) -> AppResult<HashMap<Uuid, i64>> {
+    let memberships = list_memberships(connection, user_id).await?;
+    let account_ids: Vec<Uuid> = memberships.iter().map(|(account, _)| account.id).collect();
+    let counts = rows::count_entries_needing_action(connection, user_id, &account_ids).await?;
+    Ok(counts.into_iter().collect())
+}

@@ -1,0 +1,177 @@
+//! The PDF side of a transition: sending, signing and completing each append a revision.
+
+use absah_pades::{self as pades, Placement, Revision, SignatureRequest, SignerFields};
+use absah_pki::{DocumentSigner, TimestampAuthority};
+use anyhow::Context;
+use aws_lc_rs::digest::{SHA256, digest};
+use chrono::{DateTime, Utc};
+use futures_util::{StreamExt, TryStreamExt, stream};
+use uuid::Uuid;
+
+use crate::db::Connection;
+use crate::db::documents::{
+    AuditAction, FieldRow, FieldType, RecipientRole, RunRow, Stamp, Workflow, insert_revision,
+    list_revision_files,
+};
+use crate::domain::workflow::{AuditRecord, Transition};
+use crate::error::{AppError, AppResult};
+use crate::services::AppState;
+use crate::services::certificates::{
+    load_signer, load_timestamp_authority, lock_active_certificate,
+};
+use crate::storage::StoredFile;
+
+const MAX_CONCURRENT_READ_COUNT: usize = 4;
+
+enum PdfUpdate {
+    CreateFields(Vec<SignerFields>),
+    Sign { step_id: Uuid, name: String, stamp: Stamp, signer: DocumentSigner },
+    AddTimestamp(TimestampAuthority),
+}
+
+/// Appends and stores a revision for each audit record of `transition` that needs one, and writes
+/// the hash of the resulting PDF into that record.
+pub(super) async fn append_revisions(
+    connection: &mut Connection,
+    state: &AppState,
+    transition: &mut Transition,
+) -> AppResult<()> {
+    let Transition { workflow, audit_records, now, .. } = transition;
+    let mut updates = Vec::new();
+    let mut updated_records = Vec::new();
+    for record in audit_records {
+        if let Some(update) = prepare_update(connection, state, workflow, record).await? {
+            updates.push(update);
+            updated_records.push(record);
+        }
+    }
+    if updates.is_empty() {
+        return Ok(());
+    }
+    let run = workflow.get_newest_run();
+    let revision_files = list_revision_files(connection, run.id).await?;
+    let mut file = read_run_file(state, run, &revision_files).await?;
+    let (status_url, now) = (build_status_url(state, run), *now);
+    let apply_updates = move || -> anyhow::Result<Vec<Revision>> {
+        updates.iter().map(|update| apply_update(&mut file, update, &status_url, now)).collect()
+    };
+    let revisions = state.cpu_pool.run(apply_updates).await??;
+    let mut revision_number = i32::try_from(revision_files.len()).map_err(AppError::internal)?;
+    for (revision, record) in revisions.into_iter().zip(updated_records) {
+        revision_number += 1;
+        record.evidence.revision_sha256 = Some(hex::encode(revision.file_sha256));
+        let stored_file = state.files.write(revision.bytes.into()).await?;
+        insert_revision(connection, run.id, revision_number, &stored_file).await?;
+    }
+    Ok(())
+}
+
+/// Returns the base file of `run`, followed by the bytes of `revision_files`.
+pub(super) async fn read_run_file(
+    state: &AppState,
+    run: &RunRow,
+    revision_files: &[StoredFile],
+) -> AppResult<Vec<u8>> {
+    let sha256 = hex::decode(&run.file_sha256).map_err(AppError::internal)?;
+    let mut files = vec![StoredFile { id: run.file_id, size_bytes: run.file_size, sha256 }];
+    files.extend_from_slice(revision_files);
+    stream::iter(files)
+        .map(|file| async move { state.files.read(&file).await })
+        .buffered(MAX_CONCURRENT_READ_COUNT)
+        .try_concat()
+        .await
+}
+
+/// Returns the address of the public status page of `run`.
+pub fn build_status_url(state: &AppState, run: &RunRow) -> String {
+    state.config.build_public_url(&format!("/status/{}", run.status_token))
+}
+
+async fn prepare_update(
+    connection: &mut Connection,
+    state: &AppState,
+    workflow: &Workflow,
+    record: &AuditRecord,
+) -> AppResult<Option<PdfUpdate>> {
+    Ok(match record.action {
+        AuditAction::Sent => Some(PdfUpdate::CreateFields(list_signer_fields(workflow))),
+        AuditAction::Signed => Some(prepare_signature(connection, state, workflow, record).await?),
+        AuditAction::Completed => {
+            Some(PdfUpdate::AddTimestamp(load_timestamp_authority(connection, state).await?))
+        }
+        _ => None,
+    })
+}
+
+async fn prepare_signature(
+    connection: &mut Connection,
+    state: &AppState,
+    workflow: &Workflow,
+    record: &AuditRecord,
+) -> AppResult<PdfUpdate> {
+    let step = record.evidence.recipient_id.and_then(|step_id| workflow.find_step(step_id));
+    let (step_id, user_id, name, stamp) = step
+        .and_then(|step| Some((step.id, step.user_id?, step.name.clone()?, step.stamp.clone()?)))
+        .context("a `signed` audit record names no signed step")?;
+    let certificate = lock_active_certificate(connection, state, user_id).await?;
+    let signer = load_signer(connection, state, &certificate).await?;
+    Ok(PdfUpdate::Sign { step_id, name, stamp, signer })
+}
+
+fn list_signer_fields(workflow: &Workflow) -> Vec<SignerFields> {
+    let steps = workflow.list_steps(workflow.get_newest_run().id);
+    steps
+        .filter(|step| step.role == RecipientRole::Signer)
+        .map(|step| SignerFields {
+            signer_id: step.id.to_string(),
+            fields: workflow.list_step_fields(step.id).map(convert_field).collect(),
+        })
+        .collect()
+}
+
+fn convert_field(field: &FieldRow) -> pades::Field {
+    let FieldRow { x, y, width, height, .. } = *field;
+    pades::Field {
+        field_type: match field.field_type {
+            FieldType::Signature => pades::FieldType::Signature,
+            FieldType::Date => pades::FieldType::Date,
+        },
+        placement: Placement {
+            page_number: field.page_number.cast_unsigned(),
+            x,
+            y,
+            width,
+            height,
+        },
+    }
+}
+
+fn apply_update(
+    file: &mut Vec<u8>,
+    update: &PdfUpdate,
+    status_url: &str,
+    now: DateTime<Utc>,
+) -> anyhow::Result<Revision> {
+    match update {
+        PdfUpdate::CreateFields(signers) => {
+            let bytes = pades::create_fields(file, signers).context("cannot create the fields")?;
+            Ok(Revision { bytes, file_sha256: digest(&SHA256, file).as_ref().try_into()? })
+        }
+        PdfUpdate::Sign { step_id, name, stamp, signer } => {
+            let stamp = pades::Stamp {
+                image: &stamp.image,
+                label: &stamp.label_text,
+                signer_name: name,
+                time_text: &stamp.time_text,
+                date_text: &stamp.date_text,
+                status_url,
+            };
+            let request =
+                SignatureRequest { signer_id: &step_id.to_string(), signed_at: now, stamp };
+            pades::sign_fields(file, &request, signer)
+                .with_context(|| format!("cannot sign the fields of recipient {step_id}"))
+        }
+        PdfUpdate::AddTimestamp(authority) => pades::add_document_timestamp(file, now, authority)
+            .context("cannot add the document timestamp"),
+    }
+}
