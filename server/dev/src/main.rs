@@ -9,7 +9,7 @@ use absah_dev::config::{DevelopmentSettings, create_config};
 use absah_dev::database::create_database_if_missing;
 use absah_dev::fakes::{FakeKycChecker, Fakes};
 use absah_dev::routes::create_dev_routes;
-use absah_dev::seed::seed_database;
+use absah_dev::seed::{compute_seeding_duration, seed_database};
 use absah_kyc::Thresholds;
 use absah_pki::KeySizes;
 use absah_server::logging::init_text_logging;
@@ -71,9 +71,12 @@ async fn serve(arguments: Arguments) -> anyhow::Result<()> {
         dependencies.kyc_checker = Arc::new(checker);
     }
     let state = AppState::open(config, dependencies).await?;
+    // The CA must predate the signatures of the sample documents.
+    fakes.clock.advance(-compute_seeding_duration());
     create_authority_if_missing(&state, KeySizes::PRODUCTION).await?;
+    fakes.clock.advance(compute_seeding_duration());
     if !arguments.no_seed {
-        seed_database(&state).await?;
+        seed_database(&state, &fakes).await?;
     }
     shut_down_on_signal(&state)?;
     run_server(state, listener, create_dev_routes(fakes)).await

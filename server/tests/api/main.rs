@@ -5,6 +5,7 @@
 #[path = "../support/mod.rs"]
 mod support;
 
+mod documents;
 mod generated_files;
 mod http_surface;
 mod jobs;

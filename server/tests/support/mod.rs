@@ -6,9 +6,12 @@
 mod app;
 mod client;
 mod database;
+pub mod documents;
 mod live_socket;
 mod organisation;
 pub mod pades;
+#[path = "../../crates/pades/tests/support/pdf.rs"]
+pub mod pdf;
 
 pub use app::{TestApp, wait_until};
 pub use client::{TestClient, TestResponse, TestUser};

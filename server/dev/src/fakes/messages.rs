@@ -33,6 +33,10 @@ impl FakeMessageSender {
             .collect()
     }
 
+    pub fn clear_messages(&self) {
+        self.messages.lock().unwrap_or_else(PoisonError::into_inner).clear();
+    }
+
     fn record_message(&self, contact: &str, body: String, html: Option<String>) {
         tracing::info!("message to {contact}: {}", body.lines().next().unwrap_or_default());
         // Every OTP message starts with its code.
