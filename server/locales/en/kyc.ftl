@@ -67,7 +67,7 @@ kyc-reason-pin_was_reset = Your PIN was reset, so we need new photos. This did n
 kyc-reason-rejected_by_staff = Our team could not confirm your identity: { $reason }
 
 kyc-reason-review_requested = Our team is looking at your photos.
-    .staff = The user asked for a person to look again.
+    .staff = The user asked for a person to look again. Compare the name with the card yourself: it may have changed since the check.
 
 ## Staff review
 

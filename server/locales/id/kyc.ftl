@@ -63,7 +63,7 @@ kyc-reason-pin_was_reset = PIN Anda diatur ulang, jadi kami perlu foto baru. Kes
 kyc-reason-rejected_by_staff = Tim kami belum dapat memastikan identitas Anda: { $reason }
 
 kyc-reason-review_requested = Tim kami sedang memeriksa foto Anda.
-    .staff = Pengguna meminta pemeriksaan ulang oleh petugas.
+    .staff = Pengguna meminta pemeriksaan ulang oleh petugas. Cocokkan sendiri nama dengan KTP: nama bisa saja diubah setelah pemeriksaan.
 
 ## Staff review
 

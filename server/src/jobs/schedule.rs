@@ -15,7 +15,7 @@ const PERIODIC_JOBS: &[(Job, TimeDelta)] = &[
     (Job::RenewAuthorityData, TimeDelta::hours(1)),
     (Job::ReportAuthorityExpiries, TimeDelta::days(1)),
     (Job::ProcessExpiringCertificates, TimeDelta::hours(1)),
-    (Job::ExpireKycChecks, TimeDelta::hours(1)),
+    (Job::ExpireKycChecks, TimeDelta::minutes(10)),
     (Job::DeleteExpiredRows, TimeDelta::hours(1)),
     (Job::DeleteUnrecordedFiles, TimeDelta::days(1)),
     (Job::ProcessDueDocuments, TimeDelta::minutes(1)),

@@ -9,6 +9,7 @@ mod documents;
 mod generated_files;
 mod http_surface;
 mod jobs;
+mod kyc;
 mod live_socket;
 mod organisations;
 mod pin;

@@ -7,6 +7,7 @@ mod app;
 mod client;
 mod database;
 pub mod documents;
+pub mod kyc;
 mod live_socket;
 mod organisation;
 pub mod pades;

@@ -52,6 +52,17 @@ pub async fn update_check(connection: &mut Connection, check: &Check) -> QueryRe
     diesel::update(kyc_checks::table.find(check.id)).set(check).execute(connection).await.map(drop)
 }
 
+pub async fn clear_confirmed_national_ids(
+    connection: &mut Connection,
+    user_id: Uuid,
+) -> QueryResult<()> {
+    diesel::update(kyc_checks::table.filter(kyc_checks::user_id.eq(user_id)))
+        .set(kyc_checks::confirmed_national_id_hash.eq(None::<Vec<u8>>))
+        .execute(connection)
+        .await
+        .map(drop)
+}
+
 pub async fn find_check(connection: &mut Connection, id: Uuid) -> QueryResult<Option<Check>> {
     kyc_checks::table.find(id).select(Check::as_select()).first(connection).await.optional()
 }

@@ -6,7 +6,7 @@ use uuid::Uuid;
 
 use super::transitions::{discard_images, fail_check, lock_check};
 use crate::db::Connection;
-use crate::db::kyc::checks::{list_checks, list_stale_check_ids};
+use crate::db::kyc::checks::{clear_confirmed_national_ids, list_checks, list_stale_check_ids};
 use crate::db::kyc::enrolled_faces::{delete_enrolled_face, find_encrypted_face};
 use crate::domain::kyc::{CHECK_TIMEOUT, CheckStatus, IMAGE_RETENTION, KycPurpose, ServerReason};
 use crate::error::{AppError, AppResult};
@@ -59,8 +59,10 @@ pub(super) async fn withdraw_checks(
     Ok(())
 }
 
-/// Deletes all of the user's images and embeddings. Decisions, scores and consent records stay, as
-/// the evidence behind issued certificates. The caller holds the user's row lock.
+/// Deletes all of the user's images, embeddings and national ID hashes. Decisions, scores and
+/// consent records stay, as the evidence behind issued certificates.
+///
+/// The caller holds the user's row lock.
 pub async fn erase_identity_data(
     connection: &mut Connection,
     state: &AppState,
@@ -68,6 +70,7 @@ pub async fn erase_identity_data(
 ) -> AppResult<()> {
     let purposes = [KycPurpose::Enrollment, KycPurpose::Renewal, KycPurpose::PinReset];
     withdraw_checks(connection, state, user_id, &purposes, ServerReason::CheckFailed).await?;
+    clear_confirmed_national_ids(connection, user_id).await?;
     Ok(delete_enrolled_face(connection, user_id).await?)
 }
 
