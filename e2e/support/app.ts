@@ -24,8 +24,8 @@ export async function enterCode(page: Page, code: string) {
   await page.getByRole('textbox', { name: /^(6-digit code|Kode 6 digit)$/ }).fill(code)
 }
 
-/** Opens `path` with the session of `user`, as after a restart, and unlocks with the PIN. */
-export async function openAppAs(page: Page, user: TestUser, path = '/') {
+/** Leaves the app, and replaces all that it stored with the token and account of `user`. */
+export async function storeSession(page: Page, user: TestUser) {
   const state = { token: user.token, activeAccountId: user.accountId }
   // Session storage belongs to an origin, so a page of the server must be open first.
   await page.goto('/service-info')
@@ -33,6 +33,11 @@ export async function openAppAs(page: Page, user: TestUser, path = '/') {
     SESSION_STORAGE_KEY,
     JSON.stringify({ state, version: 0 }),
   ] as const)
+}
+
+/** Opens `path` with the session of `user`, as after a restart, and unlocks with the PIN. */
+export async function openAppAs(page: Page, user: TestUser, path = '/') {
+  await storeSession(page, user)
   await page.goto(path)
   await enterPin(page)
   await expect(getButton(page, '0')).toBeHidden()

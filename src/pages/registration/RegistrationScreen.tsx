@@ -24,7 +24,7 @@ export function RegistrationScreen(): ReactElement {
   const sessionContact = formatContact(useSessionQuery().data?.contact ?? '')
   const confirmedField = sessionContact.includes('@') ? 'email' : 'phone'
   const form = useForm({
-    defaultValues: {
+    values: {
       name: '',
       nationalId: '',
       dob: '',

@@ -36,8 +36,8 @@ export const pin = {
     newDeviceDescription: 'Enter your PIN to finish signing in',
     prompt: 'Unlock Absah',
     usePin: 'Use PIN',
-    wrongPin_one: 'Wrong PIN. {{count}} attempt left.',
-    wrongPin_other: 'Wrong PIN. {{count}} attempts left.',
+    wrongPin_one: 'Wrong PIN. {{count}} try left.',
+    wrongPin_other: 'Wrong PIN. {{count}} tries left.',
   },
   reset: {
     header: 'Forgot PIN',
