@@ -1,6 +1,4 @@
 // The whole app on its native adapters; only the libraries' native side and the server are fakes.
-import '@dev/testing/nativeLibraries'
-
 import { buildMe } from '@dev/testing/builders'
 import {
   buildDocument,

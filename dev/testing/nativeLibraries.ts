@@ -1,5 +1,6 @@
 // Replaces the native side of the libraries under src/adapters/native with the behavior that they
 // document. Import it before the adapters. expo-file-system brings its own in-memory file system.
+import { Paths } from 'expo-file-system'
 import { AppState, type AppStateStatus } from 'react-native'
 
 interface MmkvFile {
@@ -103,7 +104,9 @@ beforeEach(() => {
   mockPhone.keychain.clear()
   mockPhone.mmkvFiles.clear()
   mockPhone.isConnected = true
-  require('expo-modules-core').requireNativeModule('FileSystem').__resetMockFileSystem()
+  for (const directory of [Paths.cache, Paths.document]) {
+ directory.list().forEach((entry) => entry.delete())
+}
   jest.spyOn(AppState, 'addEventListener').mockImplementation((_, listener) => {
     mockPhone.appStateListeners.add(listener)
     return { remove: () => void mockPhone.appStateListeners.delete(listener) }
