@@ -1,4 +1,9 @@
-import { useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query'
+import {
+  type QueryClient,
+  useQuery,
+  useQueryClient,
+  type UseQueryResult,
+} from '@tanstack/react-query'
 
 import { useApi, useDependencies } from '@/dependencies'
 
@@ -12,12 +17,25 @@ const accountKeys = {
   members: (accountId: string) => [QUERY_ROOTS.accounts, 'members', accountId],
 }
 
+/** Erases the cached documents of every account that is not among `accounts`. */
+function evictFormerAccounts(queryClient: QueryClient, accounts: Account[]): void {
+  queryClient.removeQueries({
+    queryKey: documentKeys.all,
+    type: 'inactive',
+    predicate: ({ queryKey: [, accountId] }) => !accounts.some(({ id }) => id === accountId),
+  })
+}
+
 /** The user's accounts, Personal first, and their invitations to organisations. */
 export function useAccountListQuery(): UseQueryResult<AccountList> {
   const api = useApi()
   return useQuery({
     queryKey: accountKeys.list,
-    queryFn: ({ signal }) => api.get('/accounts', { signal }),
+    async queryFn({ client, signal }) {
+      const accountList = await api.get('/accounts', { signal })
+      evictFormerAccounts(client, accountList.accounts)
+      return accountList
+    },
   })
 }
 
@@ -38,7 +56,7 @@ interface AccountCommands {
   withdrawInvitation(accountId: string, invitationId: string): Promise<void>
   changeRole(accountId: string, userId: string, role: AccountRole): Promise<MemberList>
   removeMember(accountId: string, userId: string): Promise<void>
-  /** Also switches to Personal, and erases the cached documents of the organisation. */
+  /** Also switches to Personal. */
   leaveOrganisation(accountId: string, userId: string): Promise<void>
 }
 
@@ -80,7 +98,6 @@ export function useAccountCommands(): AccountCommands {
       const [personalAccount] =
         queryClient.getQueryData<AccountList>(accountKeys.list)?.accounts ?? []
       if (activeAccountId === id) setActiveAccountId(personalAccount?.id ?? null)
-      queryClient.removeQueries({ queryKey: documentKeys.account(id) })
       void queryClient.invalidateQueries({ queryKey: accountKeys.list })
     },
   }

@@ -23,7 +23,6 @@ type ListCriteria = { filter?: DocumentFilter; query?: string }
 /** Every key holds the account, so no screen can read the cache of another account. */
 export const documentKeys = {
   all: [QUERY_ROOTS.documents],
-  account: (accountId: AccountId) => [QUERY_ROOTS.documents, accountId],
   lists: (accountId: AccountId) => [QUERY_ROOTS.documents, accountId, 'list'],
   counts: (accountId: AccountId) => [QUERY_ROOTS.documents, accountId, 'counts'],
   detail: (accountId: AccountId, id: string) => [QUERY_ROOTS.documents, accountId, 'detail', id],

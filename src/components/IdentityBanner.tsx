@@ -29,7 +29,7 @@ function getIdentityNotice({ kycStatus, certificate }: Me): IdentityNotice | nul
 }
 
 /** Links to Identity Capture while the user is unverified or their certificate needs renewal. */
-export function IdentityBanner(): ReactElement | null {
+export function IdentityBanner({ className }: { className?: string }): ReactElement | null {
   const { t } = useTranslation('home')
   const { formatDate } = useFormatters()
   const navigation = useNavigation()
@@ -45,6 +45,7 @@ export function IdentityBanner(): ReactElement | null {
       message={t(`identity.${notice}.message`)}
       actionLabel={t(`identity.${notice}.action`)}
       onAction={() => navigation.navigate('IdentityCapture')}
+      className={className}
     />
   )
 }

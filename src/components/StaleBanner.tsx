@@ -9,10 +9,11 @@ import { Banner } from '@/ui'
 
 interface StaleBannerProps {
   query: Pick<UseQueryResult, 'data' | 'dataUpdatedAt' | 'isRefetchError'> & { refetch(): unknown }
+  className?: string
 }
 
 /** States the time of the cached `query.data`, while offline or after a failed refetch. */
-export function StaleBanner({ query }: StaleBannerProps): ReactElement | null {
+export function StaleBanner({ query, className }: StaleBannerProps): ReactElement | null {
   const { t } = useTranslation(['document', 'ui'])
   const { formatShortDateTime } = useFormatters()
   const isOnline = useIsOnline()
@@ -25,8 +26,14 @@ export function StaleBanner({ query }: StaleBannerProps): ReactElement | null {
       message={t('stale.failed', { time })}
       actionLabel={t('ui:retry')}
       onAction={() => query.refetch()}
+      className={className}
     />
   ) : (
-    <Banner tone="warning" icon={CloudSlashIcon} message={t('stale.offline', { time })} />
+    <Banner
+      tone="warning"
+      icon={CloudSlashIcon}
+      message={t('stale.offline', { time })}
+      className={className}
+    />
   )
 }

@@ -1,6 +1,10 @@
-import type { ReactElement, ReactNode } from 'react'
-import { type RefreshControlProps, ScrollView, View } from 'react-native'
-import { KeyboardAvoidingView, useKeyboardState } from 'react-native-keyboard-controller'
+import { type ReactElement, type ReactNode, useState } from 'react'
+import { type RefreshControlProps, View } from 'react-native'
+import {
+  KeyboardAvoidingView,
+  KeyboardAwareScrollView,
+  KeyboardStickyView,
+} from 'react-native-keyboard-controller'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { tv } from 'tailwind-variants'
 
@@ -8,12 +12,18 @@ import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader'
 import { Text } from './Text'
 
 const BOTTOM_PADDING = 16
+/** The space kept below the focused input, which fits its error message. */
+const FOCUSED_INPUT_MARGIN = 64
+const FOOTER_SHADOW = '0 -2px 16px rgba(7, 24, 46, 0.07)'
 
 const screenStyles = tv({
   slots: { content: 'gap-3 px-4', footer: 'gap-2 px-4 pt-3' },
   variants: {
     isScrollable: { true: { content: 'grow' }, false: { content: 'flex-1' } },
-    footerVariant: { surface: { footer: 'rounded-t-3xl bg-surface' }, plain: {} },
+    footerVariant: {
+      surface: { footer: 'rounded-t-3xl bg-surface' },
+      plain: { footer: 'bg-background' },
+    },
   },
 })
 
@@ -48,9 +58,9 @@ export function Screen({
   ...headerProps
 }: ScreenProps): ReactElement {
   const insets = useSafeAreaInsets()
-  const isKeyboardVisible = useKeyboardState((state) => state.isVisible)
+  const [footerHeight, setFooterHeight] = useState(0)
   const styles = screenStyles({ isScrollable, footerVariant })
-  const bottomInset = isTabScreen || isKeyboardVisible ? 0 : insets.bottom
+  const bottomInset = isTabScreen ? 0 : insets.bottom
   const contentInset = footer ? 0 : bottomInset
   const hasStandardHeader = Boolean(headerProps.title ?? headerProps.onBack)
 
@@ -68,34 +78,50 @@ export function Screen({
     </View>
   )
 
+  const footerView = footer ? (
+    <View
+      onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
+      className={styles.footer()}
+      style={{
+        paddingBottom: Math.max(bottomInset + 8, BOTTOM_PADDING),
+        boxShadow: footerVariant === 'surface' ? FOOTER_SHADOW : undefined,
+      }}
+    >
+      {footer}
+    </View>
+  ) : null
+
+  // An open keyboard covers the bottom safe area, so each offset takes `bottomInset` back.
   return (
-    <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
-      <View
-        className="flex-1 bg-background"
-        style={{ paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right }}
-      >
-        {header ?? (hasStandardHeader && <ScreenHeader {...headerProps} />)}
-        {isScrollable ? (
-          <ScrollView
-            className="flex-1"
-            contentContainerClassName="grow"
+    <View
+      className="flex-1 bg-background"
+      style={{ paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right }}
+    >
+      {header ?? (hasStandardHeader && <ScreenHeader {...headerProps} />)}
+      {isScrollable ? (
+        <>
+          <KeyboardAwareScrollView
+            bottomOffset={(footer ? footerHeight - bottomInset : 0) + FOCUSED_INPUT_MARGIN}
+            contentContainerStyle={{ flexGrow: 1 }}
             keyboardShouldPersistTaps="handled"
             refreshControl={refreshControl}
           >
             {content}
-          </ScrollView>
-        ) : (
-          content
-        )}
-        {footer ? (
-          <View
-            className={styles.footer()}
-            style={{ paddingBottom: Math.max(bottomInset + 4, BOTTOM_PADDING) }}
-          >
-            {footer}
-          </View>
-        ) : null}
-      </View>
-    </KeyboardAvoidingView>
+          </KeyboardAwareScrollView>
+          <KeyboardStickyView enabled={!isTabScreen} offset={{ opened: bottomInset }}>
+            {footerView}
+          </KeyboardStickyView>
+        </>
+      ) : (
+        <KeyboardAvoidingView
+          behavior="padding"
+          keyboardVerticalOffset={-bottomInset}
+          style={{ flex: 1 }}
+        >
+          {content}
+          {footerView}
+        </KeyboardAvoidingView>
+      )}
+    </View>
   )
 }

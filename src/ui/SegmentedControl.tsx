@@ -2,6 +2,8 @@ import type { ReactElement } from 'react'
 import { Pressable, View } from 'react-native'
 import { tv } from 'tailwind-variants'
 
+import { useTheme } from '@/theme'
+
 import { Icon, type IconComponent } from './Icon'
 import { Text } from './Text'
 
@@ -11,7 +13,12 @@ const segmentedStyles = tv({
     segment:
       'min-h-11 flex-1 flex-row items-center justify-center gap-1.5 rounded-xl px-2 py-1 active:opacity-60',
   },
-  variants: { isSelected: { true: { segment: 'bg-surface' } } },
+  variants: {
+    isSelected: { true: { segment: 'bg-surface' } },
+    colorScheme: { light: {}, dark: {} },
+  },
+  // The selected segment is lighter than its track in both color schemes.
+  compoundVariants: [{ isSelected: true, colorScheme: 'dark', class: { segment: 'bg-border' } }],
 })
 
 type SegmentedControlProps<Value extends string> = {
@@ -30,6 +37,7 @@ export function SegmentedControl<Value extends string>({
   onChange,
   className,
 }: SegmentedControlProps<Value>): ReactElement {
+  const { colorScheme } = useTheme()
   const styles = segmentedStyles()
   return (
     <View role="radiogroup" aria-label={label} className={styles.group({ className })}>
@@ -42,7 +50,7 @@ export function SegmentedControl<Value extends string>({
             aria-label={option.label}
             aria-checked={isSelected}
             onPress={() => onChange(option.value)}
-            className={styles.segment({ isSelected })}
+            className={styles.segment({ isSelected, colorScheme })}
           >
             {option.icon && (
               <Icon

@@ -64,6 +64,8 @@ function OpenSheet({
       ref={modalRef}
       onDismiss={handleDismiss}
       stackBehavior="push"
+      enableOverDrag={false}
+      overDragResistanceFactor={0}
       topInset={insets.top + TOP_MARGIN}
       accessible={false}
       accessibilityRole="none"

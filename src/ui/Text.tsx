@@ -5,6 +5,8 @@ import { tv, type VariantProps } from 'tailwind-variants'
 import { MAX_FONT_SCALE, typeStyles } from '@/theme'
 
 const textStyles = tv({
+  // Without it, a browser does not break a long e-mail address in a row.
+  base: 'web:min-w-0',
   variants: {
     variant: typeStyles,
     color: {

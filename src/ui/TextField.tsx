@@ -15,7 +15,8 @@ const textFieldStyles = tv({
     frame:
       'min-h-14 flex-row items-center gap-2.5 rounded-2xl border border-border bg-surface pl-4',
     // A line height would move the text of an iOS input off its center.
-    input: 'min-w-0 flex-1 py-3.5 font-normal text-[16px] text-foreground web:outline-none',
+    input:
+      'min-w-0 flex-1 py-3.5 font-normal text-[16px] text-foreground placeholder:text-foreground-muted web:outline-none',
   },
   variants: {
     isFocused: { true: { frame: 'border-accent' } },
@@ -86,7 +87,6 @@ export function TextField({
           }}
           keyboardAppearance={colorScheme}
           maxFontSizeMultiplier={MAX_FONT_SCALE}
-          placeholderTextColor={colors.foregroundMuted}
           cursorColor={colors.accent}
           textAlignVertical={inputProps.multiline ? 'top' : 'center'}
           className={styles.input()}

@@ -23,7 +23,10 @@ const toneIcons: Record<Tone, IconComponent> = {
   danger: WarningCircleIcon,
 }
 
-function renderToast({ text1, props, isVisible }: ToastConfigParams<{ tone: Tone }>): ReactElement {
+function renderToast({ text1, type, isVisible }: ToastConfigParams<unknown>): ReactElement | null {
+  // The library renders a hidden `success` toast without text until the first one is shown.
+  if (!text1) return null
+  const tone = type as Tone
   return (
     <View
       aria-hidden={!isVisible}
@@ -31,7 +34,7 @@ function renderToast({ text1, props, isVisible }: ToastConfigParams<{ tone: Tone
       className="mx-4 flex-row items-center gap-2.5 rounded-2xl border border-border bg-surface px-4 py-3"
       style={{ boxShadow: '0 8px 24px rgba(7, 24, 46, 0.18)' }}
     >
-      <Icon icon={toneIcons[props.tone]} color={toneTokens[props.tone].foreground} weight="fill" />
+      <Icon icon={toneIcons[tone]} color={toneTokens[tone].foreground} weight="fill" />
       <Text variant="label" className="shrink">
         {text1}
       </Text>
@@ -39,14 +42,15 @@ function renderToast({ text1, props, isVisible }: ToastConfigParams<{ tone: Tone
   )
 }
 
-const toastConfig: ToastConfig = { notice: renderToast }
+const toastConfig: ToastConfig = Object.fromEntries(
+  Object.keys(toneIcons).map((tone) => [tone, renderToast]),
+)
 
 /** Shows `message` at the top of the screen for a few seconds, and announces it. */
 export function showToast(message: string, tone: Tone = 'success'): void {
   Toast.show({
-    type: 'notice',
+    type: tone,
     text1: message,
-    props: { tone },
     visibilityTime: tone === 'success' ? SUCCESS_DURATION_MS : NOTICE_DURATION_MS,
   })
   AccessibilityInfo.announceForAccessibility(message)

@@ -1,9 +1,14 @@
 import { buildAccount } from '@dev/testing/builders'
-import { buildDocumentList, buildDocumentSummary } from '@dev/testing/documentBuilders'
+import {
+  buildDocument,
+  buildDocumentList,
+  buildDocumentSummary,
+} from '@dev/testing/documentBuilders'
 import type { FakeRequest, FakeRoutes } from '@dev/testing/FakeApi'
 import { renderScreen } from '@dev/testing/renderScreen'
-import { screen } from '@testing-library/react-native'
+import { screen, waitFor } from '@testing-library/react-native'
 
+import { documentKeys } from '@/api/documents'
 import { HomeScreen } from '@/pages/home/HomeScreen'
 
 const organisation = buildAccount({
@@ -62,6 +67,18 @@ it('shows nothing of the previous account while the next one loads', async () =>
 
   expect(screen.queryByText('Personal lease')).toBeNull()
   expect(screen.getByRole('tab', { name: 'Need my action' })).toHaveTextContent('Need my action')
+})
+
+it('erases the cached documents of an organisation that the user was removed from', async () => {
+  const { user, api, dependencies } = await openSwitcher()
+  const queryKey = documentKeys.detail(organisation.id, 'document-1')
+  dependencies.queryClient.setQueryData(queryKey, buildDocument())
+  await user.press(screen.getByRole('radio', { name: /^Personal/ }))
+  api.setRoute('GET /accounts', { accounts: [buildAccount()], invitations: [] })
+
+  await user.press(screen.getByRole('button', { name: /^Switch account/ }))
+
+  await waitFor(() => expect(dependencies.queryClient.getQueryData(queryKey)).toBeUndefined())
 })
 
 it('creates an organisation and opens its members', async () => {

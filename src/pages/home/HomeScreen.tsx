@@ -77,7 +77,7 @@ function AccountHome(): ReactElement {
         query={query}
         documents={documents}
         selection={selection}
-        banner={<IdentityBanner />}
+        banner={<IdentityBanner className="mb-2.5" />}
         emptyState={
           <FilterEmptyState
             filter={filter}

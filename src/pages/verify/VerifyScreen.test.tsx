@@ -105,6 +105,7 @@ describe('a signature', () => {
     [{ certificateStatus: 'unknown' }, 'Caution', 'Certificate status not confirmed'],
     [{ isTrusted: false }, 'Caution', 'Issuer not recognised'],
     [{ modificationLevel: 'annotations' }, 'Caution', 'Signed content intact'],
+    [{ isTrusted: false }, 'Caution', 'Time not proven'],
     [{ hasTimestamp: false }, 'Valid', 'Time not proven'],
   ])('with %j is marked %s', async (overrides, expectedStatus, expectedFact) => {
     await verifyFile(buildVerification({ signatures: [buildSignature(overrides)] }))

@@ -71,17 +71,18 @@ function describeIssuer({ isTrusted, issuerName }: VerifiedSignature, t: Transla
 }
 
 function describeTime(signature: VerifiedSignature, t: Translate): SignatureFact {
-  return signature.hasTimestamp
-    ? {
-        outcome: 'pass',
-        title: t('facts.timestamped'),
-        detail: signature.hasValidationData ? t('facts.longTerm') : null,
-      }
-    : {
-        outcome: 'warning',
-        title: t('facts.notTimestamped'),
-        detail: t('facts.notTimestampedDetail'),
-      }
+  if (signature.hasTimestamp && signature.isTrusted) {
+    return {
+      outcome: 'pass',
+      title: t('facts.timestamped'),
+      detail: signature.hasValidationData ? t('facts.longTerm') : null,
+    }
+  }
+  return {
+    outcome: 'warning',
+    title: t('facts.timeNotProven'),
+    detail: t(signature.hasTimestamp ? 'facts.untrustedTimestamp' : 'facts.signerClock'),
+  }
 }
 
 /**
@@ -101,6 +102,7 @@ export function describeSignature(
   const worstOutcome = OUTCOMES.find((outcome) =>
     decisiveFacts.some((fact) => fact.outcome === outcome),
   )
-  const timeFacts = signature.type === 'signature' ? [describeTime(signature, t)] : []
+  const hasSigningTime = signature.type === 'signature' && signature.isIntact
+  const timeFacts = hasSigningTime ? [describeTime(signature, t)] : []
   return { outcome: worstOutcome ?? 'unknown', facts: [...decisiveFacts, ...timeFacts] }
 }

@@ -37,7 +37,7 @@ export const document = {
     cancelled: 'Cancelled by the sender',
     expired: 'The deadline passed before everyone had acted.',
     cancelledWithoutReason: 'Nobody can sign this document any more.',
-    completed: 'Everyone has finished. The signed PDF is ready.',
+    completed: 'All done. The signed PDF is ready.',
   },
   timeline: {
     title: 'Progress',

@@ -89,7 +89,8 @@ export const verify = {
     untrusted: 'Issuer not recognised',
     timestamped: 'Time proven by a timestamp',
     longTerm: 'Still checkable after the certificate expires',
-    notTimestamped: 'Time not proven',
-    notTimestampedDetail: 'It comes from the signer’s own clock',
+    timeNotProven: 'Time not proven',
+    untrustedTimestamp: 'Its timestamp could not be confirmed',
+    signerClock: 'It comes from the signer’s own clock',
   },
 }

@@ -95,7 +95,8 @@ export const verify = {
     untrusted: 'Penerbit tidak dikenali',
     timestamped: 'Waktu dibuktikan penanda waktu',
     longTerm: 'Tetap dapat diperiksa setelah sertifikat kedaluwarsa',
-    notTimestamped: 'Waktu tidak terbukti',
-    notTimestampedDetail: 'Berasal dari jam penanda tangan sendiri',
+    timeNotProven: 'Waktu tidak terbukti',
+    untrustedTimestamp: 'Penanda waktunya tidak dapat dipastikan',
+    signerClock: 'Berasal dari jam penanda tangan sendiri',
   },
 }

@@ -46,14 +46,14 @@ export function AccountRow({
         aria-checked={isActive}
         aria-label={labelParts.filter(Boolean).join(', ')}
         onPress={onSelect}
-        className="flex-1 flex-row items-center gap-3 py-2.5 pl-3 pr-3 active:opacity-60"
+        className="flex-1 flex-row items-center gap-3 px-3 py-2.5 active:opacity-60"
       >
         <AccountAvatar account={account} size={44} />
         <View className="flex-1">
           <Text variant="subheading" numberOfLines={2}>
             {name}
           </Text>
-          <Text variant="caption" color="muted" numberOfLines={1}>
+          <Text variant="caption" color="muted" numberOfLines={2}>
             {description}
           </Text>
         </View>

@@ -22,10 +22,6 @@ export function SummaryCard({ document }: { document: Document }): ReactElement 
   const thumbnailWidth = Math.min(windowWidth * THUMBNAIL_WIDTH_FRACTION, MAX_THUMBNAIL_WIDTH)
   const { read } = document.allowedActions
   const isReadable = read?.isAllowed === true
-  const fileFacts = [
-    t('pageCount', { count: document.pageCount }),
-    formatFileSize(document.sizeBytes),
-  ]
 
   return (
     <Card>
@@ -41,12 +37,16 @@ export function SummaryCard({ document }: { document: Document }): ReactElement 
         <View className="flex-1 items-start gap-1.5">
           <DocumentStatusChip document={document} />
           <Text className="self-stretch font-semibold text-lg">{document.title}</Text>
-          <Text variant="caption" color="muted">
-            {[
-              document.isSender ? t('fromYou') : t('from', { name: document.senderName }),
-              ...(isReadable ? fileFacts : []),
-            ].join(' · ')}
-          </Text>
+          <View className="gap-0.5 self-stretch">
+            <Text variant="caption" color="muted">
+              {document.isSender ? t('fromYou') : t('from', { name: document.senderName })}
+            </Text>
+            {isReadable && (
+              <Text variant="caption" color="muted">
+                {`${t('pageCount', { count: document.pageCount })} · ${formatFileSize(document.sizeBytes)}`}
+              </Text>
+            )}
+          </View>
           {isReadable ? (
             <Text variant="label" color="accent" className="mt-0.5">
               {t('read')}

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
+import { useWindowDimensions, View } from 'react-native'
 
 import type { DocumentState, Recipient } from '@/api/types'
 import { formatContact } from '@/core/contact'
@@ -8,6 +8,9 @@ import { useFormatters } from '@/core/formatting'
 import { Avatar, Button, StatusChip, Text } from '@/ui'
 
 import { describeStep } from '../stepStatus'
+
+/** Below this width, at normal text size, a name and a status chip do not fit on one line. */
+const MIN_INLINE_CHIP_WIDTH = 360
 
 interface TimelineStepProps {
   recipient: Recipient
@@ -29,6 +32,8 @@ export function TimelineStep({
 }: TimelineStepProps): ReactElement {
   const { t } = useTranslation('document')
   const { formatShortDateTime } = useFormatters()
+  const { width, fontScale } = useWindowDimensions()
+  const isCompact = width / fontScale < MIN_INLINE_CHIP_WIDTH
   const { actedAt, pendingSince, openedAt } = recipient
   const { status, icon, tone } = describeStep(recipient, documentState)
   const name = recipient.name ?? formatContact(recipient.contact)
@@ -47,6 +52,7 @@ export function TimelineStep({
   }
 
   const activity = describeActivity()
+  const statusChip = <StatusChip label={t(`timeline.states.${status}`)} icon={icon} tone={tone} />
 
   return (
     <View testID="timeline-step" className="flex-row gap-3">
@@ -55,13 +61,13 @@ export function TimelineStep({
         {hasConnector && !isLast && <View className="my-1 w-0.5 flex-1 rounded-full bg-border" />}
       </View>
       <View className={isLast ? 'flex-1' : 'flex-1 pb-4'}>
-        <View className="flex-row flex-wrap items-center justify-between gap-x-2">
-          <Text variant="label" className="max-w-full">
+        <View className="flex-row items-start gap-2">
+          <Text variant="label" className="flex-1 py-0.5">
             {recipient.isMe ? t('you') : name}
           </Text>
-          <StatusChip label={t(`timeline.states.${status}`)} icon={icon} tone={tone} />
+          {!isCompact && statusChip}
         </View>
-        <Text variant="caption" color="muted" className="mt-0.5">
+        <Text variant="caption" color="muted">
           {[t(`timeline.roles.${recipient.role}`), describeTime()].filter(Boolean).join(' · ')}
         </Text>
         {activity ? (
@@ -69,6 +75,7 @@ export function TimelineStep({
             {activity}
           </Text>
         ) : null}
+        {isCompact && <View className="mt-1.5 items-start">{statusChip}</View>}
         {recipient.canCorrectContact && !recipient.isMe && (
           <Button
             variant="text"

@@ -49,7 +49,7 @@ export function DocumentCard({
   const isSelectable = isSelected !== undefined
 
   return (
-    <View className="mt-2.5">
+    <View className="mb-2.5">
       <Pressable
         role={isSelectable ? 'checkbox' : 'button'}
         aria-checked={isSelected}

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native'
 import { FlashList } from '@shopify/flash-list'
 import type { ReactElement, ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { ScrollView, View } from 'react-native'
+import { ScrollView } from 'react-native'
 
 import type { DocumentListQuery } from '@/api/documents'
 import type { DocumentSummary } from '@/api/types'
@@ -17,7 +17,7 @@ import { DocumentCard } from './DocumentCard'
 import { DocumentListSkeleton } from './DocumentListSkeleton'
 
 // The bottom padding lets the last card scroll clear of the floating button.
-const LIST_PADDING = { paddingHorizontal: 16, paddingBottom: 88 }
+const LIST_PADDING = { paddingHorizontal: 16, paddingBottom: 80 }
 
 interface DocumentListProps {
   query: DocumentListQuery
@@ -70,7 +70,7 @@ export function DocumentList({
 
   const banners = (
     <>
-      <StaleBanner query={query} />
+      <StaleBanner query={query} className="mb-2.5" />
       {banner}
     </>
   )
@@ -78,7 +78,7 @@ export function DocumentList({
   if (documents.length === 0) {
     return (
       <ScrollView
-        contentContainerClassName="grow gap-2.5 px-4 pb-4"
+        contentContainerClassName="grow px-4 pb-4"
         keyboardShouldPersistTaps="handled"
         refreshControl={refreshControl}
       >
@@ -102,7 +102,7 @@ export function DocumentList({
       keyboardDismissMode="on-drag"
       refreshControl={refreshControl}
       onEndReached={loadNextPage}
-      ListHeaderComponent={<View className="gap-2.5">{banners}</View>}
+      ListHeaderComponent={banners}
       ListFooterComponent={
         query.hasNextPage ? (
           <Button

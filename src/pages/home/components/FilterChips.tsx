@@ -1,4 +1,4 @@
-import { type ReactElement, useEffect, useRef } from 'react'
+import { type ReactElement, useEffect, useRef, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { ScrollView, View } from 'react-native'
 
@@ -19,21 +19,23 @@ interface FilterChipsProps {
 export function FilterChips({ value, counts, onChange }: FilterChipsProps): ReactElement {
   const { t } = useTranslation('home')
   const scrollViewRef = useRef<ScrollView>(null)
-  const chipOffsetsRef = useRef(new Map<DocumentFilter, number>())
+  const [chipOffsets, setChipOffsets] = useState<Partial<Record<DocumentFilter, number>>>({})
+  const selectedOffset = chipOffsets[value] ?? 0
 
   useEffect(() => {
-    const chipOffset = chipOffsetsRef.current.get(value) ?? 0
-    scrollViewRef.current?.scrollTo({ x: Math.max(chipOffset - SCROLL_MARGIN, 0) })
-  }, [value])
+    scrollViewRef.current?.scrollTo({ x: Math.max(selectedOffset - SCROLL_MARGIN, 0) })
+  }, [selectedOffset])
 
   return (
     <View>
       <ScrollView ref={scrollViewRef} horizontal showsHorizontalScrollIndicator={false}>
-        <View role="tablist" aria-label={t('filtersLabel')} className="flex-row gap-2 px-4 pb-1.5">
+        <View role="tablist" aria-label={t('filtersLabel')} className="flex-row gap-2 px-4 pb-3">
           {FILTERS.map((filter) => (
             <View
               key={filter}
-              onLayout={(event) => chipOffsetsRef.current.set(filter, event.nativeEvent.layout.x)}
+              onLayout={({ nativeEvent: { layout } }) =>
+                setChipOffsets((offsets) => ({ ...offsets, [filter]: layout.x }))
+              }
             >
               <Chip
                 label={t(`filters.${filter}`)}

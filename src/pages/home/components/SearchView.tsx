@@ -28,7 +28,7 @@ export function SearchView({ onClose }: { onClose: () => void }): ReactElement {
       isScrollable={false}
       contentClassName="gap-0 px-0"
       header={
-        <View className="flex-row items-center gap-2 px-4 pb-1.5 pt-1">
+        <View className="flex-row items-center gap-2 px-4 pb-3 pt-2">
           <IconButton icon={CaretLeftIcon} label={t('search.close')} onPress={onClose} />
           <TextField
             isLabelHidden

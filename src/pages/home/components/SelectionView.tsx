@@ -41,7 +41,7 @@ export function SelectionView({ query, documents, selection }: SelectionViewProp
       isScrollable={false}
       contentClassName="gap-0 px-0"
       header={
-        <View className="flex-row items-center gap-3 py-2 pl-4 pr-1">
+        <View className="flex-row items-center gap-3 pb-3 pl-4 pr-1 pt-2">
           <IconButton icon={XIcon} label={t('selection.cancel')} onPress={selection.stop} />
           <Text role="heading" aria-live="polite" variant="subheading" className="flex-1">
             {t('selection.title', { count })}
