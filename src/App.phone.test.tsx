@@ -142,7 +142,7 @@ it('unlocks by biometrics after a restart without a connection', async () => {
 it('keeps an offline lockout across a restart', async () => {
   const api = createServer()
   await startSignedIn(api)
-  enableAirplaneMode(api)
+  await act(async () => enableAirplaneMode(api))
   await leaveApp(6 * MINUTE_MS)
   for (let attempt = 0; attempt < 5; attempt += 1) await enterPin(user, '000000')
   await quitApp()
