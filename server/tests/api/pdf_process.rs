@@ -8,7 +8,7 @@ use absah_server::error::AppResult;
 use absah_server::pdf_process::{PdfProcessor, PdfProgram};
 use bytes::Bytes;
 
-use crate::support::pades::pdf::PagePdf;
+use crate::support::pdf::PagePdf;
 
 const LONG_TIMEOUT: Duration = Duration::from_secs(300);
 

@@ -10,8 +10,8 @@ use chrono::TimeDelta;
 use reqwest::multipart::{Form, Part};
 use serde_json::{Value, json};
 
-use crate::support::pades::pdf::PagePdf;
-use crate::support::pades::signing::{create_request, send_file, sign_as};
+use crate::support::pdf::PagePdf;
+use crate::support::pdf_signing::{create_request, send_file, sign_as};
 use crate::support::{TestApp, TestClient, TestResponse, TestUser};
 
 const SIGNER_NAME: &str = "Budi Santoso";

@@ -10,9 +10,10 @@ pub mod documents;
 pub mod kyc;
 mod live_socket;
 mod organisation;
-pub mod pades;
 #[path = "../../crates/pades/tests/support/pdf.rs"]
 pub mod pdf;
+#[path = "../../crates/pades/tests/support/signing.rs"]
+pub mod pdf_signing;
 
 pub use app::{TestApp, wait_until};
 pub use client::{TestClient, TestResponse, TestUser};
