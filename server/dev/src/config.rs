@@ -29,7 +29,7 @@ pub fn create_config(settings: &DevelopmentSettings) -> anyhow::Result<Config> {
         .public_url
         .as_ref()
         .map_or_else(|| format!("http://localhost:{}", settings.port), Url::to_string);
-    Ok(Config::try_parse_from([
+    let mut config = Config::try_parse_from([
         "absah-dev".to_owned(),
         format!("--database-url={}", settings.database_url),
         format!("--port={}", settings.port),
@@ -38,5 +38,13 @@ pub fn create_config(settings: &DevelopmentSettings) -> anyhow::Result<Config> {
         format!("--master-key={MASTER_KEY}"),
         "--support-email=bantuan@absah.example".to_owned(),
         "--allowed-origins=*".to_owned(),
-    ])?)
+    ])?;
+    // A URL in a certificate needs a full domain name or an IP address (RFC 5280 §4.2.1.6).
+    if settings.public_url.is_none() {
+        config
+            .authority
+            .pki_url
+            .get_or_insert(format!("http://127.0.0.1:{}", settings.port).parse()?);
+    }
+    Ok(config)
 }

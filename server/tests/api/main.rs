@@ -5,6 +5,9 @@
 #[path = "../support/mod.rs"]
 mod support;
 
+mod authority_commands;
+mod authority_repository;
+mod certificates;
 mod documents;
 mod generated_files;
 mod http_surface;

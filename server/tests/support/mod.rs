@@ -4,6 +4,7 @@
 #![allow(dead_code, unused_imports)]
 
 mod app;
+pub mod authority;
 mod client;
 mod database;
 pub mod documents;

@@ -50,15 +50,14 @@ impl Hierarchy {
         for row in &rows {
             let (generation, chain) = (row.generation, parse_chain(row)?);
             let mut authority_crls = Vec::new();
-            for authority in &chain[1..] {
+            for (certificate, authority) in chain.iter().zip(&chain[1..]) {
                 let crl = get_stored_crl(connection, authority).await?;
-                let compromised = crl
-                    .decode_entries()?
-                    .into_iter()
-                    .filter(|entry| entry.reason == RevocationReason::KeyCompromise);
-                trust_store
-                    .compromised_serials
-                    .extend(compromised.map(|entry| entry.serial.to_string()));
+                if crl
+                    .find_entry(certificate.serial())?
+                    .is_some_and(|entry| entry.reason == RevocationReason::KeyCompromise)
+                {
+                    trust_store.compromised_serials.push(certificate.serial_hex());
+                }
                 authority_crls.push(crl.der().to_vec());
             }
             trust_store

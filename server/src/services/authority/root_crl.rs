@@ -54,7 +54,6 @@ pub async fn import_crl(
     crl: &Crl,
 ) -> AppResult<()> {
     issuers::replace_revision(connection).await?;
-    let entries = crl.decode_entries()?;
     let mut is_stored = false;
     for (index, (generation, chain)) in list_chains(connection).await?.into_iter().enumerate() {
         let Some(link) =
@@ -64,7 +63,7 @@ pub async fn import_crl(
         };
         store_current_crl(connection, store, &link[1], crl).await?;
         is_stored = true;
-        let Some(entry) = entries.iter().find(|entry| entry.serial == *link[0].serial()) else {
+        let Some(entry) = crl.find_entry(link[0].serial())? else {
             continue;
         };
         if index == 0 {
@@ -74,7 +73,7 @@ pub async fn import_crl(
             )
             .into());
         }
-        revoke_subordinates(connection, store, generation, entry).await?;
+        revoke_subordinates(connection, store, generation, &entry).await?;
     }
     if !is_stored {
         return Err(anyhow!(

@@ -179,8 +179,10 @@ async fn activate_issuer(
     key_sizes: KeySizes,
 ) -> AppResult<()> {
     for (certificate, authority) in chain.iter().zip(&chain[1..]) {
-        let entries = get_stored_crl(connection, authority).await?.decode_entries()?;
-        let is_revoked = entries.iter().any(|entry| entry.serial == *certificate.serial());
+        let is_revoked = get_stored_crl(connection, authority)
+            .await?
+            .find_entry(certificate.serial())?
+            .is_some();
         if is_revoked || !certificate.is_valid_at(store.now()) {
             return Err(anyhow!(
                 "{} is revoked or outside its validity period",

@@ -51,16 +51,21 @@ impl AuthorityStore {
     /// the CA since the last call.
     pub async fn load_hierarchy(&self, connection: &mut Connection) -> AppResult<Arc<Hierarchy>> {
         let lock_cache = || self.cache.lock().unwrap_or_else(PoisonError::into_inner);
-        // Read first, so that a change during the load leaves the cache stale rather than wrong.
-        let revision = issuers::get_revision(connection).await?;
-        let cached =
-            lock_cache().clone().filter(|(cached_revision, _)| *cached_revision == revision);
-        if let Some((_, hierarchy)) = cached {
-            return Ok(hierarchy);
+        loop {
+            let revision = issuers::get_revision(connection).await?;
+            let cached =
+                lock_cache().clone().filter(|(cached_revision, _)| *cached_revision == revision);
+            if let Some((_, hierarchy)) = cached {
+                return Ok(hierarchy);
+            }
+            let result = Hierarchy::load(connection, self).await;
+            // Loading takes several queries, so a rotation between them gives a mixture or an error.
+            if issuers::get_revision(connection).await? == revision {
+                let hierarchy = Arc::new(result?);
+                *lock_cache() = Some((revision, hierarchy.clone()));
+                return Ok(hierarchy);
+            }
         }
-        let hierarchy = Arc::new(Hierarchy::load(connection, self).await?);
-        *lock_cache() = Some((revision, hierarchy.clone()));
-        Ok(hierarchy)
     }
 
     pub async fn generate_key(&self, size: KeySize) -> AppResult<SoftwareKey> {

@@ -109,6 +109,16 @@ impl Crl {
         Reader::new(&self.encoded_entries).map(|entry| Ok(parse_entry(entry?)?)).collect()
     }
 
+    pub fn find_entry(&self, serial: &SerialNumber) -> Result<Option<CrlEntry>, PkiError> {
+        for entry in Reader::new(&self.encoded_entries) {
+            let entry = entry?;
+            if SerialNumber::from_element(entry.children().read(tag::INTEGER)?) == *serial {
+                return Ok(Some(parse_entry(entry)?));
+            }
+        }
+        Ok(None)
+    }
+
     /// Whether `issuer` has this CRL's issuer name and its key verifies the signature.
     pub fn is_issued_by(&self, issuer: &Certificate) -> bool {
         self.names_issuer(issuer) && self.signed_object.is_signed_by(issuer)
@@ -142,16 +152,13 @@ impl Crl {
     pub(crate) fn find_statement(
         &self,
         serial: &SerialNumber,
-    ) -> Result<StatusStatement, DecodeError> {
-        let mut status = RevocationStatus::Good;
-        for entry in Reader::new(&self.encoded_entries) {
-            let entry = entry?;
-            if SerialNumber::from_element(entry.children().read(tag::INTEGER)?) == *serial {
-                let CrlEntry { revoked_at, reason, .. } = parse_entry(entry)?;
-                status = RevocationStatus::Revoked { revoked_at, reason };
-                break;
+    ) -> Result<StatusStatement, PkiError> {
+        let status = match self.find_entry(serial)? {
+            Some(CrlEntry { revoked_at, reason, .. }) => {
+                RevocationStatus::Revoked { revoked_at, reason }
             }
-        }
+            None => RevocationStatus::Good,
+        };
         Ok(StatusStatement { status, this_update: self.this_update, next_update: self.next_update })
     }
 }
