@@ -96,14 +96,16 @@ fn build_certificate(
     now: DateTime<Utc>,
 ) -> Result<UnsignedCertificate, PkiError> {
     let public_key = PublicKey::parse(Element::parse(public_key_info, tag::SEQUENCE)?)?;
-    let key_identifier = encode_octet_string(&public_key.compute_identifier());
+    let key_identifier = public_key.compute_identifier();
+    let issuer_key_identifier = issuer.map_or(key_identifier.clone(), Certificate::key_identifier);
     let mut not_after = now + policy.lifetimes.get_lifetime(profile);
     let mut extensions = profile.encode_constraints();
-    extensions.push(encode_extension(oid::SUBJECT_KEY_IDENTIFIER, &key_identifier));
+    extensions
+        .push(encode_extension(oid::SUBJECT_KEY_IDENTIFIER, &encode_octet_string(&key_identifier)));
+    extensions.push(encode_authority_key_extension(&issuer_key_identifier));
     if let Some(issuer) = issuer {
         not_after = not_after.min(issuer.not_after());
-        extensions.push(encode_authority_key_extension(&issuer.key_identifier()));
-        extensions.extend(policy.encode_locations(profile, &issuer.key_identifier()));
+        extensions.extend(policy.encode_locations(profile, &issuer_key_identifier));
         extensions.extend(policy.encode_certificate_policies());
     }
 

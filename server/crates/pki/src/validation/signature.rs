@@ -85,6 +85,22 @@ impl CmsSignature {
         }
     }
 
+    /// Verifies the signature against `document_digest`, without its certificate or its timestamp.
+    pub fn verify_integrity(&self, document_digest: &[u8]) -> Integrity {
+        match &self.0 {
+            Value::Detached(signed_data, signer) => {
+                signed_data.verify_digest(signer, document_digest)
+            }
+            Value::Pkcs7Sha1(signed_data, signer)
+                if signed_data.content.as_deref() == Some(document_digest) =>
+            {
+                signed_data.verify_encapsulated(signer)
+            }
+            Value::Pkcs7Sha1(..) => Integrity::Broken,
+            Value::DocumentTimestamp(token) => token.verify_digest(document_digest),
+        }
+    }
+
     /// Verifies the signature against `document_digest` and validates its certificate.
     /// `existence_time` is that of the earliest trusted document timestamp that covers it.
     pub fn verify(
@@ -93,23 +109,15 @@ impl CmsSignature {
         context: &ValidationContext,
         existence_time: Option<DateTime<Utc>>,
     ) -> SignatureReport {
-        let (signed_data, signer, integrity) = match &self.0 {
+        let (signed_data, signer) = match &self.0 {
             Value::DocumentTimestamp(token) => {
                 return validate_token(token, document_digest, context);
             }
-            Value::Detached(signed_data, signer) => {
-                (signed_data, signer, signed_data.verify_digest(signer, document_digest))
-            }
-            Value::Pkcs7Sha1(signed_data, signer) => {
-                let is_for_document = signed_data.content.as_deref() == Some(document_digest);
-                let integrity = if is_for_document {
-                    signed_data.verify_encapsulated(signer)
-                } else {
-                    Integrity::Broken
-                };
-                (signed_data, signer, integrity)
+            Value::Detached(signed_data, signer) | Value::Pkcs7Sha1(signed_data, signer) => {
+                (signed_data, signer)
             }
         };
+        let integrity = self.verify_integrity(document_digest);
         context.add_certificates(&signed_data.certificates);
         let timestamp = validate_signature_timestamp(signed_data, context);
         let trusted_time = get_trusted_time(timestamp).into_iter().chain(existence_time).min();
