@@ -1,17 +1,10 @@
 //! A builder of content streams (ISO 32000-2 §8).
 
-use std::io::Write;
-
-use flate2::Compression;
-use flate2::write::ZlibEncoder;
 use lopdf::{Dictionary, Object, ObjectId, Stream, dictionary};
 
 use crate::drawing::color::Color;
-use crate::drawing::path::{Path, Point, Segment};
+use crate::drawing::path::{Path, Segment};
 use crate::writer::serialize_object;
-
-/// Shorter streams gain less from compression than the encoder costs to set up.
-const MIN_COMPRESSED_LENGTH: usize = 1024;
 
 #[derive(Default)]
 pub struct Content {
@@ -71,47 +64,47 @@ impl Content {
         let mut current_point = [0, 0];
         for segment in &path.segments {
             match *segment {
-                Segment::Move(end) => current_point = self.append_points([end], b"m\n"),
-                Segment::Line(end) => current_point = self.append_points([end], b"l\n"),
+                Segment::Move(end) => self.append_integers(end, "m"),
+                Segment::Line(end) => self.append_integers(end, "l"),
                 Segment::Quadratic([control, end]) => {
                     // PDF has only cubic curves: each control point is 2/3 of the way to `control`.
-                    let elevate = |point: Point| {
+                    let [[x1, y1], [x2, y2]] = [current_point, end].map(|point| {
                         [0, 1].map(|axis| (point[axis] + 2 * control[axis] + 1).div_euclid(3))
-                    };
-                    let points = [elevate(current_point), elevate(end), end];
-                    current_point = self.append_points(points, b"c\n");
+                    });
+                    self.append_integers([x1, y1, x2, y2, end[0], end[1]], "c");
                 }
-                Segment::Close => self.bytes.extend_from_slice(b"h\n"),
+                Segment::Close => self.append_integers([], "h"),
             }
+            current_point = segment.get_points().last().copied().unwrap_or(current_point);
         }
     }
 
-    /// Returns the last of `points`.
-    fn append_points<const N: usize>(&mut self, points: [Point; N], operator: &[u8]) -> Point {
-        for &coordinate in points.as_flattened() {
-            self.bytes.extend_from_slice(itoa::Buffer::new().format(coordinate).as_bytes());
+    /// Like `append`, and several times faster.
+    pub fn append_integers<const N: usize>(&mut self, operands: [i32; N], operator: &str) {
+        for operand in operands {
+            self.bytes.extend_from_slice(itoa::Buffer::new().format(operand).as_bytes());
             self.bytes.push(b' ');
         }
-        self.bytes.extend_from_slice(operator);
-        points[N - 1]
+        self.append(&[], operator);
+    }
+
+    /// Appends the operators of `other`, which must use no resources.
+    pub fn append_content(&mut self, other: &Self) {
+        self.bytes.extend_from_slice(&other.bytes);
     }
 
     /// Returns a form XObject that is clipped to `bounding_box`, then transformed by `matrix`.
+    ///
+    /// It is not compressed: deflating a stamp costs about as much as an RSA signature.
     pub fn into_form(self, bounding_box: [f64; 4], matrix: [f64; 6]) -> Stream {
-        let mut dictionary = dictionary! {
+        let dictionary = dictionary! {
             "Type" => "XObject",
             "Subtype" => "Form",
             "BBox" => convert_to_array(&bounding_box),
             "Matrix" => convert_to_array(&matrix),
             "Resources" => self.resources,
         };
-        if self.bytes.len() < MIN_COMPRESSED_LENGTH {
-            return Stream::new(dictionary, self.bytes);
-        }
-        dictionary.set("Filter", "FlateDecode");
-        let mut encoder = ZlibEncoder::new(Vec::new(), Compression::fast());
-        let compressed = encoder.write_all(&self.bytes).and_then(|()| encoder.finish());
-        Stream::new(dictionary, compressed.expect("writing to a Vec does not fail"))
+        Stream::new(dictionary, self.bytes)
     }
 }
 

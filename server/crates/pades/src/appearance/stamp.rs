@@ -151,12 +151,14 @@ impl<'a> StampPainter<'a> {
         if let Some(id) = self.qr_code_id {
             return Ok(id);
         }
-        let QrCode { path, size } = QrCode::encode(self.stamp.status_url)?;
+        let QrCode { runs, size } = QrCode::encode(self.stamp.status_url)?;
         let mut content = Content::default();
         content.set_fill_color(color::WHITE);
         content.append(&[0.0, 0.0, size, size], "re f");
         content.set_fill_color(color::FOREGROUND);
-        content.append_path(&path);
+        for [left, top, width] in runs {
+            content.append_integers([left, top, width, 1], "re");
+        }
         content.append(&[], "f");
         let matrix = [1.0 / size, 0.0, 0.0, -1.0 / size, 0.0, 1.0];
         let form = content.into_form([0.0, 0.0, size, size], matrix);

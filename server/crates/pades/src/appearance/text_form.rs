@@ -1,15 +1,20 @@
 //! Lines of text as form XObjects that need no installed font.
 
-use std::collections::HashMap;
+use std::collections::{BTreeMap, HashMap};
+use std::sync::{Mutex, PoisonError};
 
 use lopdf::{Dictionary, Object, ObjectId, Stream, dictionary};
 
 use super::{Content, ObjectStore, convert_to_array};
-use crate::drawing::fonts::Typeface;
-use crate::drawing::text::{OUTLINE_UNITS_PER_EM, TextLine, iterate_printable_characters};
+use crate::drawing::fonts::{OUTLINE_UNITS_PER_EM, Typeface};
+use crate::drawing::text::{TextLine, iterate_printable_characters};
 
 /// The advance of the blank font's only glyph, in ems.
 const BLANK_GLYPH_WIDTH: f64 = 0.5;
+
+/// The path operators of each glyph that was drawn, by font address and glyph id. The embedded
+/// fonts bound its size.
+static GLYPH_PATHS: Mutex<BTreeMap<(usize, u32), Content>> = Mutex::new(BTreeMap::new());
 
 /// A line that is painted in the current fill color.
 #[derive(Clone, Copy)]
@@ -46,10 +51,8 @@ impl TextForms {
         let em = f64::from(OUTLINE_UNITS_PER_EM);
         let width = line.get_width();
         let mut content = Content::default();
-        let outline = line.create_outline();
-        if !outline.segments.is_empty() {
-            content.append_path(&outline);
-            content.append(&[], "f");
+        fill_glyphs(&mut content, &line);
+        if !content.is_empty() {
             let actual_text: String = iterate_printable_characters(text).collect();
             let properties = dictionary! { "ActualText" => lopdf::text_string(&actual_text) };
             content.append_operand(&"Span".into());
@@ -66,6 +69,23 @@ impl TextForms {
         let form = TextForm { id: store.add_object(stream.into()), width };
         self.forms.insert(text.to_owned(), form);
         form
+    }
+}
+
+fn fill_glyphs(content: &mut Content, line: &TextLine) {
+    let mut glyph_paths = GLYPH_PATHS.lock().unwrap_or_else(PoisonError::into_inner);
+    for (font, glyph_id, [x, y]) in line.list_glyph_origins() {
+        let path = glyph_paths.entry((font.data.as_ptr().addr(), glyph_id)).or_insert_with(|| {
+            let mut path = Content::default();
+            path.append_path(&font.create_glyph_outline(glyph_id));
+            path
+        });
+        if !path.is_empty() {
+            content.append(&[], "q");
+            content.append_integers([1, 0, 0, 1, x, y], "cm");
+            content.append_content(path);
+            content.append(&[], "f Q");
+        }
     }
 }
 

@@ -52,8 +52,12 @@ fn create_title(certificate: &AuditCertificate) -> Result<RowGroup> {
     let mut rows = create_text_rows(&[title]);
     rows.extend([Row::create_spacer(8.0), create_status_chip(&certificate.status)]);
     if let Some(url) = &certificate.status_url {
-        let QrCode { path, size } = QrCode::encode(url)?;
-        let graphic = Graphic::Shape { path, scale: QR_CODE_SIDE / size, stroke_width: None };
+        let code = QrCode::encode(url)?;
+        let graphic = Graphic::Shape {
+            path: code.to_path(),
+            scale: QR_CODE_SIDE / code.size,
+            stroke_width: None,
+        };
         let element = Element { x: qr_code_edge, y: 0.0, color: color::FOREGROUND, graphic };
         place_beside_rows(&mut rows, element, QR_CODE_SIDE);
     }

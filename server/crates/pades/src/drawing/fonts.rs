@@ -7,7 +7,13 @@ use std::sync::LazyLock;
 
 use skrifa::charmap::Charmap;
 use skrifa::instance::{LocationRef, Size};
-use skrifa::{FontRef, MetadataProvider, OutlineGlyphCollection};
+use skrifa::outline::OutlinePen;
+use skrifa::{FontRef, GlyphId, MetadataProvider, OutlineGlyphCollection};
+
+use super::path::{Path, Point, Segment};
+
+/// The size of one em in the coordinates of an outline.
+pub const OUTLINE_UNITS_PER_EM: f32 = 1000.0;
 
 macro_rules! include_app_font {
     ($path:literal) => {
@@ -52,8 +58,8 @@ impl Typeface {
 pub struct Font {
     pub data: &'static [u8],
     pub shaping_font: harfrust::Font,
-    pub outlines: OutlineGlyphCollection<'static>,
     pub units_per_em: f32,
+    outlines: OutlineGlyphCollection<'static>,
     character_map: Charmap<'static>,
 }
 
@@ -74,5 +80,44 @@ impl Font {
 
     pub fn has_glyph(&self, character: char) -> bool {
         self.character_map.map(character).is_some()
+    }
+
+    /// Returns the outline of a glyph at `OUTLINE_UNITS_PER_EM`, with its origin at (0, 0).
+    pub fn create_glyph_outline(&self, glyph_id: u32) -> Path {
+        let mut path = Path::default();
+        if let Some(outline) = self.outlines.get(GlyphId::new(glyph_id)) {
+            outline
+                .draw(Size::new(OUTLINE_UNITS_PER_EM), &mut path)
+                .expect("embedded fonts have valid outlines");
+        }
+        path
+    }
+}
+
+/// In a font, y points up.
+fn convert_point(x: f32, y: f32) -> Point {
+    [x.round() as i32, -y.round() as i32]
+}
+
+impl OutlinePen for Path {
+    fn move_to(&mut self, x: f32, y: f32) {
+        self.segments.push(Segment::Move(convert_point(x, y)));
+    }
+
+    fn line_to(&mut self, x: f32, y: f32) {
+        self.segments.push(Segment::Line(convert_point(x, y)));
+    }
+
+    fn quad_to(&mut self, control_x: f32, control_y: f32, x: f32, y: f32) {
+        let points = [convert_point(control_x, control_y), convert_point(x, y)];
+        self.segments.push(Segment::Quadratic(points));
+    }
+
+    fn curve_to(&mut self, _: f32, _: f32, _: f32, _: f32, _: f32, _: f32) {
+        unreachable!("the embedded fonts are TrueType, whose curves are quadratic");
+    }
+
+    fn close(&mut self) {
+        self.segments.push(Segment::Close);
     }
 }

@@ -17,7 +17,7 @@ pub enum Segment {
 }
 
 impl Segment {
-    fn get_points(&self) -> &[Point] {
+    pub fn get_points(&self) -> &[Point] {
         match self {
             Self::Move(point) | Self::Line(point) => std::slice::from_ref(point),
             Self::Quadratic(points) => points,

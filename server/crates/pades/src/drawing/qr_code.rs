@@ -11,8 +11,8 @@ const ERROR_CORRECTION: EcLevel = EcLevel::M;
 const MARGIN: i32 = 2;
 
 pub struct QrCode {
-    /// The dark modules, one unit each, to be filled.
-    pub path: Path,
+    /// The left, top and width of each horizontal run of dark modules.
+    pub runs: Vec<[i32; 3]>,
     /// The side of the code with its margins, in modules.
     pub size: f64,
 }
@@ -25,23 +25,31 @@ impl QrCode {
     pub fn encode(url: &str) -> Result<Self> {
         let (modules, width) = compute_modules(url)
             .map_err(|error| Error::InvalidInput(format!("url has no QR encoding: {error}")))?;
-        let mut path = Path::default();
+        let mut runs = Vec::new();
         for (row, top) in modules.chunks(width as usize).zip(MARGIN..) {
             let mut left = MARGIN;
             for run in row.chunk_by(PartialEq::eq) {
-                let right = left + run.len() as i32;
+                let run_width = run.len() as i32;
                 if run[0] == Color::Dark {
-                    path.segments.extend([
-                        Segment::Move([left, top]),
-                        Segment::Line([right, top]),
-                        Segment::Line([right, top + 1]),
-                        Segment::Line([left, top + 1]),
-                    ]);
+                    runs.push([left, top, run_width]);
                 }
-                left = right;
+                left += run_width;
             }
         }
-        Ok(Self { path, size: f64::from(width + 2 * MARGIN) })
+        Ok(Self { runs, size: f64::from(width + 2 * MARGIN) })
+    }
+
+    /// Returns the dark modules, one unit each, to be filled.
+    pub fn to_path(&self) -> Path {
+        let segments = self.runs.iter().flat_map(|&[left, top, width]| {
+            [
+                Segment::Move([left, top]),
+                Segment::Line([left + width, top]),
+                Segment::Line([left + width, top + 1]),
+                Segment::Line([left, top + 1]),
+            ]
+        });
+        Path { segments: segments.collect() }
     }
 }
 

@@ -1,15 +1,10 @@
 //! Shaping of one line of text with font fallback, line wrapping, and conversion to outlines.
 
 use harfrust::{Buffer, ShapeOptions, ShaperFont};
-use skrifa::GlyphId;
-use skrifa::instance::Size;
-use skrifa::outline::OutlinePen;
 
-use super::fonts::{Font, Typeface};
-use super::path::{Path, Point, Segment};
+use super::fonts::{Font, OUTLINE_UNITS_PER_EM, Typeface};
+use super::path::{Path, Point};
 
-/// The size of one em in the coordinates of `TextLine::create_outline`.
-pub const OUTLINE_UNITS_PER_EM: f32 = 1000.0;
 /// The height of capital letters in the sans typeface, in ems.
 pub const CAP_HEIGHT: f64 = 0.745;
 
@@ -91,25 +86,34 @@ impl TextLine {
         self.runs.iter().fold(0.0, |width, run| width + f64::from(run.get_width()))
     }
 
-    /// Returns the glyph outlines at `OUTLINE_UNITS_PER_EM`, with the baseline at y = 0.
-    pub fn create_outline(&self) -> Path {
-        let mut pen = PathPen { path: Path::default(), origin: (0.0, 0.0) };
+    /// Returns each glyph's font, id and origin, at `OUTLINE_UNITS_PER_EM` with the baseline at
+    /// y = 0.
+    pub fn list_glyph_origins(&self) -> Vec<(&'static Font, u32, Point)> {
+        let mut origins = Vec::new();
         let mut cursor = 0.0;
         for run in &self.runs {
             for glyph in &run.glyphs {
-                pen.origin = (
-                    (cursor + glyph.x_offset) * OUTLINE_UNITS_PER_EM,
-                    glyph.y_offset * OUTLINE_UNITS_PER_EM,
-                );
-                if let Some(outline) = run.font.outlines.get(GlyphId::new(glyph.id)) {
-                    outline
-                        .draw(Size::new(OUTLINE_UNITS_PER_EM), &mut pen)
-                        .expect("embedded fonts have valid outlines");
-                }
+                let origin = [cursor + glyph.x_offset, -glyph.y_offset];
+                origins.push((
+                    run.font,
+                    glyph.id,
+                    origin.map(|ems| (ems * OUTLINE_UNITS_PER_EM).round() as i32),
+                ));
                 cursor += glyph.advance;
             }
         }
-        pen.path
+        origins
+    }
+
+    /// Returns all glyph outlines as one path, in the coordinates of `list_glyph_origins`.
+    pub fn create_outline(&self) -> Path {
+        let segments =
+            self.list_glyph_origins().into_iter().flat_map(|(font, glyph_id, origin)| {
+                let mut outline = font.create_glyph_outline(glyph_id);
+                outline.translate(origin);
+                outline.segments
+            });
+        Path { segments: segments.collect() }
     }
 }
 
@@ -166,40 +170,6 @@ pub fn wrap_text(text: &str, typeface: Typeface, max_width: f64) -> Vec<String> 
         }
     }
     lines.iter().map(|line| line.trim_end().to_owned()).collect()
-}
-
-struct PathPen {
-    path: Path,
-    origin: (f32, f32),
-}
-
-impl PathPen {
-    fn convert_point(&self, x: f32, y: f32) -> Point {
-        [(self.origin.0.round() + x).round() as i32, -(self.origin.1 + y).round() as i32]
-    }
-}
-
-impl OutlinePen for PathPen {
-    fn move_to(&mut self, x: f32, y: f32) {
-        self.path.segments.push(Segment::Move(self.convert_point(x, y)));
-    }
-
-    fn line_to(&mut self, x: f32, y: f32) {
-        self.path.segments.push(Segment::Line(self.convert_point(x, y)));
-    }
-
-    fn quad_to(&mut self, control_x: f32, control_y: f32, x: f32, y: f32) {
-        let points = [self.convert_point(control_x, control_y), self.convert_point(x, y)];
-        self.path.segments.push(Segment::Quadratic(points));
-    }
-
-    fn curve_to(&mut self, _: f32, _: f32, _: f32, _: f32, _: f32, _: f32) {
-        unreachable!("the embedded fonts are TrueType, whose curves are quadratic");
-    }
-
-    fn close(&mut self) {
-        self.path.segments.push(Segment::Close);
-    }
 }
 
 #[cfg(test)]

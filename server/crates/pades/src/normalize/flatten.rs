@@ -24,7 +24,10 @@ struct PendingObjects {
 }
 
 impl ObjectStore for PendingObjects {
-    fn add_object(&mut self, object: Object) -> ObjectId {
+    fn add_object(&mut self, mut object: Object) -> ObjectId {
+        if let Object::Stream(stream) = &mut object {
+            stream.compress().expect("writing to a Vec does not fail");
+        }
         self.max_id += 1;
         self.objects.push(((self.max_id, 0), object));
         (self.max_id, 0)

@@ -30,6 +30,13 @@ struct EmptyField {
     is_signature_field: bool,
 }
 
+impl EmptyField {
+    fn put_value(mut self, update: &mut Update, value: Object) {
+        self.dictionary.set("V", value);
+        update.put_object(self.id, self.dictionary);
+    }
+}
+
 /// Fills and signs the fields of `request.signer_id` at PAdES level B-LT.
 ///
 /// Appends one update for each signature field, which sets only `/V` and `/AP`, and one for the
@@ -54,19 +61,22 @@ pub fn sign_fields(
         return Err(SigningError::NoEmptyField(request.signer_id.to_owned()));
     }
 
-    for field in signature_fields {
+    for mut field in signature_fields {
         let view = reader.latest_view();
         let mut update = Update::new(&reader)?;
-        for text_field in text_fields.drain(..) {
+        for mut text_field in text_fields.drain(..) {
+            paint_field(&mut update, view, &mut painter, &mut text_field)?;
             let value = match text_field.field_type {
-                FieldType::Signature => lopdf::text_string(&request.stamp.format_attribution()),
-                FieldType::Date => lopdf::text_string(request.stamp.date_text),
+                FieldType::Signature => &request.stamp.format_attribution(),
+                FieldType::Date => request.stamp.date_text,
             };
-            fill_field(&mut update, view, &mut painter, text_field, value)?;
+            text_field.put_value(&mut update, lopdf::text_string(value));
         }
+        // Bytes after the placeholder are hashed twice, so the appearance comes first.
+        paint_field(&mut update, view, &mut painter, &mut field)?;
         let entries = create_signature_entries(view, &field.dictionary, request)?;
         let placeholder = SignaturePlaceholder::reserve(&mut update, entries, signer);
-        fill_field(&mut update, view, &mut painter, field, placeholder.id.into())?;
+        field.put_value(&mut update, placeholder.id.into());
         drop(reader);
         reader = placeholder.sign(update, &mut transaction, request.signed_at)?;
     }
@@ -78,25 +88,35 @@ pub fn sign_fields(
     Ok(transaction.commit_with_digest())
 }
 
+/// Reads only the top level of the form, and no field's value: parsing the earlier signatures
+/// would make each signer slower than the last.
 fn list_empty_fields(view: View, signer_id: &str) -> Result<Vec<EmptyField>> {
-    let fields = view.list_fields()?.into_iter().filter_map(|field| {
-        let (owner_id, field_type) = parse_field_name(&field.name)?;
-        (owner_id == signer_id && field.value.is_null()).then(|| EmptyField {
-            id: field.id,
-            dictionary: field.dictionary.clone(),
-            field_type,
-            is_signature_field: field.is_signature_field(),
-        })
-    });
-    Ok(fields.collect())
+    let mut fields = Vec::new();
+    let Some(form) = view.get_form()? else { return Ok(fields) };
+    for id in view.get_array(form, b"Fields")?.iter().flat_map(Object::as_reference) {
+        let Object::Dictionary(dictionary) = view.get_object(id)? else { continue };
+        let name = view.get_text(dictionary, b"T")?.unwrap_or_default();
+        if let Some((owner_id, field_type)) = parse_field_name(&name)
+            && owner_id == signer_id
+            && !dictionary.has(b"V")
+        {
+            let is_signature_field = view.get_name(dictionary, b"FT")? == Some(b"Sig");
+            fields.push(EmptyField {
+                id,
+                dictionary: dictionary.clone(),
+                field_type,
+                is_signature_field,
+            });
+        }
+    }
+    Ok(fields)
 }
 
-fn fill_field(
+fn paint_field(
     update: &mut Update,
     view: View,
     painter: &mut StampPainter,
-    mut field: EmptyField,
-    value: Object,
+    field: &mut EmptyField,
 ) -> Result<()> {
     let (bounding_box, rotation) = read_blank_appearance(view, &field.dictionary)?
         .ok_or_else(|| Error::malformed(format!("field {} has no blank appearance", field.id.0)))?;
@@ -107,8 +127,6 @@ fn fill_field(
     };
     let appearance = content.into_form(bounding_box, rotation.get_upright_matrix());
     field.dictionary.set("AP", dictionary! { "N" => update.add_object(appearance.into()) });
-    field.dictionary.set("V", value);
-    update.put_object(field.id, field.dictionary);
     Ok(())
 }
 
