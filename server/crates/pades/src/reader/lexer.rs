@@ -1,6 +1,6 @@
 //! The tokens of PDF syntax (ISO 32000-2 §7.2 and §7.3).
 
-use std::str::FromStr;
+use std::sync::LazyLock;
 
 use super::budget::Budget;
 use crate::{Error, Result};
@@ -14,21 +14,24 @@ pub(crate) fn is_regular(byte: u8) -> bool {
         && !matches!(byte, b'(' | b')' | b'<' | b'>' | b'[' | b']' | b'{' | b'}' | b'/' | b'%')
 }
 
+/// A table rather than comparisons, whose branches the digits of a signature make unpredictable.
+static HEX_DIGIT_VALUES: LazyLock<[Option<u8>; 256]> = LazyLock::new(|| {
+    std::array::from_fn(|byte| char::from(byte as u8).to_digit(16).map(|digit| digit as u8))
+});
+
 fn decode_hex_digit(byte: u8) -> Option<u8> {
-    match byte {
-        b'0'..=b'9' => Some(byte - b'0'),
-        b'a'..=b'f' => Some(byte - b'a' + 10),
-        b'A'..=b'F' => Some(byte - b'A' + 10),
-        _ => None,
-    }
+    HEX_DIGIT_VALUES[usize::from(byte)]
 }
 
 /// Parses a token of decimal digits. Returns `None` for any other token and on overflow.
-pub(crate) fn parse_unsigned<T: FromStr>(token: &[u8]) -> Option<T> {
-    if !token.first()?.is_ascii_digit() {
+pub(crate) fn parse_unsigned<T: TryFrom<u64>>(token: &[u8]) -> Option<T> {
+    if token.is_empty() {
         return None;
     }
-    str::from_utf8(token).ok()?.parse().ok()
+    let number = token.iter().try_fold(0_u64, |number, &byte| {
+        number.checked_mul(10)?.checked_add(char::from(byte).to_digit(10)?.into())
+    });
+    number?.try_into().ok()
 }
 
 /// Decodes `bytes` if they are one hexadecimal string, with its angle brackets, and nothing else.
@@ -80,7 +83,15 @@ impl<'a> Lexer<'a> {
     }
 
     /// Advances past white space and comments.
+    #[inline]
     pub fn skip_whitespace(&mut self) -> Result<()> {
+        match self.peek_byte() {
+            Some(byte) if is_whitespace(byte) || byte == b'%' => self.skip_separators(),
+            _ => Ok(()),
+        }
+    }
+
+    fn skip_separators(&mut self) -> Result<()> {
         self.read_while(is_whitespace)?;
         while self.peek_byte() == Some(b'%') {
             self.read_while(|byte| byte != b'\r' && byte != b'\n')?;
@@ -95,7 +106,7 @@ impl<'a> Lexer<'a> {
         self.read_while(is_regular)
     }
 
-    pub fn read_unsigned<T: FromStr>(&mut self) -> Result<T> {
+    pub fn read_unsigned<T: TryFrom<u64>>(&mut self) -> Result<T> {
         parse_unsigned(self.read_token()?).ok_or_else(|| self.create_error("an unsigned integer"))
     }
 
@@ -112,6 +123,9 @@ impl<'a> Lexer<'a> {
     /// Reads a name whose solidus has been consumed.
     pub fn read_name(&mut self) -> Result<Vec<u8>> {
         let mut remaining = self.read_while(is_regular)?;
+        if !remaining.contains(&b'#') {
+            return Ok(remaining.to_vec());
+        }
         let mut name = Vec::with_capacity(remaining.len());
         while let [byte, rest @ ..] = remaining {
             if let [b'#', high, low, after_escape @ ..] = remaining
@@ -132,9 +146,15 @@ impl<'a> Lexer<'a> {
         let length = memchr::memchr(b'>', self.remaining_bytes())
             .ok_or_else(|| self.create_error("the end of a hexadecimal string"))?;
         self.budget.scanned_bytes.consume(length)?;
+        let digits = &self.remaining_bytes()[..length];
         let mut string = Vec::with_capacity(length.div_ceil(2));
+        // Signature values, the only long strings, have no whitespace and end in this first pass.
+        let values = &*HEX_DIGIT_VALUES;
+        string.extend(digits.as_chunks().0.iter().map_while(|&[high, low]| {
+            Some(values[usize::from(high)]? << 4 | values[usize::from(low)]?)
+        }));
         let mut high_digit = None;
-        for &byte in &self.remaining_bytes()[..length] {
+        for &byte in &digits[2 * string.len()..] {
             match (decode_hex_digit(byte), high_digit) {
                 (Some(digit), None) => high_digit = Some(digit << 4),
                 (Some(digit), Some(high)) => {

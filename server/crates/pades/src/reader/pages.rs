@@ -33,6 +33,7 @@ struct PageTreeWalker<'r> {
     view: View<'r>,
     visited_ids: HashSet<ObjectId>,
     pages: Vec<Page<'r>>,
+    max_count: usize,
 }
 
 impl<'r> View<'r> {
@@ -42,9 +43,18 @@ impl<'r> View<'r> {
     /// `Malformed` when the tree is empty, repeats a node or has a wrong `/Count`, since viewers
     /// then disagree on the pages; `LimitExceeded` over `MAX_VERIFY_PAGE_COUNT`.
     pub fn list_pages(self) -> Result<Vec<Page<'r>>> {
+        self.list_first_pages(usize::MAX)
+    }
+
+    /// Like `list_pages`, but neither reads nor checks the tree after `max_count` pages.
+    pub(crate) fn list_first_pages(self, max_count: usize) -> Result<Vec<Page<'r>>> {
         let root_id = self.get_catalog()?.get(b"Pages")?.as_reference()?;
-        let mut walker =
-            PageTreeWalker { view: self, visited_ids: HashSet::new(), pages: Vec::new() };
+        let mut walker = PageTreeWalker {
+            view: self,
+            visited_ids: HashSet::new(),
+            pages: Vec::new(),
+            max_count,
+        };
         walker.visit_node(root_id, InheritedAttributes::default(), 0)?;
         if walker.pages.is_empty() {
             return Err(Error::malformed("page tree is empty"));
@@ -103,6 +113,9 @@ impl<'r> PageTreeWalker<'r> {
         let first_index = self.pages.len();
         for kid in view.get_array(node, b"Kids")? {
             self.visit_node(kid.as_reference()?, attributes, depth + 1)?;
+            if self.pages.len() >= self.max_count {
+                return Ok(());
+            }
         }
         if view.get_integer(node, b"Count")? != i64::try_from(self.pages.len() - first_index).ok() {
             return Err(Error::malformed(format!("page node {} has a wrong /Count", id.0)));

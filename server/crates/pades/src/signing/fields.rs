@@ -61,7 +61,9 @@ pub fn create_fields(
 
 fn build_update(reader: &Reader, signers: &[SignerFields]) -> Result<Update> {
     let view = reader.latest_view();
-    let pages = view.list_pages()?;
+    let all_fields = signers.iter().flat_map(|signer| &signer.fields);
+    let last_page_number = all_fields.map(|field| field.placement.page_number).max();
+    let pages = view.list_first_pages(last_page_number.unwrap_or(1) as usize)?;
     let existing_fields = view.list_fields()?;
     validate_signers(signers, &existing_fields)?;
     let is_signed =

@@ -53,7 +53,7 @@ fn add_invisible_signature(
     let view = reader.latest_view();
     let mut update = Update::new(&reader)?;
     let placeholder = SignaturePlaceholder::reserve(&mut update, entries, signer);
-    let page_id = view.list_pages()?[0].id;
+    let page_id = view.list_first_pages(1)?[0].id;
     let mut field = create_signature_field(&find_unused_name(view, base_name)?, page_id, [0.0; 4]);
     field.set("V", placeholder.id);
     let field_id = update.add_object(field.into());

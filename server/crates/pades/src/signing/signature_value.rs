@@ -2,7 +2,7 @@
 
 use std::ops::Range;
 
-use absah_pki::{CmsSignature, Integrity, SignatureFormat, TrustStore, ValidationContext};
+use absah_pki::{CmsSignature, Integrity, SignatureFormat};
 use chrono::{DateTime, Utc};
 use lopdf::{Dictionary, Object, ObjectId, dictionary};
 
@@ -85,17 +85,12 @@ impl<'a> SignaturePlaceholder<'a> {
             .expect("the output has two digits per byte");
 
         let reader = reopen_file(transaction.file, &ids)?;
-        self.check_signature(&reader, &digest, now)?;
+        self.check_signature(&reader, &digest)?;
         Ok(reader)
     }
 
     /// Checks that the dictionary, as the reader parses it, signs `digest`.
-    fn check_signature(
-        &self,
-        reader: &Reader,
-        digest: &[u8; 32],
-        now: DateTime<Utc>,
-    ) -> Result<(), SigningError> {
+    fn check_signature(&self, reader: &Reader, digest: &[u8; 32]) -> Result<(), SigningError> {
         let view = reader.latest_view();
         let dictionary = view.get_object_dictionary(self.id)?;
         let Range { start, end } = self.contents;
@@ -109,9 +104,7 @@ impl<'a> SignaturePlaceholder<'a> {
         };
         let signature = CmsSignature::parse(dictionary.get(b"Contents")?.as_str()?, format)
             .map_err(|error| SigningError::CheckFailed(error.to_string()))?;
-        let trust_store = TrustStore::default();
-        let context = ValidationContext::new(&trust_store, &Default::default(), now);
-        match signature.verify(digest, &context, None).integrity {
+        match signature.verify_integrity(digest) {
             Integrity::Intact => Ok(()),
             integrity => Err(SigningError::CheckFailed(format!("integrity is {integrity:?}"))),
         }
