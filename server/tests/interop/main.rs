@@ -10,3 +10,4 @@ mod authority_openssl;
 mod authority_pkilint;
 mod authority_softhsm;
 mod authority_tools;
+mod identity_check;

@@ -157,3 +157,13 @@ pub async fn list_ids_after(
         .load(connection)
         .await
 }
+
+/// Leaves the user's steps addressed to their contacts alone. Link those contacts to another user
+/// in the same transaction, which also rewrites the document lists.
+pub async fn unlink_user_steps(connection: &mut Connection, user_id: Uuid) -> QueryResult<()> {
+    diesel::update(recipients::table.filter(recipients::user_id.eq(user_id)))
+        .set((recipients::user_id.eq(None::<Uuid>), recipients::account_id.eq(None::<Uuid>)))
+        .execute(connection)
+        .await
+        .map(drop)
+}

@@ -5,20 +5,24 @@ use uuid::Uuid;
 use super::faces::{enroll_face, read_check_face};
 use super::retention::erase_identity_data;
 use super::transitions::{build_app_notice, discard_images};
+use crate::db::documents::unlink_user_steps;
 use crate::db::kyc::checks::Check;
 use crate::db::live_events::{LiveEvent, publish_live_event};
+use crate::db::user_erasure::erase_user;
 use crate::db::users::User;
-use crate::db::{Connection, contacts, sessions, users};
+use crate::db::{Connection, accounts, contacts, sessions, users};
+use crate::domain::account::{AccountRole, AccountType};
 use crate::domain::kyc::CheckStatus;
 use crate::error::AppResult;
 use crate::localization::Text;
 use crate::messaging::Notice;
 use crate::services::AppState;
 use crate::services::contacts::attach_contact;
+use crate::services::documents::erase_document_data;
 use crate::services::notices::notify_all_contacts;
 
-/// Moves the contacts, PIN and face of `new_user` to the existing user, and erases `new_user`.
-/// `check` is the enrollment of `new_user` that staff approved.
+/// Moves the contacts, organisations, PIN and face of `new_user` to the existing user, and erases
+/// `new_user`. `check` is the enrollment of `new_user` that staff approved.
 pub(super) async fn recover_user(
     connection: &mut Connection,
     state: &AppState,
@@ -44,8 +48,12 @@ pub(super) async fn recover_user(
     };
     discard_images(connection, &mut check).await?;
     let new_contacts = contacts::list_contacts(connection, new_user.id).await?;
+    // Documents that were sent to the new contacts follow them to the existing user.
+    unlink_user_steps(connection, new_user.id).await?;
+    copy_memberships(connection, state, new_user.id, existing_user_id).await?;
+    erase_document_data(connection, state, new_user.id).await?;
     erase_identity_data(connection, state, new_user.id).await?;
-    remove_access(connection, new_user.id).await?;
+    erase_user(connection, new_user.id, state.now()).await?;
     for contact in &new_contacts {
         attach_contact(connection, state, existing_user_id, contact).await?;
     }
@@ -54,6 +62,25 @@ pub(super) async fn recover_user(
     publish_live_event(connection, &staff_ids, LiveEvent::Staff).await?;
     let notice = build_app_notice(state, Text::new("kyc-recovery-approved"));
     notify_all_contacts(connection, state, existing_user_id, &notice).await
+}
+
+async fn copy_memberships(
+    connection: &mut Connection,
+    state: &AppState,
+    source_user_id: Uuid,
+    target_user_id: Uuid,
+) -> AppResult<()> {
+    for (account, role) in accounts::list_memberships(connection, source_user_id).await? {
+        if account.account_type == AccountType::Organisation {
+            accounts::insert_member(connection, account.id, target_user_id, role, state.now())
+                .await?;
+            // The target may already be a plain member, and the organisation must keep an owner.
+            if role == AccountRole::Owner {
+                accounts::update_role(connection, account.id, target_user_id, role).await?;
+            }
+        }
+    }
+    Ok(())
 }
 
 /// The lost contacts and devices may now be a stranger's. Only an operator grants the staff role,
@@ -65,10 +92,6 @@ async fn revoke_previous_access(
 ) -> AppResult<()> {
     let notice = Notice::new(Text::new("kyc-recovery-contact-removed"));
     notify_all_contacts(connection, state, user_id, &notice).await?;
-    remove_access(connection, user_id).await
-}
-
-async fn remove_access(connection: &mut Connection, user_id: Uuid) -> AppResult<()> {
     for contact in contacts::list_contacts(connection, user_id).await? {
         contacts::delete_contact(connection, user_id, &contact).await?;
     }

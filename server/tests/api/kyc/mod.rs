@@ -4,6 +4,7 @@ mod enrollment;
 mod pin_reset;
 mod recovery;
 mod renewal;
+mod retention;
 mod staff_review;
 mod submission;
 

@@ -6,7 +6,8 @@ use super::{
     NATIONAL_ID, create_applicant, create_staff, decide_first_case, enroll, get_case_path,
     has_message, submit_decision,
 };
-use crate::support::{TestApp, TestUser};
+use crate::support::documents::as_signer;
+use crate::support::{TestApp, TestUser, create_organisation};
 
 const NEW_PIN: &str = "802461";
 
@@ -85,6 +86,38 @@ async fn approval_ends_the_old_contacts_and_all_sessions() {
     applicant.get("/me").await.expect_refusal(401, "unauthenticated");
     let session = app.sign_in(&holder.email).await.get("/auth/session").await.expect_ok();
     assert_eq!(session["status"], "registration");
+}
+
+#[tokio::test]
+async fn document_sent_to_the_new_contact_can_be_signed_after_approval() {
+    let Recovery { app, applicant, staff, .. } = start_recovery().await;
+    let document = staff.send_document("serial", &[as_signer(&applicant)]).await;
+
+    decide_first_case(&staff, "approve").await.expect_ok();
+
+    let recovered = app.create_session(&applicant).await;
+    assert_eq!(app.sign(&recovered, &document).await["state"], "completed");
+}
+
+#[tokio::test]
+async fn organisation_that_the_applicant_joined_follows_them() {
+    let Recovery { app, applicant, staff, .. } = start_recovery().await;
+    create_organisation(&staff, &[&applicant]).await;
+
+    decide_first_case(&staff, "approve").await.expect_ok();
+
+    let list = app.create_session(&applicant).await.get("/accounts").await.expect_ok();
+    assert_eq!(list["accounts"][1]["memberCount"], 2);
+}
+
+#[tokio::test]
+async fn approval_erases_the_new_registration() {
+    let Recovery { app, applicant, staff, .. } = start_recovery().await;
+
+    decide_first_case(&staff, "approve").await.expect_ok();
+
+    let query = format!("SELECT name FROM users WHERE id = '{}'", applicant.id);
+    assert_eq!(app.query_text(&query).await.as_deref(), Some(""));
 }
 
 #[tokio::test]
