@@ -100,6 +100,8 @@ struct VerifiedSignature {
     certificate_status: CertificateStatus,
     is_trusted: bool,
     has_timestamp: bool,
+    /// `signedAt` comes from a timestamp of a trusted authority, not from the signer's own claim.
+    is_time_proven: bool,
     has_validation_data: bool,
 }
 
@@ -139,6 +141,9 @@ impl VerifiedSignature {
             certificate_status: status.map_or(CertificateStatus::Unknown, Into::into),
             is_trusted: signer.is_some_and(|signer| signer.is_trusted),
             has_timestamp: signer.is_some_and(|signer| signer.has_timestamp),
+            is_time_proven: signer.is_some_and(|signer| {
+                signer.trusted_time.is_some_and(|time| Some(time) == signer.signed_at)
+            }),
             has_validation_data: signer.is_some_and(|signer| signer.has_validation_data),
         }
     }

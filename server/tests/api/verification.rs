@@ -75,6 +75,7 @@ async fn reports_a_valid_signature_without_sign_in() {
         "certificateStatus": "valid",
         "isTrusted": true,
         "hasTimestamp": true,
+        "isTimeProven": true,
         "hasValidationData": true,
     });
     for (key, value) in expected.as_object().unwrap() {
@@ -173,6 +174,18 @@ async fn other_providers_signature_is_untrusted() {
 
     assert_eq!(verification["verdict"], "untrusted");
     assert_eq!(verification["signatures"][0]["isIntact"], true);
+}
+
+#[tokio::test]
+async fn untrusted_timestamp_does_not_prove_the_time() {
+    let app = TestApp::start().await;
+
+    let signature = &verify_file(&app, create_other_providers_file()).await["signatures"][0];
+
+    assert_eq!(
+        (&signature["hasTimestamp"], &signature["isTimeProven"]),
+        (&json!(true), &json!(false))
+    );
 }
 
 #[tokio::test]
