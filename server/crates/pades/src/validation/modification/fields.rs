@@ -5,16 +5,19 @@ use std::collections::{HashMap, HashSet};
 use lopdf::{Dictionary, Object, ObjectId};
 
 use super::update::{AnalysisError, AnalysisResult, UpdateAnalysis, require};
-use super::widgets::{has_visible_widget, is_overlay, is_plain_signature_field, paints_anything};
+use super::widgets::{
+    AddedField, has_visible_widget, is_overlay, is_plain_signature_field, paints_anything,
+};
 use crate::Result;
 use crate::reader::{FormField, View};
 use crate::validation::report::ModificationLevel;
 
 /// Form entries that viewers use when they generate an appearance.
 const DEFAULT_APPEARANCE_KEYS: &[&[u8]] = &[b"DA", b"DR", b"NeedAppearances"];
-/// `/Fields` and `/Kids` are compared through the list of terminal fields.
+/// `/Fields`, `/Kids` and `/Ff` are compared through the list of terminal fields.
 const FREE_FORM_KEYS: &[&[u8]] = &[b"Fields", b"SigFlags"];
-const FREE_FIELD_KEYS: &[&[u8]] = &[b"Kids", b"Ff"];
+const FREE_ANCESTOR_KEYS: &[&[u8]] = &[b"Kids", b"Ff"];
+const FREE_FIELD_KEYS: &[&[u8]] = &[b"Ff"];
 /// Field and widget entries that filling in a field changes.
 const VALUE_KEYS: &[&[u8]] = &[b"V", b"RV", b"I", b"AP", b"AS", b"MK", b"DA", b"DR", b"F", b"M"];
 /// Entries that signing a field may also add.
@@ -64,7 +67,7 @@ impl<'r> UpdateAnalysis<'r, '_> {
             self.old.fields.iter().flat_map(|field| &field.ancestor_ids).collect();
         for &id in ids {
             let (old, new) = self.get_dictionaries(id)?;
-            let is_equal = self.comparer.are_other_entries_equal(old, new, FREE_FIELD_KEYS)?;
+            let is_equal = self.comparer.are_other_entries_equal(old, new, FREE_ANCESTOR_KEYS)?;
             require(is_equal, || format!("non-terminal field object {} changed", id.0))?;
         }
         Ok(())
@@ -116,9 +119,7 @@ impl<'r> UpdateAnalysis<'r, '_> {
         let is_alias =
             has_shared_value || field.widget_ids.iter().any(|&id| self.comparer.is_node(id));
         require(!is_alias, || format!("added field {:?} aliases an existing one", field.name))?;
-        if is_overlay(self.old, self.new, field)? {
-            self.overlay_field_ids.insert(field.id);
-        }
+        self.added_fields.insert(field.id, AddedField::read(self.old, self.new, field)?);
         if is_plain_signature_field(self.new.view, field)? {
             self.record_signature_field(field)?;
         } else {
@@ -130,9 +131,10 @@ impl<'r> UpdateAnalysis<'r, '_> {
     /// A signer may draw a stamp. Anything else that a signature field draws is an annotation.
     fn record_signature_field(&mut self, field: &FormField<'r>) -> Result<()> {
         let view = self.new.view;
-        let is_explained = if self.list_signers().any(|signer| signer.field_ids.contains(&field.id))
-        {
-            !self.overlay_field_ids.contains(&field.id)
+        let signer = self.list_signers().find(|signer| signer.field_ids.contains(&field.id));
+        let is_explained = if let Some(signer) = signer {
+            let added_fields = signer.field_ids.iter().filter_map(|id| self.added_fields.get(id));
+            !is_overlay(&added_fields.collect::<Vec<_>>())
         } else if field.value.is_null() {
             !paints_anything(view, field)?
         } else {

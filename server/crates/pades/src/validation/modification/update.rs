@@ -1,12 +1,13 @@
 //! The analysis of one update, and the rules for the catalog.
 
-use std::collections::HashSet;
+use std::collections::{HashMap, HashSet};
 use std::sync::LazyLock;
 
 use lopdf::{Dictionary, ObjectId};
 
 use super::Changes;
 use super::comparer::{Comparer, StablePairs};
+use super::widgets::AddedField;
 use crate::Error;
 use crate::reader::{FormField, Page, View};
 use crate::validation::permissions::{AccessLevel, Permissions};
@@ -68,8 +69,8 @@ impl<'r> Snapshot<'r> {
 pub(super) struct AnalysisState {
     /// The restrictions of all earlier signatures.
     pub permissions: Permissions,
-    /// Signature fields that were added after signing, and that would hide something once drawn.
-    pub overlay_field_ids: HashSet<ObjectId>,
+    /// The fields that were added after the first signature.
+    pub added_fields: HashMap<ObjectId, AddedField>,
     stable_pairs: StablePairs,
 }
 
@@ -79,7 +80,7 @@ pub(super) struct UpdateAnalysis<'r, 'a> {
     /// The signatures that this update adds.
     pub signatures: &'a [&'a FieldSignature],
     pub permissions: &'a Permissions,
-    pub overlay_field_ids: &'a mut HashSet<ObjectId>,
+    pub added_fields: &'a mut HashMap<ObjectId, AddedField>,
     pub comparer: Comparer<'r, 'a>,
     pub changes: &'a mut Changes,
 }
@@ -92,9 +93,9 @@ impl<'r, 'a> UpdateAnalysis<'r, 'a> {
         state: &'a mut AnalysisState,
         changes: &'a mut Changes,
     ) -> Self {
-        let AnalysisState { permissions, overlay_field_ids, stable_pairs } = state;
+        let AnalysisState { permissions, added_fields, stable_pairs } = state;
         let comparer = Comparer::new(old.view, new.view, &old.node_ids, stable_pairs);
-        Self { old, new, signatures, permissions, overlay_field_ids, comparer, changes }
+        Self { old, new, signatures, permissions, added_fields, comparer, changes }
     }
 
     /// Records the explained changes, and fails at the first that is not explained.

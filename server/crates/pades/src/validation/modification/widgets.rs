@@ -1,6 +1,6 @@
 //! What the widgets of a signature field can put on a page.
 
-use std::collections::HashSet;
+use std::collections::{HashMap, HashSet};
 
 use lopdf::{Dictionary, Object, ObjectId};
 
@@ -9,7 +9,7 @@ use crate::geometry::has_area;
 use crate::reader::{FormField, View, get_entry, is_whitespace};
 use crate::{Placement, Result};
 
-/// A widget that takes more of its page than this is not a signature stamp.
+/// The widgets of one signature are not a stamp when they take more of a page than this.
 const MAX_STAMP_PAGE_FRACTION: f64 = 0.25;
 /// A widget that covers more of a filled field than this hides it.
 const MAX_COVERED_FIELD_FRACTION: f64 = 0.5;
@@ -87,25 +87,44 @@ fn is_blank_content(content: &[u8]) -> bool {
     })
 }
 
-/// Returns whether the added `field` is too large for a stamp, or lies over a field with a value.
-pub(super) fn is_overlay(old: &Snapshot, new: &Snapshot, field: &FormField) -> Result<bool> {
-    let placements =
-        new.view.list_widget_placements(&new.pages, |id| field.widget_ids.contains(&id))?;
-    if placements.is_empty() {
-        return Ok(false);
-    }
-    let filled_widget_ids: HashSet<_> = (old.fields.iter())
-        .filter(|field| !field.value.is_null())
-        .flat_map(|field| &field.widget_ids)
-        .collect();
-    let filled_placements =
-        old.view.list_widget_placements(&old.pages, |id| filled_widget_ids.contains(&id))?;
-    old.view.reader().budget.comparisons.consume(placements.len() * filled_placements.len())?;
-    Ok(placements.iter().any(|placement| {
-        placement.width * placement.height > MAX_STAMP_PAGE_FRACTION
-            || (filled_placements.iter())
+/// Where a field that was added after signing would draw, which no earlier signer has seen.
+pub(super) struct AddedField {
+    placements: Vec<Placement>,
+    /// It lies over a field that had a value when it was added.
+    covers_filled_field: bool,
+}
+
+impl AddedField {
+    pub fn read(old: &Snapshot, new: &Snapshot, field: &FormField) -> Result<Self> {
+        let placements =
+            new.view.list_widget_placements(&new.pages, |id| field.widget_ids.contains(&id))?;
+        if placements.is_empty() {
+            return Ok(Self { placements, covers_filled_field: false });
+        }
+        let filled_widget_ids: HashSet<_> = (old.fields.iter())
+            .filter(|field| !field.value.is_null())
+            .flat_map(|field| &field.widget_ids)
+            .collect();
+        let filled_placements =
+            old.view.list_widget_placements(&old.pages, |id| filled_widget_ids.contains(&id))?;
+        old.view.reader().budget.comparisons.consume(placements.len() * filled_placements.len())?;
+        let covers_filled_field = placements.iter().any(|placement| {
+            (filled_placements.iter())
                 .any(|filled| get_covered_fraction(filled, placement) > MAX_COVERED_FIELD_FRACTION)
-    }))
+        });
+        Ok(Self { placements, covers_filled_field })
+    }
+}
+
+/// Returns whether the `fields` of one signature hide a value, or are too large for a stamp.
+pub(super) fn is_overlay(fields: &[&AddedField]) -> bool {
+    let mut areas_by_page: HashMap<u32, f64> = HashMap::new();
+    for placement in fields.iter().flat_map(|field| &field.placements) {
+        *areas_by_page.entry(placement.page_number).or_default() +=
+            placement.width * placement.height;
+    }
+    fields.iter().any(|field| field.covers_filled_field)
+        || areas_by_page.into_values().any(|area| area > MAX_STAMP_PAGE_FRACTION)
 }
 
 /// Returns the fraction of the area of `lower` that `upper` covers.

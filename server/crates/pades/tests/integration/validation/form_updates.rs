@@ -68,7 +68,7 @@ fn accepts_a_field_that_becomes_read_only() {
 fn rejects_a_change_to_more_than_a_fields_value() {
     let file = create_signed_form();
 
-    for entries in ["/Rect [0 0 600 800]", "/Ff 8192", "/AA << >>", "/FT /Btn"] {
+    for entries in ["/Rect [0 0 600 800]", "/Ff 8192", "/AA << >>", "/FT /Btn", "/Kids []"] {
         assert_eq!(
             get_verdict(&override_entries(&file, 10, entries).append_to(&file)),
             Verdict::Tampered,

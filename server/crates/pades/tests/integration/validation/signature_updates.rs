@@ -3,7 +3,7 @@
 use absah_pades::validation::Verdict;
 
 use super::fixtures::*;
-use crate::support::raw_revision::RawRevision;
+use crate::support::raw_revision::{RawRevision, format_page};
 
 const STAMP: &str = "/Rect [300 80 420 160] /AP << /N 8 0 R >>";
 const INVISIBLE: &str = "/Rect [0 0 0 0]";
@@ -85,6 +85,30 @@ fn stamp_that_covers_the_page_is_modified() {
         get_verdict_after(add_second_signature("/Rect [0 200 600 550] /AP << /N 8 0 R >>")),
         Verdict::Modified
     );
+}
+
+#[test]
+fn small_widgets_that_tile_the_page_are_modified() {
+    let format_tile =
+        |rectangle| format!("<< /Subtype /Widget /Parent 20 0 R /Rect [{rectangle}] >>");
+
+    let update = add_field("<< /FT /Sig /T (Tiles) /V 21 0 R /Kids [30 0 R 31 0 R] >>")
+        .with_object(30, format_tile("0 200 300 500"))
+        .with_object(31, format_tile("300 200 600 500"))
+        .with_object(3, format_page("/Annots [10 0 R 11 0 R 12 0 R 30 0 R 31 0 R]"))
+        .with_signature(21, "", issue_signer("Dewi"), get_signing_time());
+
+    assert_eq!(get_verdict_after(update), Verdict::Modified);
+}
+
+#[test]
+fn accepts_a_signature_field_with_a_separate_widget() {
+    let update = add_field("<< /FT /Sig /T (Second) /V 21 0 R /Kids [30 0 R] >>")
+        .with_object(30, format!("<< /Subtype /Widget /Parent 20 0 R {STAMP} >>"))
+        .with_object(3, format_page("/Annots [10 0 R 11 0 R 12 0 R 30 0 R]"))
+        .with_signature(21, "", issue_signer("Dewi"), get_signing_time());
+
+    assert_eq!(get_verdict_after(update), Verdict::Valid);
 }
 
 #[test]
