@@ -78,36 +78,31 @@ export function usePageGestures({
     .onChange((event) => {
       const current = transform.get()
       const focalPoint = { x: event.focalX, y: event.focalY }
-      transform.set(zoomAroundPoint(current, current.zoom * event.scaleChange, focalPoint, layout))
+      const next = zoomAroundPoint(current, current.zoom * event.scaleChange, focalPoint, layout)
+      transform.set(next)
+      targetZoom.set(next.zoom)
     })
-    .onEnd(() => {
-      targetZoom.set(transform.get().zoom)
-      scheduleOnRN(onZoomChange, targetZoom.get())
-    })
+    .onEnd(() => scheduleOnRN(onZoomChange, targetZoom.get()))
 
   const pan = Gesture.Pan()
     .minDistance(PAN_THRESHOLD)
     .averageTouches(true)
     .enableTrackpadTwoFingerGesture(true)
     .onChange((event) => {
-      // Writing the transform cancels a running zoom animation, so the drag takes its target.
       const current = transform.get()
-      const isSingleTouch = event.numberOfPointers <= 1
       const x = current.x + swipeDistance.get() + event.changeX
       const y = current.y + event.changeY
-      const next = clampTransform(
-        { zoom: isSingleTouch ? targetZoom.get() : current.zoom, x, y },
-        layout,
-      )
+      // Writing the transform cancels a running zoom animation, so the drag takes its target.
+      const next = clampTransform({ zoom: targetZoom.get(), x, y }, layout)
       transform.set(next)
-      swipeDistance.set(isSingleTouch ? x - next.x : 0)
+      swipeDistance.set(event.numberOfPointers > 1 ? 0 : x - next.x)
       onSwipe(swipeDistance.get())
     })
     .onEnd((event) => {
       const current = transform.get()
       const x = current.x + event.velocityX * MOMENTUM_SECONDS
       const y = current.y + event.velocityY * MOMENTUM_SECONDS
-      animateTo(clampTransform({ zoom: current.zoom, x, y }, layout))
+      animateTo(clampTransform({ zoom: targetZoom.get(), x, y }, layout))
       onSwipeEnd(swipeDistance.get(), event.velocityX)
       swipeDistance.set(0)
     })

@@ -1,4 +1,4 @@
-import type { Document, FieldType, Recipient } from '@/api/types'
+import type { Document, Field, FieldType, Recipient } from '@/api/types'
 import {
   getBounds,
   hasIntersection,
@@ -20,8 +20,8 @@ export interface DraftField {
   bounds: Rectangle
 }
 
-export function readDraftFields(document: Document): DraftField[] {
-  return document.fields.map((field) => ({
+export function convertToDraftFields(fields: Field[]): DraftField[] {
+  return fields.map((field) => ({
     key: field.id,
     recipientId: field.recipientId,
     type: field.type,

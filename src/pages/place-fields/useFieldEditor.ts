@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react'
+import { useMemo, useRef, useState } from 'react'
 
 import type { Document, FieldType, Recipient } from '@/api/types'
 import {
@@ -10,10 +10,10 @@ import {
 } from '@/components/page-viewer/geometry'
 
 import {
+  convertToDraftFields,
   type DraftField,
   findSignersWithoutSignature,
   getMaxFieldCount,
-  readDraftFields,
   SUGGESTED_CENTERS,
 } from './draftFields'
 import { createBounds } from './fieldGeometry'
@@ -47,6 +47,7 @@ export interface FieldEditor {
 
 /**
  * Holds the fields of `document` while they are edited, and calls `onChange` after each edit.
+ * Until the first edit they follow the server's.
  * After a signature field is added, the next signer without one becomes active.
  */
 export function useFieldEditor(
@@ -54,7 +55,9 @@ export function useFieldEditor(
   signers: [Recipient, ...Recipient[]],
   onChange: (fields: DraftField[]) => void,
 ): FieldEditor {
-  const [fields, setFields] = useState(() => readDraftFields(document))
+  const savedFields = useMemo(() => convertToDraftFields(document.fields), [document.fields])
+  const [editedFields, setEditedFields] = useState<DraftField[] | null>(null)
+  const fields = editedFields ?? savedFields
   const signersWithoutSignature = findSignersWithoutSignature(signers, fields)
   const [activeSignerId, setActiveSignerId] = useState(signersWithoutSignature[0]?.id)
   const [activeType, setActiveType] = useState<FieldType>('signature')
@@ -68,7 +71,7 @@ export function useFieldEditor(
   const isAtLimit = fields.length >= getMaxFieldCount(document)
 
   const commitFields = (nextFields: DraftField[]): void => {
-    setFields(nextFields)
+    setEditedFields(nextFields)
     onChange(nextFields)
   }
 

@@ -1,9 +1,10 @@
 import { useNavigation } from '@react-navigation/native'
-import { useMutation } from '@tanstack/react-query'
+import { useMutation, useQueryClient } from '@tanstack/react-query'
 import { PaperPlaneTiltIcon } from 'phosphor-react-native/src/icons/PaperPlaneTilt'
 import { type ReactElement, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
+import { documentKeys } from '@/api/documents'
 import { useSendDocumentMutation } from '@/api/drafts'
 import type { Document } from '@/api/types'
 import { CertificateAction, findCertificateRefusal } from '@/components/CertificateAction'
@@ -36,6 +37,7 @@ export function SendAction({
 }: SendActionProps): ReactElement {
   const { t } = useTranslation('send')
   const navigation = useNavigation()
+  const queryClient = useQueryClient()
   const { haptics } = useAdapters()
   const offlineReason = useOfflineReason()
   const getErrorMessage = useErrorMessage()
@@ -52,7 +54,11 @@ export function SendAction({
       showToast(t('placeFields.sent'))
       openAboveTabs(navigation, 'DocumentDetail', { documentId: document.id })
     },
-    onError: () => haptics.playError(),
+    onError() {
+      haptics.playError()
+      // The document says whether the certificate has lapsed, or a timed-out request succeeded.
+      void queryClient.invalidateQueries({ queryKey: documentKeys.all })
+    },
   })
 
   function validateAndSend(): void {

@@ -37,9 +37,9 @@ export function SortableList<Item>({
 }: SortableListProps<Item>): ReactElement {
   const keys = items.map(getKey)
   const displayedKeys = useSharedValue(keys)
-  const joinedKeys = keys.join('\n')
 
-  useEffect(() => displayedKeys.set(joinedKeys.split('\n')), [displayedKeys, joinedKeys])
+  // After every render, so that the rows also return when a move is rejected.
+  useEffect(() => displayedKeys.set(keys))
 
   return (
     <View role="list" style={{ height: items.length * (rowHeight + ROW_GAP) - ROW_GAP }}>
