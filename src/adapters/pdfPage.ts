@@ -5,7 +5,7 @@ export interface PdfPageProps {
   uri: string
   /** One-based. */
   pageNumber: number
-  /** Layout size in points, with the aspect ratio of the displayed page. */
+  /** Layout size in points. A page with another aspect ratio is fitted inside it. */
   width: number
   height: number
   onError: (error: Error) => void

@@ -16,13 +16,13 @@ async function renderPage(
     devicePixelRatio,
     Math.sqrt(MAX_CANVAS_PIXEL_COUNT / (width * height)),
   )
-  const viewport = page.getViewport({
-    scale: (width * pixelRatio) / page.getViewport({ scale: 1 }).width,
-  })
+  const pageSize = page.getViewport({ scale: 1 })
+  const scale = pixelRatio * Math.min(width / pageSize.width, height / pageSize.height)
+  const viewport = page.getViewport({ scale })
   const canvas = document.createElement('canvas')
   canvas.width = Math.floor(viewport.width)
   canvas.height = Math.floor(viewport.height)
-  canvas.style.cssText = 'display: block; width: 100%; height: 100%'
+  canvas.style.cssText = 'display: block; width: 100%; height: 100%; object-fit: contain'
   const renderTask = page.render({ canvas, viewport })
   signal.addEventListener('abort', () => renderTask.cancel())
   await renderTask.promise

@@ -6,6 +6,8 @@ import { View } from 'react-native'
 import type { FieldType } from '@/api/types'
 import { type IconComponent, Text } from '@/ui'
 
+import type { Size } from './geometry'
+
 export const FIELD_ICONS: Record<FieldType, IconComponent> = {
   signature: SignatureIcon,
   date: CalendarBlankIcon,
@@ -43,18 +45,18 @@ export function FieldFrame({ color, isHighlighted, children }: FieldFrameProps):
 interface FieldPlaceholderProps extends Omit<FieldFrameProps, 'children'> {
   icon: IconComponent
   label: string
-  /** The field's height on screen, in points. A field too low for text shows none. */
-  height: number
+  /** The field's size on screen, in points. A field too small for text shows none. */
+  size: Size
 }
 
 export function FieldPlaceholder({
   icon: Glyph,
   label,
-  height,
+  size,
   ...frameProps
 }: FieldPlaceholderProps): ReactElement {
   const { color } = frameProps
-  const fontSize = Math.min(MAX_LABEL_FONT_SIZE, 0.55 * height)
+  const fontSize = Math.min(MAX_LABEL_FONT_SIZE, 0.55 * size.height, size.width / 6)
   return (
     <FieldFrame {...frameProps}>
       {fontSize >= MIN_LABEL_FONT_SIZE && (

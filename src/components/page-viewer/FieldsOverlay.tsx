@@ -63,7 +63,7 @@ export function FieldsOverlay({ document, page, renderPreview }: FieldsOverlayPr
           icon={FIELD_ICONS[field.type]}
           label={field.type === 'date' ? t('fieldTypes.date') : name}
           color={color}
-          height={field.h * page.layoutSize.height}
+          size={convertToLayout(getBounds(field), page.layoutSize)}
         />
       )
     )

@@ -42,7 +42,11 @@ export function PageViewer({
 
   return (
     <View className="flex-1">
-      <View testID="page-viewport" className="flex-1 overflow-hidden" onLayout={handleLayout}>
+      <View
+        testID="page-viewport"
+        className="min-h-24 flex-1 overflow-hidden"
+        onLayout={handleLayout}
+      >
         {viewportSize && isGridVisible && (
           <PageGrid
             fileUri={fileUri}

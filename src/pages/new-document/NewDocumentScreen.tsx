@@ -21,6 +21,7 @@ import {
   TransferProgress,
 } from '@/ui'
 
+import { FilePreview } from './components/FilePreview'
 import { PickedFileCard } from './components/PickedFileCard'
 import {
   createTitleFromFileName,
@@ -143,6 +144,7 @@ export function NewDocumentScreen({ navigation, route }: ScreenProps<'NewDocumen
           className="mt-2"
         />
       )}
+      {file && !refusal && <FilePreview key={file.uri} uri={file.uri} />}
       <DiscardGuard
         isEnabled={!uploadedDocumentId && (isUploading || isTitleEdited)}
         title={t('newDocument.discardTitle')}

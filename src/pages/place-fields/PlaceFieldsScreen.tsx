@@ -7,6 +7,7 @@ import type { Document, Recipient } from '@/api/types'
 import { DiscardGuard } from '@/components/DiscardGuard'
 import { DocumentLoader } from '@/components/DocumentLoader'
 import { DocumentViewer } from '@/components/page-viewer/DocumentViewer'
+import { getCenter } from '@/components/page-viewer/geometry'
 import { GridButton } from '@/components/page-viewer/GridButton'
 import { useDisplayedFile } from '@/components/page-viewer/useDisplayedFile'
 import { usePageNavigation } from '@/components/page-viewer/usePageNavigation'
@@ -149,6 +150,7 @@ function FieldEditorScreen({ document, signers, ...header }: FieldEditorScreenPr
         document={document}
         displayedFile={displayedFile}
         pageNavigation={{ ...pageNavigation, goToPage }}
+        focusPoint={isAdjusting && selectedField ? getCenter(selectedField.bounds) : undefined}
         isDoubleTapEnabled={false}
         renderOverlay={(page) => <EditorOverlay document={document} page={page} editor={editor} />}
       />

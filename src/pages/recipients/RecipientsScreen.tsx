@@ -131,6 +131,9 @@ function RecipientsForm({ document, ...header }: RecipientsFormProps): ReactElem
       />
       <Text color="muted" className="px-1">
         {t(`recipients.sequenceHints.${editor.sequence}`)}
+        {editor.sequence === 'serial' &&
+          editor.entries.length > 1 &&
+          ` ${t('recipients.dragHint')}`}
       </Text>
       {editor.entries.length === 0 ? (
         <Card className="flex-row items-center gap-3">

@@ -6,7 +6,7 @@ export const send = {
     replaceTitle: 'Replace PDF',
     heading: 'Start with a PDF',
     replaceHeading: 'Choose the new PDF',
-    limits: 'Up to {{maxMegabytes}} MB and {{maxPageCount}} pages, without a password.',
+    limits: 'Up to {{maxMegabytes}} MB and {{maxPageCount}} pages,\nwithout a password.',
     replaceNote: 'Your recipients stay, and so do the boxes on pages that the new PDF still has.',
     choose: 'Choose a PDF',
     change: 'Change',
@@ -32,9 +32,10 @@ export const send = {
     sequenceLabel: 'Signing order',
     sequences: { serial: 'One after another', parallel: 'All at once' },
     sequenceHints: {
-      serial: 'Each person is asked when the one before has finished. Drag to change the order.',
+      serial: 'Each person is asked when the one before has finished.',
       parallel: 'Everyone is asked right away, and they can act in any order.',
     },
+    dragHint: 'Drag to change the order.',
     emptyTitle: 'Who needs to sign?',
     emptyMessage: 'Add signers and reviewers. Anyone who is new to Absah gets an invitation.',
     channels: { email: 'By e-mail', sms: 'By SMS' },
@@ -79,6 +80,7 @@ export const send = {
     signerWithField: '{{name}}, has a signature box',
     signerWithoutField: '{{name}}, needs a signature box',
     fieldLabel: '{{type}} box for {{name}}',
+    adjustTitle: '{{type}} · {{name}}',
     hints: {
       signature: 'Tap the page where {{name}} should sign.',
       ownSignature: 'Tap the page where you will sign.',

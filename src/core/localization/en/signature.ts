@@ -12,7 +12,7 @@ export const signature = {
   drawFirst: 'Draw your signature first',
   tooSmall: 'Draw your signature a little larger',
   typeFirst: 'Type your name first',
-  note: 'This is how your signature looks on documents. Your certificate is what makes it yours. Documents that you have already signed do not change.',
+  note: 'This appears on the documents that you sign from now on. Your certificate is what proves that it was you.',
   discardTitle: 'Discard this signature?',
   discardMessage: 'It has not been saved.',
 }

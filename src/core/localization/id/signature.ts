@@ -12,7 +12,7 @@ export const signature = {
   drawFirst: 'Gambar tanda tangan Anda dahulu',
   tooSmall: 'Gambar tanda tangan sedikit lebih besar',
   typeFirst: 'Ketik nama Anda dahulu',
-  note: 'Beginilah tanda tangan Anda tampil di dokumen. Sertifikat Anda yang membuktikan pemiliknya. Dokumen yang sudah Anda tanda tangani tidak berubah.',
+  note: 'Tanda tangan ini tampil di dokumen yang Anda tanda tangani mulai sekarang. Sertifikat Anda yang menjadi buktinya.',
   discardTitle: 'Buang tanda tangan ini?',
   discardMessage: 'Tanda tangan ini belum disimpan.',
 }

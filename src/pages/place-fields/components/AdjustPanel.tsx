@@ -59,7 +59,7 @@ export function AdjustPanel({
     <>
       <View className="min-h-16 justify-center gap-0.5">
         <Text role="heading" variant="subheading" numberOfLines={1}>
-          {t('placeFields.fieldLabel', { type: t(`viewer:fieldTypes.${type}`), name: signerName })}
+          {t('placeFields.adjustTitle', { type: t(`viewer:fieldTypes.${type}`), name: signerName })}
         </Text>
         <Text variant="caption" color="muted" aria-live="polite">
           {t('placeFields.position', {

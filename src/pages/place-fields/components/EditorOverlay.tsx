@@ -54,7 +54,7 @@ export function EditorOverlay({ document, page, editor }: EditorOverlayProps): R
         icon={isCoveringSignature(field, document) ? WarningIcon : FIELD_ICONS[field.type]}
         label={field.type === 'date' ? typeName : name}
         color={color}
-        height={layout.height}
+        size={layout}
         isHighlighted={isSelected}
       />
     )

@@ -58,7 +58,7 @@ export function RecipientRow({ entry, order, onOpenOptions }: RecipientRowProps)
       )}
       <Avatar name={entry.name ?? entry.contact} color={entry.color} size={40} />
       <View className="flex-1 px-2.5">
-        <Text variant="label" numberOfLines={1}>
+        <Text variant="label" numberOfLines={1} ellipsizeMode="middle">
           {entry.displayName}
         </Text>
         <Text variant="caption" color="muted" numberOfLines={1}>

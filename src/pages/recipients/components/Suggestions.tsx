@@ -22,15 +22,20 @@ export function Suggestions({ editor, onAdd }: SuggestionsProps): ReactElement |
 
   return (
     <View className="gap-2">
+      {ownContact ? (
+        <Chip
+          icon={UserIcon}
+          label={t('recipients.addMe')}
+          onPress={() => onAdd(ownContact)}
+          className="self-start"
+        />
+      ) : null}
       {suggestions.length > 0 && (
         <Text variant="captionStrong" color="muted" className="px-1 pt-1">
           {t('recipients.recent')}
         </Text>
       )}
       <View className="flex-row flex-wrap gap-2">
-        {ownContact ? (
-          <Chip icon={UserIcon} label={t('recipients.addMe')} onPress={() => onAdd(ownContact)} />
-        ) : null}
         {suggestions.map(({ contact, name }) => {
           const label = name ?? formatContact(contact)
           return (
