@@ -10,6 +10,7 @@ pub mod documents;
 pub mod kyc;
 pub mod live_hub;
 pub mod notices;
+pub mod privacy;
 pub mod profile;
 pub mod rate_limit;
 mod state;

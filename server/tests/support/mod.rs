@@ -15,9 +15,11 @@ mod organisation;
 pub mod pdf;
 #[path = "../../crates/pades/tests/support/signing.rs"]
 pub mod pdf_signing;
+mod smtp_server;
 
 pub use app::{TestApp, wait_until};
 pub use client::{TestClient, TestResponse, TestUser};
 pub use database::TestDatabase;
 pub use live_socket::LiveSocket;
 pub use organisation::{create_organisation, invite_member};
+pub use smtp_server::{SmtpServer, find_free_port};

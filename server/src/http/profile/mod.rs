@@ -4,6 +4,7 @@ mod contacts;
 mod details;
 mod devices;
 mod pin;
+mod privacy;
 mod wire;
 
 use utoipa_actix_web::service_config::ServiceConfig;
@@ -14,4 +15,5 @@ pub fn configure(config: &mut ServiceConfig) {
     config.configure(details::configure);
     config.configure(devices::configure);
     config.configure(pin::configure);
+    config.configure(privacy::configure);
 }

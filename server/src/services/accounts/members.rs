@@ -134,43 +134,30 @@ pub async fn remove_member(
                 organisation.require_owner(caller.user.id)?;
                 organisation.get_role(user_id)?;
             }
-            detach_member(connection, state, &organisation, user_id).await
+            organisation.require_owner_other_than(user_id)?;
+            let contacts = list_contacts(connection, user_id).await?;
+            membership_invitations::delete_invitations_of_member(
+                connection, account_id, user_id, &contacts,
+            )
+            .await?;
+            accounts::delete_member(connection, account_id, user_id).await?;
+            handle_member_removed(connection, state, account_id, user_id).await?;
+            organisation.publish_change(connection).await
         })
         .await
 }
 
-/// Takes the user out of every organisation that has other members, in the caller's transaction.
-/// Refuses with `last_owner` if that would leave one without an owner.
-pub async fn leave_all_organisations(
-    connection: &mut Connection,
-    state: &AppState,
-    user_id: Uuid,
-) -> AppResult<()> {
+/// Locks the user's organisations before their account is deleted, in the caller's transaction.
+/// Refuses with `last_owner` if other members would be left without an owner.
+pub async fn prepare_departure(connection: &mut Connection, user_id: Uuid) -> AppResult<()> {
     for (account, _) in accounts::list_memberships(connection, user_id).await? {
         if account.account_type == AccountType::Organisation {
             let organisation = LockedOrganisation::load(connection, account.id, user_id).await?;
             if organisation.members.len() > 1 {
-                detach_member(connection, state, &organisation, user_id).await?;
+                organisation.require_owner_other_than(user_id)?;
+                organisation.publish_change(connection).await?;
             }
         }
     }
     Ok(())
-}
-
-async fn detach_member(
-    connection: &mut Connection,
-    state: &AppState,
-    organisation: &LockedOrganisation,
-    user_id: Uuid,
-) -> AppResult<()> {
-    organisation.require_owner_other_than(user_id)?;
-    let account_id = organisation.account.id;
-    let contacts = list_contacts(connection, user_id).await?;
-    membership_invitations::delete_invitations_of_member(
-        connection, account_id, user_id, &contacts,
-    )
-    .await?;
-    accounts::delete_member(connection, account_id, user_id).await?;
-    handle_member_removed(connection, state, account_id, user_id).await?;
-    organisation.publish_change(connection).await
 }

@@ -1,0 +1,52 @@
+use std::net::TcpListener;
+use std::process::Stdio;
+use std::time::Duration;
+
+use serde::Deserialize;
+use tokio::io::{AsyncBufReadExt, BufReader, Lines};
+use tokio::process::{Child, ChildStdout, Command};
+
+const LINE_TIMEOUT: Duration = Duration::from_secs(90);
+
+/// Returns a loopback port on which nothing listens.
+pub fn find_free_port() -> u16 {
+    TcpListener::bind("127.0.0.1:0").unwrap().local_addr().unwrap().port()
+}
+
+#[derive(Deserialize)]
+pub struct ReceivedMail {
+    pub recipients: Vec<String>,
+    /// The headers and the encoded body.
+    pub source: String,
+}
+
+/// npm's `smtp-server`, stopped when this value is dropped.
+pub struct SmtpServer {
+    _process: Child,
+    lines: Lines<BufReader<ChildStdout>>,
+}
+
+impl SmtpServer {
+    pub async fn start(port: u16) -> Self {
+        let mut process = Command::new("node")
+            .arg(concat!(env!("CARGO_MANIFEST_DIR"), "/tests/support/smtp_server.mjs"))
+            .arg(port.to_string())
+            .stdout(Stdio::piped())
+            .kill_on_drop(true)
+            .spawn()
+            .unwrap();
+        let lines = BufReader::new(process.stdout.take().unwrap()).lines();
+        let mut server = Self { _process: process, lines };
+        assert_eq!(server.read_line().await, "listening");
+        server
+    }
+
+    pub async fn receive_mail(&mut self) -> ReceivedMail {
+        serde_json::from_str(&self.read_line().await).unwrap()
+    }
+
+    async fn read_line(&mut self) -> String {
+        let line = tokio::time::timeout(LINE_TIMEOUT, self.lines.next_line()).await;
+        line.expect("the SMTP server prints a line").unwrap().expect("the SMTP server runs")
+    }
+}
