@@ -1,6 +1,7 @@
 import { useNavigationContainerRef } from '@react-navigation/native'
 import { type ReactElement, useState } from 'react'
 
+import { useLocaleSync } from '@/api/profile'
 import type { RootStackParamList } from '@/core/routeTypes'
 import { OrganisationScreen } from '@/pages/accounts/OrganisationScreen'
 import { AddContactScreen } from '@/pages/add-contact/AddContactScreen'
@@ -21,6 +22,17 @@ import { ConfirmSignatureScreen } from '@/pages/sign/ConfirmSignatureScreen'
 import { SignedScreen } from '@/pages/sign/SignedScreen'
 import { SignScreen } from '@/pages/sign/SignScreen'
 import { SignatureScreen } from '@/pages/signature/SignatureScreen'
+import { RevokeCertificateScreen } from '@/pages/profile/RevokeCertificateScreen'
+import { ContactsScreen } from '@/pages/profile/ContactsScreen'
+import { DevicesScreen } from '@/pages/profile/DevicesScreen'
+import { PrivacyScreen } from '@/pages/profile/PrivacyScreen'
+import { DeleteAccountScreen } from '@/pages/profile/DeleteAccountScreen'
+import { AboutScreen } from '@/pages/profile/AboutScreen'
+import { SupportChatScreen } from '@/pages/support/SupportChatScreen'
+import { StaffCasesScreen } from '@/pages/staff/StaffCasesScreen'
+import { StaffCaseScreen } from '@/pages/staff/StaffCaseScreen'
+import { StaffInboxScreen } from '@/pages/staff/StaffInboxScreen'
+import { StaffConversationScreen } from '@/pages/staff/StaffConversationScreen'
 
 import { helpScreens } from './helpScreens'
 import { Stack, StackHost } from './StackHost'
@@ -31,6 +43,7 @@ export function MainNavigator(): ReactElement {
   const navigation = useNavigationContainerRef<RootStackParamList>()
   const [isReady, setIsReady] = useState(false)
   usePendingLink(navigation, isReady)
+  useLocaleSync()
 
   return (
     <StackHost ref={navigation} onReady={() => setIsReady(true)}>
@@ -65,6 +78,17 @@ export function MainNavigator(): ReactElement {
       </Stack.Group>
 
       {/* Profile, support and staff */}
+      <Stack.Screen name="RevokeCertificate" component={RevokeCertificateScreen} />
+      <Stack.Screen name="Contacts" component={ContactsScreen} />
+      <Stack.Screen name="Devices" component={DevicesScreen} />
+      <Stack.Screen name="Privacy" component={PrivacyScreen} />
+      <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
+      <Stack.Screen name="About" component={AboutScreen} />
+      <Stack.Screen name="SupportChat" component={SupportChatScreen} />
+      <Stack.Screen name="StaffCases" component={StaffCasesScreen} />
+      <Stack.Screen name="StaffCase" component={StaffCaseScreen} />
+      <Stack.Screen name="StaffInbox" component={StaffInboxScreen} />
+      <Stack.Screen name="StaffConversation" component={StaffConversationScreen} />
       {helpScreens}
     </StackHost>
   )

@@ -9,6 +9,8 @@ import { useTranslation } from 'react-i18next'
 import { useMeQuery } from '@/api/me'
 import type { TabParamList } from '@/core/routeTypes'
 import { HomeScreen } from '@/pages/home/HomeScreen'
+import { ProfileScreen } from '@/pages/profile/ProfileScreen'
+import { SupportScreen } from '@/pages/support/SupportScreen'
 import { VerifyScreen } from '@/pages/verify/VerifyScreen'
 import { TabBar } from '@/ui'
 
@@ -35,6 +37,8 @@ export function TabNavigator(): ReactElement {
     >
       <Tab.Screen name="Documents" component={HomeScreen} />
       <Tab.Screen name="Verify" component={VerifyScreen} />
+      <Tab.Screen name="Support" component={SupportScreen} />
+      <Tab.Screen name="Profile" component={ProfileScreen} />
     </Tab.Navigator>
   )
 }

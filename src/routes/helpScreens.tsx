@@ -1,3 +1,4 @@
+import { HelpScreen } from '@/pages/support/HelpScreen'
 import { PublicVerifyScreen } from '@/pages/verify/VerifyScreen'
 
 import { Stack } from './StackHost'
@@ -6,5 +7,6 @@ import { Stack } from './StackHost'
 export const helpScreens = (
   <Stack.Group>
     <Stack.Screen name="PublicVerify" component={PublicVerifyScreen} />
+    <Stack.Screen name="Help" component={HelpScreen} />
   </Stack.Group>
 )

@@ -67,3 +67,9 @@ export function getRecipientColor(index: number): string {
 export function convertToCssName(token: string): string {
   return token.replace(/[A-Z]/g, (letter) => `-${letter.toLowerCase()}`)
 }
+
+/** The certificate card's gradient, from top left to bottom right. Its text is white in both themes. */
+export const CERTIFICATE_GRADIENTS = {
+  active: ['#0B5FB0', '#0A2F66'],
+  inactive: ['#586780', '#232E41'],
+} as const

@@ -22,6 +22,7 @@ const textFieldStyles = tv({
     isFocused: { true: { frame: 'border-accent' } },
     isInvalid: { true: { frame: 'border-danger' } },
     isMultiline: { true: { input: 'max-h-40 min-h-28' } },
+    isCompact: { true: { input: 'min-h-0 web:h-[52px]' } },
     hasTrailing: { true: { frame: 'pr-1.5' }, false: { frame: 'pr-4' } },
   },
 })
@@ -39,6 +40,8 @@ export type TextFieldProps = Omit<TextInputProps, 'value' | 'onChangeText'> & {
   trailing?: ReactNode
   /** Keeps `label` for screen readers only. */
   isLabelHidden?: boolean
+  /** Starts a multiline input at the height of one line. */
+  isCompact?: boolean
   ref?: Ref<TextInput>
 }
 
@@ -52,6 +55,7 @@ export function TextField({
   icon,
   trailing,
   isLabelHidden = false,
+  isCompact = false,
   className,
   onFocus,
   onBlur,
@@ -63,6 +67,7 @@ export function TextField({
     isFocused,
     isInvalid: Boolean(error),
     isMultiline: inputProps.multiline,
+    isCompact,
     hasTrailing: Boolean(trailing),
   })
   const applyMask = (text: string): string => formatWithMask({ text, mask }).masked

@@ -10,9 +10,8 @@ import { useSaveDeadlineMutation } from '@/api/drafts'
 import type { Document } from '@/api/types'
 import { useErrorMessage } from '@/core/errors'
 import { useFormatters } from '@/core/formatting'
-import { Card, ListRow, Sheet, showToast } from '@/ui'
+import { ChoiceRow, Card, ListRow, Sheet, showToast } from '@/ui'
 
-import { ChoiceRow } from './ChoiceRow'
 
 const DEADLINE_DAY_COUNTS = [1, 3, 7, 14, 30]
 

@@ -8,10 +8,9 @@ import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
 import { formatContact } from '@/core/contact'
-import { Banner, Divider, ListRow, Sheet } from '@/ui'
+import { ChoiceRow, Banner, Divider, ListRow, Sheet } from '@/ui'
 
 import type { RecipientEditor, RecipientEntry } from '../useRecipientEditor'
-import { ChoiceRow } from './ChoiceRow'
 
 const ROLES = [
   { role: 'signer', icon: SignatureIcon },

@@ -1,7 +1,10 @@
 import type { ReactElement } from 'react'
 import { Pressable, View } from 'react-native'
 
-import { type IconComponent, IconTile, SelectionMark, Text } from '@/ui'
+import type { IconComponent } from './Icon'
+import { IconTile } from './IconTile'
+import { SelectionMark } from './SelectionMark'
+import { Text } from './Text'
 
 interface ChoiceRowProps {
   title: string
