@@ -7,9 +7,8 @@ use actix_web::web::{Json, post};
 use actix_web::{App, HttpRequest, HttpResponse, HttpServer};
 use serde_json::{Value, json};
 
-use crate::support::{
-    SmtpServer, TestApp, TestDocument, TestUser, as_signer, find_free_port, wait_until,
-};
+use crate::support::documents::{TestDocument, as_signer};
+use crate::support::{SmtpServer, TestApp, TestUser, find_free_port, wait_until};
 
 async fn start_with_smtp(port: u16) -> TestApp {
     let from = "Absah <no-reply@absah.example>".parse().unwrap();

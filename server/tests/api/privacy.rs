@@ -1,7 +1,8 @@
 use absah_dev::users::TEST_PIN;
 use serde_json::json;
 
-use crate::support::{TestApp, TestResponse, TestUser, as_signer, create_organisation};
+use crate::support::documents::as_signer;
+use crate::support::{TestApp, TestResponse, TestUser, create_organisation};
 
 async fn delete_account(user: &TestUser) -> TestResponse {
     user.post("/me/delete", json!({"pin": TEST_PIN})).await
