@@ -20,9 +20,14 @@ test('the data export is a file with the profile', async ({ page, server }) => {
   await page.getByRole('tab', { name: 'Profile' }).click()
   await getButton(page, 'Privacy and my data').click()
 
-  const [download] = await Promise.all([page.waitForEvent('download'), getButton(page, /Export my data/).click()])
+  const [download] = await Promise.all([
+    page.waitForEvent('download'),
+    getButton(page, /Export my data/).click(),
+  ])
 
-  expect(JSON.parse(await readFile(await download.path(), 'utf8')).profile.name).toBe('Siti Rahmawati')
+  expect(JSON.parse(await readFile(await download.path(), 'utf8')).profile.name).toBe(
+    'Siti Rahmawati',
+  )
 })
 
 test('deleting the account returns to Welcome and ends the session', async ({ page, server }) => {

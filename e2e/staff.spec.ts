@@ -11,18 +11,27 @@ test('a staff reply appears live in the chat', async ({ page, server }) => {
   await getButton(page, 'Send').click()
   await expect(page.getByRole('log').getByText('Kode saya belum masuk')).toBeVisible()
 
-  await server.request(staff, 'POST', `/staff/conversations/${budi.userId}/messages`, { body: 'Baik, kami periksa.' })
+  await server.request(staff, 'POST', `/staff/conversations/${budi.userId}/messages`, {
+    body: 'Baik, kami periksa.',
+  })
 
   await expect(getText(page, 'Baik, kami periksa.')).toBeVisible()
 })
 
 test('staff approve an uncertain identity check in the app', async ({ page, server }) => {
   const applicant = await server.createUser('Ketut Arsana', { isVerified: false })
-  await server.request(null, 'POST', '/dev/kyc-outcome', { contact: applicant.email, outcome: 'staff_review' })
+  await server.request(null, 'POST', '/dev/kyc-outcome', {
+    contact: applicant.email,
+    outcome: 'staff_review',
+  })
   await openAppAs(page, applicant)
-  await getButton(page, /Verify/).first().click()
+  await getButton(page, /Verify/)
+    .first()
+    .click()
   await captureIdentity(page)
-  await expect.poll(() => server.request(applicant, 'GET', '/kyc/status')).toMatchObject({ checkStatus: 'staff_review' })
+  await expect
+    .poll(() => server.request(applicant, 'GET', '/kyc/status'))
+    .toMatchObject({ checkStatus: 'staff_review' })
   await openAppAs(page, await server.createUser('Rina Kusuma', { isStaff: true }))
   await page.getByRole('tab', { name: 'Support' }).click()
   await getButton(page, /Identity reviews/).click()
@@ -33,5 +42,8 @@ test('staff approve an uncertain identity check in the app', async ({ page, serv
   await page.getByRole('dialog').getByRole('button', { name: 'Approve' }).click()
 
   await expect(getText(page, 'Case approved')).toBeVisible()
-  expect(await server.request(applicant, 'GET', '/me')).toMatchObject({ kycStatus: 'verified', certificate: { state: 'active' } })
+  expect(await server.request(applicant, 'GET', '/me')).toMatchObject({
+    kycStatus: 'verified',
+    certificate: { state: 'active' },
+  })
 })

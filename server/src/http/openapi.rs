@@ -7,6 +7,7 @@ use utoipa_actix_web::AppExt;
 
 use super::error_response::ApiError;
 use super::routes::configure_api;
+use crate::db::documents::DocumentFilter;
 use crate::db::live_events::LiveEvent;
 
 #[derive(OpenApi)]
@@ -16,7 +17,7 @@ use crate::db::live_events::LiveEvent;
         description = "`Accept-Language` (id, en) picks the language of messages. \
             `X-Account-Id` names the account to act for; without it, that is Personal."
     ),
-    components(schemas(ApiError, LiveEvent)),
+    components(schemas(ApiError, DocumentFilter, LiveEvent)),
     security(("bearer" = []))
 )]
 struct BaseDocument;

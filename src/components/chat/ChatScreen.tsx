@@ -22,7 +22,12 @@ interface ChatScreenProps {
   isStaff: boolean
 }
 
-export function ChatScreen({ title, subtitle, conversation, isStaff }: ChatScreenProps): ReactElement {
+export function ChatScreen({
+  title,
+  subtitle,
+  conversation,
+  isStaff,
+}: ChatScreenProps): ReactElement {
   const { t } = useTranslation('support')
   const navigation = useNavigation()
   const isFocused = useIsFocused()
@@ -35,9 +40,21 @@ export function ChatScreen({ title, subtitle, conversation, isStaff }: ChatScree
   }, [isFocused, lastReceivedId, markRead])
 
   return (
-    <Screen title={title} subtitle={subtitle} onBack={navigation.goBack} isScrollable={false} footer={<MessageComposer conversation={conversation} />}>
+    <Screen
+      title={title}
+      subtitle={subtitle}
+      onBack={navigation.goBack}
+      isScrollable={false}
+      footer={<MessageComposer conversation={conversation} />}
+    >
       <QueryListStates query={conversation.query} />
-      {messages?.length === 0 && <EmptyState icon={ChatsCircleIcon} title={t('chat.emptyTitle')} message={t('chat.emptyMessage')} />}
+      {messages?.length === 0 && (
+        <EmptyState
+          icon={ChatsCircleIcon}
+          title={t('chat.emptyTitle')}
+          message={t('chat.emptyMessage')}
+        />
+      )}
       {messages && messages.length > 0 && (
         <FlashList
           role="log"
@@ -45,7 +62,9 @@ export function ChatScreen({ title, subtitle, conversation, isStaff }: ChatScree
           aria-label={title}
           data={messages}
           keyExtractor={(message) => message.id}
-          renderItem={({ item }) => <MessageBubble message={item} isOwnSide={item.isFromStaff === isStaff} />}
+          renderItem={({ item }) => (
+            <MessageBubble message={item} isOwnSide={item.isFromStaff === isStaff} />
+          )}
           maintainVisibleContentPosition={STICK_TO_BOTTOM}
           keyboardDismissMode="interactive"
           keyboardShouldPersistTaps="handled"

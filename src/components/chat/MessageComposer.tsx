@@ -25,7 +25,8 @@ export function MessageComposer({ conversation }: { conversation: Conversation }
   const [draft, setDraft] = useState({ text: '', messageId: '' })
   const sending = useMutation({
     mutationFn: ({ text, messageId }: typeof draft) => conversation.sendMessage(text, messageId),
-    onSuccess: (_, sent) => setDraft((current) => (current === sent ? { ...sent, text: '' } : current)),
+    onSuccess: (_, sent) =>
+      setDraft((current) => (current === sent ? { ...sent, text: '' } : current)),
   })
   const hasText = draft.text.trim() !== ''
 
@@ -57,7 +58,11 @@ export function MessageComposer({ conversation }: { conversation: Conversation }
           )
         }
       />
-      <DiscardGuard isEnabled={hasText} title={t('chat.discardTitle')} message={t('chat.discardMessage')} />
+      <DiscardGuard
+        isEnabled={hasText}
+        title={t('chat.discardTitle')}
+        message={t('chat.discardMessage')}
+      />
     </>
   )
 }

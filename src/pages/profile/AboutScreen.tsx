@@ -30,9 +30,25 @@ export function AboutScreen({ navigation }: ScreenProps<'About'>): ReactElement 
       {info && (
         <>
           <Card className="py-2">
-            {info.operatorName ? <ListRow icon={BuildingsIcon} title={t('about.operator')} description={info.operatorName} /> : null}
-            {certificate && <ListRow icon={CertificateIcon} title={t('about.issuer')} description={certificate.issuerName} />}
-            <ListRow icon={EnvelopeSimpleIcon} title={t('about.supportEmail')} description={info.supportEmail} />
+            {info.operatorName ? (
+              <ListRow
+                icon={BuildingsIcon}
+                title={t('about.operator')}
+                description={info.operatorName}
+              />
+            ) : null}
+            {certificate && (
+              <ListRow
+                icon={CertificateIcon}
+                title={t('about.issuer')}
+                description={certificate.issuerName}
+              />
+            )}
+            <ListRow
+              icon={EnvelopeSimpleIcon}
+              title={t('about.supportEmail')}
+              description={info.supportEmail}
+            />
           </Card>
           {info.accreditations.length > 0 && (
             <Card title={t('about.accreditations')} className="pb-2">

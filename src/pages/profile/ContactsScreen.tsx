@@ -14,7 +14,17 @@ import type { ContactEntry } from '@/api/types'
 import { useOfflineReason } from '@/components/useOfflineReason'
 import { formatContact } from '@/core/contact'
 import type { ScreenProps } from '@/core/routeTypes'
-import { Button, Card, ConfirmSheet, IconButton, IconTile, Screen, showToast, StatusChip, Text } from '@/ui'
+import {
+  Button,
+  Card,
+  ConfirmSheet,
+  IconButton,
+  IconTile,
+  Screen,
+  showToast,
+  StatusChip,
+  Text,
+} from '@/ui'
 
 import { PinStep } from './components/PinStep'
 
@@ -52,7 +62,14 @@ export function ContactsScreen({ navigation }: ScreenProps<'Contacts'>): ReactEl
     <Screen
       title={t('contacts.title')}
       onBack={navigation.goBack}
-      footer={<Button icon={PlusIcon} label={t('contacts.add')} disabledReason={offlineReason} onPress={() => navigation.navigate('AddContact')} />}
+      footer={
+        <Button
+          icon={PlusIcon}
+          label={t('contacts.add')}
+          disabledReason={offlineReason}
+          onPress={() => navigation.navigate('AddContact')}
+        />
+      }
     >
       <Text color="muted" className="px-1">
         {t('contacts.description')}
@@ -62,7 +79,11 @@ export function ContactsScreen({ navigation }: ScreenProps<'Contacts'>): ReactEl
           key={entry.contact}
           entry={entry}
           onVerify={() => navigation.navigate('AddContact', { contact: entry.contact })}
-          onRemove={entry.isVerified && verifiedCount === 1 ? null : () => setRemoval({ contact: entry.contact, isConfirmed: false })}
+          onRemove={
+            entry.isVerified && verifiedCount === 1
+              ? null
+              : () => setRemoval({ contact: entry.contact, isConfirmed: false })
+          }
         />
       ))}
       <ConfirmSheet
@@ -92,7 +113,10 @@ function ContactCard({ entry, onVerify, onRemove }: ContactCardProps): ReactElem
   return (
     <Card className="gap-3">
       <View className="flex-row items-center gap-3">
-        <IconTile icon={entry.channel === 'email' ? EnvelopeSimpleIcon : DeviceMobileIcon} tone="accent" />
+        <IconTile
+          icon={entry.channel === 'email' ? EnvelopeSimpleIcon : DeviceMobileIcon}
+          tone="accent"
+        />
         <View className="flex-1 items-start gap-1">
           <Text variant="label" className="max-w-full">
             {contact}
@@ -103,9 +127,18 @@ function ContactCard({ entry, onVerify, onRemove }: ContactCardProps): ReactElem
             <StatusChip icon={WarningIcon} tone="warning" label={t('contacts.unverified')} />
           )}
         </View>
-        {onRemove && <IconButton variant="plain" icon={TrashIcon} label={t('contacts.removeLabel', { contact })} onPress={onRemove} />}
+        {onRemove && (
+          <IconButton
+            variant="plain"
+            icon={TrashIcon}
+            label={t('contacts.removeLabel', { contact })}
+            onPress={onRemove}
+          />
+        )}
       </View>
-      {!entry.isVerified && <Button variant="tonal" size="medium" label={t('contacts.verify')} onPress={onVerify} />}
+      {!entry.isVerified && (
+        <Button variant="tonal" size="medium" label={t('contacts.verify')} onPress={onVerify} />
+      )}
     </Card>
   )
 }

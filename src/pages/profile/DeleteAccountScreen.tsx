@@ -37,19 +37,38 @@ export function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>
   }
 
   if (isConfirming) {
-    return <PinStep title={t('deletion.title')} description={t('deletion.pinDescription')} onSubmit={deleteAccount} onBack={() => setIsConfirming(false)} />
+    return (
+      <PinStep
+        title={t('deletion.title')}
+        description={t('deletion.pinDescription')}
+        onSubmit={deleteAccount}
+        onBack={() => setIsConfirming(false)}
+      />
+    )
   }
   return (
     <Screen
       title={t('deletion.title')}
       onBack={navigation.goBack}
-      footer={<Button variant="danger" label={t('deletion.action')} disabledReason={offlineReason} onPress={() => setIsConfirming(true)} />}
+      footer={
+        <Button
+          variant="danger"
+          label={t('deletion.action')}
+          disabledReason={offlineReason}
+          onPress={() => setIsConfirming(true)}
+        />
+      }
     >
       <Banner tone="danger" title={t('deletion.warningTitle')} message={t('deletion.warning')} />
       {(['erased', 'kept'] as const).map((group) => (
         <Card key={group} title={t(`deletion.${group}`)} className="pb-2">
           {CONSEQUENCES[group].map(({ key, icon }) => (
-            <ListRow key={key} icon={icon} title={t(`deletion.items.${key}.title`)} description={t(`deletion.items.${key}.description`)} />
+            <ListRow
+              key={key}
+              icon={icon}
+              title={t(`deletion.items.${key}.title`)}
+              description={t(`deletion.items.${key}.description`)}
+            />
           ))}
         </Card>
       ))}

@@ -38,7 +38,12 @@ export function PrivacyScreen({ navigation }: ScreenProps<'Privacy'>): ReactElem
     <Screen title={t('privacy.title')} onBack={navigation.goBack}>
       <Card title={t('privacy.storedTitle')} className="pb-2">
         {STORED_DATA.map(({ key, icon }) => (
-          <ListRow key={key} icon={icon} title={t(`privacy.stored.${key}.title`)} description={t(`privacy.stored.${key}.description`)} />
+          <ListRow
+            key={key}
+            icon={icon}
+            title={t(`privacy.stored.${key}.title`)}
+            description={t(`privacy.stored.${key}.description`)}
+          />
         ))}
       </Card>
       <Card title={t('privacy.rightsTitle')} className="pb-2">
@@ -50,7 +55,12 @@ export function PrivacyScreen({ navigation }: ScreenProps<'Privacy'>): ReactElem
           isLoading={exporting.isPending}
           onPress={exporting.mutate}
         />
-        <ListRow isDestructive icon={TrashIcon} title={t('deletion.title')} onPress={() => navigation.navigate('DeleteAccount')} />
+        <ListRow
+          isDestructive
+          icon={TrashIcon}
+          title={t('deletion.title')}
+          onPress={() => navigation.navigate('DeleteAccount')}
+        />
       </Card>
     </Screen>
   )

@@ -53,7 +53,8 @@ it('switches the language of the app and of notifications', async () => {
 
 it('explains why biometrics are off when none are enrolled', async () => {
   renderScreen(ProfileScreen, {
-    configureAdapters: ({ biometrics }) => biometrics.getAvailability.mockResolvedValue('not_enrolled'),
+    configureAdapters: ({ biometrics }) =>
+      biometrics.getAvailability.mockResolvedValue('not_enrolled'),
   })
 
   expect(await screen.findByText(/Add a fingerprint or face/)).toBeOnTheScreen()

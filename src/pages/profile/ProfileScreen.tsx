@@ -41,15 +41,36 @@ export function ProfileScreen(): ReactElement {
         <AppearanceRow />
       </Card>
       <Card className="py-2">
-        <ListRow icon={AddressBookIcon} title={t('contacts.title')} onPress={() => navigate('Contacts')} />
-        <ListRow icon={DevicesIcon} title={t('devices.title')} onPress={() => navigate('Devices')} />
-        <ListRow icon={ShieldCheckIcon} title={t('privacy.title')} onPress={() => navigate('Privacy')} />
+        <ListRow
+          icon={AddressBookIcon}
+          title={t('contacts.title')}
+          onPress={() => navigate('Contacts')}
+        />
+        <ListRow
+          icon={DevicesIcon}
+          title={t('devices.title')}
+          onPress={() => navigate('Devices')}
+        />
+        <ListRow
+          icon={ShieldCheckIcon}
+          title={t('privacy.title')}
+          onPress={() => navigate('Privacy')}
+        />
         <ListRow icon={InfoIcon} title={t('about.title')} onPress={() => navigate('About')} />
       </Card>
       <Card className="py-2">
-        <ListRow icon={SignOutIcon} title={t('common:signOut.action')} onPress={() => setIsSigningOut(true)} />
+        <ListRow
+          icon={SignOutIcon}
+          title={t('common:signOut.action')}
+          onPress={() => setIsSigningOut(true)}
+        />
         {me?.certificate?.state === 'active' && (
-          <ListRow isDestructive icon={ProhibitIcon} title={t('revoke.title')} onPress={() => navigate('RevokeCertificate')} />
+          <ListRow
+            isDestructive
+            icon={ProhibitIcon}
+            title={t('revoke.title')}
+            onPress={() => navigate('RevokeCertificate')}
+          />
         )}
       </Card>
       <SignOutSheet isOpen={isSigningOut} onClose={() => setIsSigningOut(false)} />

@@ -10,9 +10,16 @@ import { Banner, Button, Card, ChoiceRow, Screen, showToast } from '@/ui'
 
 import { PinStep } from './components/PinStep'
 
-const REASONS = ['key_compromise', 'affiliation_changed', 'cessation_of_operation', 'unspecified'] as const
+const REASONS = [
+  'key_compromise',
+  'affiliation_changed',
+  'cessation_of_operation',
+  'unspecified',
+] as const
 
-export function RevokeCertificateScreen({ navigation }: ScreenProps<'RevokeCertificate'>): ReactElement {
+export function RevokeCertificateScreen({
+  navigation,
+}: ScreenProps<'RevokeCertificate'>): ReactElement {
   const { t } = useTranslation(['profile', 'common'])
   const commands = useProfileCommands()
   const offlineReason = useOfflineReason()
@@ -25,7 +32,14 @@ export function RevokeCertificateScreen({ navigation }: ScreenProps<'RevokeCerti
       showToast(t('revoke.done'))
       navigation.goBack()
     }
-    return <PinStep title={t('revoke.title')} description={t('revoke.pinDescription')} onSubmit={revokeCertificate} onBack={() => setIsConfirming(false)} />
+    return (
+      <PinStep
+        title={t('revoke.title')}
+        description={t('revoke.pinDescription')}
+        onSubmit={revokeCertificate}
+        onBack={() => setIsConfirming(false)}
+      />
+    )
   }
 
   return (
@@ -41,11 +55,21 @@ export function RevokeCertificateScreen({ navigation }: ScreenProps<'RevokeCerti
         />
       }
     >
-      <Banner tone="danger" icon={ProhibitIcon} title={t('revoke.warningTitle')} message={t('revoke.warning')} />
+      <Banner
+        tone="danger"
+        icon={ProhibitIcon}
+        title={t('revoke.warningTitle')}
+        message={t('revoke.warning')}
+      />
       <Card title={t('revoke.reasonTitle')}>
         <View role="radiogroup" aria-label={t('revoke.reasonTitle')} className="-mx-2 -mb-2 gap-1">
           {REASONS.map((option) => (
-            <ChoiceRow key={option} title={t(`revoke.reasons.${option}`)} isSelected={option === reason} onPress={() => setReason(option)} />
+            <ChoiceRow
+              key={option}
+              title={t(`revoke.reasons.${option}`)}
+              isSelected={option === reason}
+              onPress={() => setReason(option)}
+            />
           ))}
         </View>
       </Card>

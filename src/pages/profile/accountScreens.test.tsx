@@ -30,7 +30,10 @@ describe('Revoke certificate', () => {
     await enterPin(user, PIN)
 
     await screen.findByText('Certificate revoked')
-    expect(api.findRequests('POST /certificate/revoke')[0]?.body).toEqual({ reason: 'cessation_of_operation', pin: PIN })
+    expect(api.findRequests('POST /certificate/revoke')[0]?.body).toEqual({
+      reason: 'cessation_of_operation',
+      pin: PIN,
+    })
   })
 })
 
@@ -59,7 +62,13 @@ describe('Contacts', () => {
 describe('Devices', () => {
   it('signs another device out', async () => {
     const time = '2027-01-06T02:00:00Z'
-    const device = { id: 'old', deviceName: 'Pixel 7', createdAt: time, lastSeenAt: time, isCurrent: false }
+    const device = {
+      id: 'old',
+      deviceName: 'Pixel 7',
+      createdAt: time,
+      lastSeenAt: time,
+      isCurrent: false,
+    }
     const routes = { 'GET /me/sessions': [device], 'DELETE /me/sessions/old': null }
     const { user, api } = renderScreen(DevicesScreen, { routes })
 
@@ -82,7 +91,9 @@ describe('Privacy', () => {
   })
 
   it('signs the device out once the account is deleted', async () => {
-    const { user, dependencies } = renderScreen(DeleteAccountScreen, { routes: { 'POST /me/delete': null } })
+    const { user, dependencies } = renderScreen(DeleteAccountScreen, {
+      routes: { 'POST /me/delete': null },
+    })
     await user.press(await findButton('Delete account'))
 
     await enterPin(user, PIN)
@@ -91,7 +102,9 @@ describe('Privacy', () => {
   })
 
   it('shows why the server refuses the deletion', async () => {
-    const routes = { 'POST /me/delete': createRefusal(409, 'last_owner', 'PT Kopi needs an owner.') }
+    const routes = {
+      'POST /me/delete': createRefusal(409, 'last_owner', 'PT Kopi needs an owner.'),
+    }
     const { user } = renderScreen(DeleteAccountScreen, { routes })
     await user.press(await findButton('Delete account'))
 
@@ -102,7 +115,12 @@ describe('Privacy', () => {
 })
 
 describe('About', () => {
-  const info = { operatorName: null, supportEmail: 'bantuan@absah.example', accreditations: [], version: '0.1.0' }
+  const info = {
+    operatorName: null,
+    supportEmail: 'bantuan@absah.example',
+    accreditations: [],
+    version: '0.1.0',
+  }
 
   it('claims no accreditation that the operator has not configured', async () => {
     renderScreen(AboutScreen, { routes: { 'GET /service-info': info } })

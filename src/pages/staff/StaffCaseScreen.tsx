@@ -29,7 +29,12 @@ export function StaffCaseScreen({ navigation, route }: ScreenProps<'StaffCase'>)
   if (hasErrorCode(query.error, 'not_found')) {
     return (
       <Screen title={t('case.title')} onBack={navigation.goBack}>
-        <EmptyState icon={CheckCircleIcon} title={t('case.closed')} actionLabel={t('common:done')} onAction={navigation.goBack} />
+        <EmptyState
+          icon={CheckCircleIcon}
+          title={t('case.closed')}
+          actionLabel={t('common:done')}
+          onAction={navigation.goBack}
+        />
       </Screen>
     )
   }
@@ -39,14 +44,31 @@ export function StaffCaseScreen({ navigation, route }: ScreenProps<'StaffCase'>)
     <>
       {offlineReason && <DisabledReason text={offlineReason} />}
       <View className="flex-row gap-3">
-        <Button variant="dangerTonal" className="flex-1" label={t('case.reject.action')} isDisabled={isDisabled} onPress={() => setOpenDecision('reject')} />
-        <Button icon={CheckIcon} className="flex-1" label={t('case.approve.action')} isDisabled={isDisabled} onPress={() => setOpenDecision('approve')} />
+        <Button
+          variant="dangerTonal"
+          className="flex-1"
+          label={t('case.reject.action')}
+          isDisabled={isDisabled}
+          onPress={() => setOpenDecision('reject')}
+        />
+        <Button
+          icon={CheckIcon}
+          className="flex-1"
+          label={t('case.approve.action')}
+          isDisabled={isDisabled}
+          onPress={() => setOpenDecision('approve')}
+        />
       </View>
     </>
   )
 
   return (
-    <Screen title={t('case.title')} subtitle={staffCase && t(`cases.types.${staffCase.type}`)} onBack={navigation.goBack} footer={staffCase && actions}>
+    <Screen
+      title={t('case.title')}
+      subtitle={staffCase && t(`cases.types.${staffCase.type}`)}
+      onBack={navigation.goBack}
+      footer={staffCase && actions}
+    >
       <QueryListStates query={query} />
       {staffCase && (
         <>
@@ -73,9 +95,16 @@ function CaseDetails({ staffCase }: { staffCase: StaffCase }): ReactElement {
   return (
     <>
       {staffCase.existingUserName ? (
-        <Banner tone="danger" icon={WarningIcon} title={t('case.recoveryTitle')} message={t('case.recoveryMessage', { name: staffCase.existingUserName })} />
+        <Banner
+          tone="danger"
+          icon={WarningIcon}
+          title={t('case.recoveryTitle')}
+          message={t('case.recoveryMessage', { name: staffCase.existingUserName })}
+        />
       ) : null}
-      {staffCase.reason ? <Banner tone="warning" title={t('case.checkResult')} message={staffCase.reason} /> : null}
+      {staffCase.reason ? (
+        <Banner tone="warning" title={t('case.checkResult')} message={staffCase.reason} />
+      ) : null}
       <Card title={staffCase.userName} className="pb-2">
         <ListRow title={t('case.nationalId')} description={staffCase.nationalId} />
         <ListRow title={t('case.dateOfBirth')} description={formatCalendarDate(staffCase.dob)} />

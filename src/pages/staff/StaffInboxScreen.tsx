@@ -18,9 +18,18 @@ export function StaffInboxScreen({ navigation }: ScreenProps<'StaffInbox'>): Rea
       query={query}
       describeItem={({ userId, userName, lastMessage, unreadCount }) => ({
         userName,
-        description: lastMessage.isFromStaff ? `${lastMessage.authorName}: ${lastMessage.body}` : lastMessage.body,
+        description: lastMessage.isFromStaff
+          ? `${lastMessage.authorName}: ${lastMessage.body}`
+          : lastMessage.body,
         time: lastMessage.createdAt,
-        status: unreadCount > 0 ? { icon: ChatCircleDotsIcon, tone: 'accent', label: t('support:unreadCount', { count: unreadCount }) } : null,
+        status:
+          unreadCount > 0
+            ? {
+                icon: ChatCircleDotsIcon,
+                tone: 'accent',
+                label: t('support:unreadCount', { count: unreadCount }),
+              }
+            : null,
         onPress: () => navigation.navigate('StaffConversation', { userId, userName }),
       })}
     />

@@ -23,15 +23,21 @@ const STAFF_CASE: StaffCase = {
 }
 
 async function renderCase(overrides: Partial<StaffCase> = {}) {
-  const routes = { 'GET /staff/cases/case-1': { ...STAFF_CASE, ...overrides }, [DECISION_ROUTE]: null }
+  const routes = {
+    'GET /staff/cases/case-1': { ...STAFF_CASE, ...overrides },
+    [DECISION_ROUTE]: null,
+  }
   const context = renderScreen(StaffCaseScreen, { params: { caseId: 'case-1' }, routes })
   await screen.findByText('Sukarni')
-  const pressLastButton = (name: string) => context.user.press(screen.getAllByRole('button', { name }).at(-1)!)
+  const pressLastButton = (name: string) =>
+    context.user.press(screen.getAllByRole('button', { name }).at(-1)!)
   return { ...context, pressLastButton }
 }
 
 it('opens a case from the queue', async () => {
-  const { user, getCurrentRoute } = renderScreen(StaffCasesScreen, { routes: { 'GET /staff/cases': [STAFF_CASE] } })
+  const { user, getCurrentRoute } = renderScreen(StaffCasesScreen, {
+    routes: { 'GET /staff/cases': [STAFF_CASE] },
+  })
 
   await user.press(await screen.findByText('Sukarni'))
 
@@ -56,7 +62,11 @@ it('sends the number from the card when the check could not confirm it', async (
   await pressLastButton('Approve')
 
   await screen.findByText('Case approved')
-  expect(api.findRequests(DECISION_ROUTE)[0]?.body).toEqual({ decision: 'approve', reason: 'Same person', nationalId: '3273014508900004' })
+  expect(api.findRequests(DECISION_ROUTE)[0]?.body).toEqual({
+    decision: 'approve',
+    reason: 'Same person',
+    nationalId: '3273014508900004',
+  })
 })
 
 it('warns that a recovery hands over an existing account', async () => {
@@ -74,8 +84,16 @@ it('deletes the images of a case from the device on leaving', async () => {
 })
 
 it('shows the unread count of each conversation', async () => {
-  const lastMessage = { id: 'm', body: 'Halo', isFromStaff: false, authorName: 'Budi', createdAt: STAFF_CASE.createdAt }
-  const routes = { 'GET /staff/conversations': [{ userId: 'budi', userName: 'Budi', lastMessage, unreadCount: 3 }] }
+  const lastMessage = {
+    id: 'm',
+    body: 'Halo',
+    isFromStaff: false,
+    authorName: 'Budi',
+    createdAt: STAFF_CASE.createdAt,
+  }
+  const routes = {
+    'GET /staff/conversations': [{ userId: 'budi', userName: 'Budi', lastMessage, unreadCount: 3 }],
+  }
   renderScreen(StaffInboxScreen, { routes })
 
   expect(await screen.findByText('3 new')).toBeOnTheScreen()

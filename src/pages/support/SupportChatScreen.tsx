@@ -7,5 +7,12 @@ import { ChatScreen } from '@/components/chat/ChatScreen'
 export function SupportChatScreen(): ReactElement {
   const { t } = useTranslation('support')
   const conversation = useOwnConversation()
-  return <ChatScreen title={t('chat.title')} subtitle={t('availability.title')} conversation={conversation} isStaff={false} />
+  return (
+    <ChatScreen
+      title={t('chat.title')}
+      subtitle={t('availability.title')}
+      conversation={conversation}
+      isStaff={false}
+    />
+  )
 }

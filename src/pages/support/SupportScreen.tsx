@@ -25,7 +25,15 @@ export function SupportScreen(): ReactElement {
           icon={ChatsCircleIcon}
           title={t('chat.open')}
           description={t('chat.openDescription')}
-          trailing={unreadCount > 0 ? <StatusChip icon={ChatCircleDotsIcon} tone="accent" label={t('unreadCount', { count: unreadCount })} /> : undefined}
+          trailing={
+            unreadCount > 0 ? (
+              <StatusChip
+                icon={ChatCircleDotsIcon}
+                tone="accent"
+                label={t('unreadCount', { count: unreadCount })}
+              />
+            ) : undefined
+          }
           onPress={() => navigation.navigate('SupportChat')}
         />
       </ContactCard>

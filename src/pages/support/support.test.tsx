@@ -9,7 +9,13 @@ import { SupportScreen } from './SupportScreen'
 
 const SUPPORT_EMAIL = 'bantuan@absah.example'
 const INFO_ROUTE = { 'GET /service-info': { supportEmail: SUPPORT_EMAIL } }
-const REPLY = { id: 'reply', body: 'Baik, kami periksa.', isFromStaff: true, authorName: 'Rina', createdAt: '2027-01-06T02:00:00Z' }
+const REPLY = {
+  id: 'reply',
+  body: 'Baik, kami periksa.',
+  isFromStaff: true,
+  authorName: 'Rina',
+  createdAt: '2027-01-06T02:00:00Z',
+}
 
 it('finds and opens an answer while signed out and offline', async () => {
   const { user } = renderScreen(HelpScreen, { me: null, isOnline: false })
@@ -26,7 +32,9 @@ it('opens the mail composer for the support mailbox', async () => {
 
   await user.press(await screen.findByText(SUPPORT_EMAIL))
 
-  expect(adapters.mailComposer.compose).toHaveBeenCalledWith(expect.objectContaining({ recipient: SUPPORT_EMAIL }))
+  expect(adapters.mailComposer.compose).toHaveBeenCalledWith(
+    expect.objectContaining({ recipient: SUPPORT_EMAIL }),
+  )
 })
 
 it('offers to copy the address when there is no mail app', async () => {
@@ -56,7 +64,10 @@ it('marks a reply as read once it is shown', async () => {
 })
 
 it('keeps a message that failed, and retries it under the same id', async () => {
-  const routes = { 'GET /support/messages': [], 'POST /support/messages': createRefusal(503, 'server_busy', 'The service is busy.') }
+  const routes = {
+    'GET /support/messages': [],
+    'POST /support/messages': createRefusal(503, 'server_busy', 'The service is busy.'),
+  }
   const { user, api } = renderScreen(SupportChatScreen, { routes })
   await user.paste(await screen.findByLabelText('Message'), 'Halo')
   await user.press(screen.getByRole('button', { name: 'Send' }))

@@ -23,10 +23,14 @@ export function BiometricsRow(): ReactElement {
     <SwitchRow
       icon={FingerprintIcon}
       title={t('biometrics.title')}
-      description={availability && availability !== 'available' ? t(`biometrics.${availability}`) : null}
+      description={
+        availability && availability !== 'available' ? t(`biometrics.${availability}`) : null
+      }
       value={biometrics.isEnabled && !disabling.isPending}
       isDisabled={availability !== 'available' || disabling.isPending}
-      onValueChange={(isOn) => (isOn ? navigation.navigate('EnableBiometrics') : disabling.mutate())}
+      onValueChange={(isOn) =>
+        isOn ? navigation.navigate('EnableBiometrics') : disabling.mutate()
+      }
     />
   )
 }

@@ -17,7 +17,13 @@ interface PreferenceRowProps<Value extends string> {
 }
 
 /** A row that shows a setting, and opens a sheet of its options. */
-function PreferenceRow<Value extends string>({ icon, title, labels, value, onChange }: PreferenceRowProps<Value>): ReactElement {
+function PreferenceRow<Value extends string>({
+  icon,
+  title,
+  labels,
+  value,
+  onChange,
+}: PreferenceRowProps<Value>): ReactElement {
   const [isOpen, setIsOpen] = useState(false)
 
   function selectOption(option: Value): void {
@@ -31,7 +37,12 @@ function PreferenceRow<Value extends string>({ icon, title, labels, value, onCha
       <Sheet isOpen={isOpen} onClose={() => setIsOpen(false)} title={title}>
         <View role="radiogroup" aria-label={title} className="gap-1">
           {(Object.keys(labels) as Value[]).map((option) => (
-            <ChoiceRow key={option} title={labels[option]} isSelected={option === value} onPress={() => selectOption(option)} />
+            <ChoiceRow
+              key={option}
+              title={labels[option]}
+              isSelected={option === value}
+              onPress={() => selectOption(option)}
+            />
           ))}
         </View>
       </Sheet>
@@ -59,7 +70,11 @@ export function AppearanceRow(): ReactElement {
     <PreferenceRow
       icon={CircleHalfIcon}
       title={t('appearance.title')}
-      labels={{ system: t('appearance.system'), light: t('appearance.light'), dark: t('appearance.dark') }}
+      labels={{
+        system: t('appearance.system'),
+        light: t('appearance.light'),
+        dark: t('appearance.dark'),
+      }}
       value={usePreferences((state) => state.appearance)}
       onChange={usePreferences((state) => state.setAppearance)}
     />

@@ -16,7 +16,12 @@ export function SignatureCard({ image }: { image: SignatureImage | null }): Reac
   if (!image) {
     return (
       <Card className="py-2">
-        <ListRow icon={SignatureIcon} title={t('signature.add')} description={t('signature.addDescription')} onPress={openSignaturePad} />
+        <ListRow
+          icon={SignatureIcon}
+          title={t('signature.add')}
+          description={t('signature.addDescription')}
+          onPress={openSignaturePad}
+        />
       </Card>
     )
   }
@@ -30,7 +35,12 @@ export function SignatureCard({ image }: { image: SignatureImage | null }): Reac
       >
         <SignaturePreview image={image} />
       </View>
-      <Button variant="text" size="small" label={t('signature.redraw')} onPress={openSignaturePad} />
+      <Button
+        variant="text"
+        size="small"
+        label={t('signature.redraw')}
+        onPress={openSignaturePad}
+      />
     </Card>
   )
 }

@@ -12,7 +12,6 @@ import { useErrorMessage } from '@/core/errors'
 import { useFormatters } from '@/core/formatting'
 import { ChoiceRow, Card, ListRow, Sheet, showToast } from '@/ui'
 
-
 const DEADLINE_DAY_COUNTS = [1, 3, 7, 14, 30]
 
 export function DeadlineCard({ document }: { document: Document }): ReactElement {

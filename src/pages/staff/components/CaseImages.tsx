@@ -40,7 +40,14 @@ function CaseImage({ caseId, index, label }: CaseImageProps): ReactElement {
         className="items-center justify-center overflow-hidden rounded-2xl bg-surface-muted active:opacity-70"
         style={{ aspectRatio: isEnlarged ? 4 / 3 : 3 / 4 }}
       >
-        {query.data && <Image aria-hidden source={{ uri: query.data.uri }} resizeMode="contain" style={{ width: '100%', height: '100%' }} />}
+        {query.data && (
+          <Image
+            aria-hidden
+            source={{ uri: query.data.uri }}
+            resizeMode="contain"
+            style={{ width: '100%', height: '100%' }}
+          />
+        )}
         {query.isPending && <Skeleton className="h-full w-full" />}
         {query.isError && <Icon icon={ArrowClockwiseIcon} color="danger" />}
       </Pressable>

@@ -15,7 +15,12 @@ interface DecisionSheetProps {
   onDecided: () => void
 }
 
-export function DecisionSheet({ staffCase, decision, onDecided, ...sheetProps }: DecisionSheetProps): ReactElement {
+export function DecisionSheet({
+  staffCase,
+  decision,
+  onDecided,
+  ...sheetProps
+}: DecisionSheetProps): ReactElement {
   const { t } = useTranslation('staff')
   const decideCase = useDecideCase(staffCase.id)
   const [nationalId, setNationalId] = useState('')

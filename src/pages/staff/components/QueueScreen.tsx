@@ -7,7 +7,16 @@ import { View } from 'react-native'
 
 import { QueryListStates } from '@/components/QueryListStates'
 import { useFormatters } from '@/core/formatting'
-import { Avatar, Card, EmptyState, Screen, StatusChip, type StatusChipProps, Text, useRefreshControl } from '@/ui'
+import {
+  Avatar,
+  Card,
+  EmptyState,
+  Screen,
+  StatusChip,
+  type StatusChipProps,
+  Text,
+  useRefreshControl,
+} from '@/ui'
 
 export interface QueueEntry {
   userName: string
@@ -26,15 +35,32 @@ interface QueueScreenProps<Item> {
 }
 
 /** A list of people who wait for staff. */
-export function QueueScreen<Item>({ title, emptyTitle, emptyMessage, query, describeItem }: QueueScreenProps<Item>): ReactElement {
+export function QueueScreen<Item>({
+  title,
+  emptyTitle,
+  emptyMessage,
+  query,
+  describeItem,
+}: QueueScreenProps<Item>): ReactElement {
   const navigation = useNavigation()
   const refreshControl = useRefreshControl(query.refetch)
   return (
     <Screen title={title} onBack={navigation.goBack} isScrollable={false}>
       <QueryListStates query={query} />
-      {query.data?.length === 0 && <EmptyState icon={CheckCircleIcon} tone="success" title={emptyTitle} message={emptyMessage} />}
+      {query.data?.length === 0 && (
+        <EmptyState
+          icon={CheckCircleIcon}
+          tone="success"
+          title={emptyTitle}
+          message={emptyMessage}
+        />
+      )}
       {query.data && query.data.length > 0 && (
-        <FlashList data={query.data} refreshControl={refreshControl} renderItem={({ item }) => <QueueCard {...describeItem(item)} />} />
+        <FlashList
+          data={query.data}
+          refreshControl={refreshControl}
+          renderItem={({ item }) => <QueueCard {...describeItem(item)} />}
+        />
       )}
     </Screen>
   )

@@ -38,7 +38,8 @@ function EmailRow(): ReactElement {
   const address = query.data?.supportEmail
 
   const composing = useMutation({
-    mutationFn: (recipient: string) => mailComposer.compose({ recipient, subject: t('email.subject'), body: '' }),
+    mutationFn: (recipient: string) =>
+      mailComposer.compose({ recipient, subject: t('email.subject'), body: '' }),
     onSettled: (isOpened) => setIsFallbackOpen(!isOpened),
   })
   const copying = useMutation({
@@ -68,7 +69,11 @@ function EmailRow(): ReactElement {
           error={copying.error && getErrorMessage(copying.error)}
           onConfirm={() => copying.mutate(address)}
         >
-          <Text selectable variant="subheading" className="rounded-2xl bg-surface-muted p-4 text-center">
+          <Text
+            selectable
+            variant="subheading"
+            className="rounded-2xl bg-surface-muted p-4 text-center"
+          >
             {address}
           </Text>
         </ConfirmSheet>

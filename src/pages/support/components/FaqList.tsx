@@ -42,7 +42,11 @@ export function FaqList(): ReactElement {
         onChangeText={setSearchText}
       />
       {faqs.length === 0 ? (
-        <EmptyState icon={MagnifyingGlassIcon} title={t('faq.emptyTitle')} message={t('faq.emptyMessage')} />
+        <EmptyState
+          icon={MagnifyingGlassIcon}
+          title={t('faq.emptyTitle')}
+          message={t('faq.emptyMessage')}
+        />
       ) : (
         <Card className="py-1">
           {faqs.map((faq, index) => (

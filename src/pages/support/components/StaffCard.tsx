@@ -16,12 +16,24 @@ export function StaffCard(): ReactElement {
   const conversationCount = useStaffInboxQuery().data?.filter((row) => row.unreadCount > 0).length
 
   const renderCount = (count = 0): ReactElement | undefined =>
-    count > 0 ? <StatusChip icon={BellIcon} tone="warning" label={t('waitingCount', { count })} /> : undefined
+    count > 0 ? (
+      <StatusChip icon={BellIcon} tone="warning" label={t('waitingCount', { count })} />
+    ) : undefined
 
   return (
     <Card title={t('title')} className="pb-2">
-      <ListRow icon={IdentificationCardIcon} title={t('cases.title')} trailing={renderCount(caseCount)} onPress={() => navigate('StaffCases')} />
-      <ListRow icon={TrayIcon} title={t('inbox.title')} trailing={renderCount(conversationCount)} onPress={() => navigate('StaffInbox')} />
+      <ListRow
+        icon={IdentificationCardIcon}
+        title={t('cases.title')}
+        trailing={renderCount(caseCount)}
+        onPress={() => navigate('StaffCases')}
+      />
+      <ListRow
+        icon={TrayIcon}
+        title={t('inbox.title')}
+        trailing={renderCount(conversationCount)}
+        onPress={() => navigate('StaffInbox')}
+      />
     </Card>
   )
 }
