@@ -7,21 +7,10 @@ import { View } from 'react-native'
 
 import { useAccountListQuery, useMemberListQuery } from '@/api/accounts'
 import { AccountAvatar } from '@/components/account/AccountAvatar'
-import { QueryErrorState } from '@/components/QueryErrorState'
-import { StaleBanner } from '@/components/StaleBanner'
+import { QueryListStates } from '@/components/QueryListStates'
 import { useOfflineReason } from '@/components/useOfflineReason'
 import type { ScreenProps } from '@/core/routeTypes'
-import {
-  Banner,
-  Button,
-  Card,
-  EmptyState,
-  ListRowSkeleton,
-  Screen,
-  SkeletonGroup,
-  Text,
-  useRefreshControl,
-} from '@/ui'
+import { Banner, Button, EmptyState, Screen, Text, useRefreshControl } from '@/ui'
 
 import { InviteSheet } from './components/InviteSheet'
 import { LeaveCard } from './components/LeaveCard'
@@ -74,7 +63,6 @@ export function OrganisationScreen({
         )
       }
     >
-      <StaleBanner query={query} />
       {account && (
         <View className="items-center gap-1 py-2">
           <AccountAvatar account={account} size={72} />
@@ -84,15 +72,7 @@ export function OrganisationScreen({
           <Text color="muted">{t('memberCount', { count: account.memberCount })}</Text>
         </View>
       )}
-      {query.isPending && (
-        <SkeletonGroup>
-          <Card className="py-2">
-            <ListRowSkeleton />
-            <ListRowSkeleton />
-          </Card>
-        </SkeletonGroup>
-      )}
-      {query.isLoadingError && <QueryErrorState query={query} />}
+      <QueryListStates query={query} />
       {account && me && (
         <>
           {members.length + invitations.length === 1 && (

@@ -21,6 +21,7 @@ function buildSignature(overrides: Partial<VerifiedSignature> = {}): VerifiedSig
     certificateStatus: 'valid',
     isTrusted: true,
     hasTimestamp: true,
+    isTimeProven: true,
     hasValidationData: true,
     ...overrides,
   }
@@ -105,8 +106,14 @@ describe('a signature', () => {
     [{ certificateStatus: 'unknown' }, 'Caution', 'Certificate status not confirmed'],
     [{ isTrusted: false }, 'Caution', 'Issuer not recognised'],
     [{ modificationLevel: 'annotations' }, 'Caution', 'Signed content intact'],
-    [{ isTrusted: false }, 'Caution', 'Time not proven'],
-    [{ hasTimestamp: false }, 'Valid', 'Time not proven'],
+    [{ certificateStatus: 'expired' }, 'Caution', 'Certificate has since expired'],
+    [
+      { certificateStatus: 'expired', signedAt: '2028-01-01T00:00:00Z' },
+      'Invalid',
+      'Certificate not valid when signed',
+    ],
+    [{ isTimeProven: false }, 'Valid', 'Its timestamp could not be confirmed'],
+    [{ isTimeProven: false, hasTimestamp: false }, 'Valid', 'It comes from the signer’s own clock'],
   ])('with %j is marked %s', async (overrides, expectedStatus, expectedFact) => {
     await verifyFile(buildVerification({ signatures: [buildSignature(overrides)] }))
 

@@ -1,3 +1,4 @@
+import { isWithinInterval } from 'date-fns/isWithinInterval'
 import type { TFunction } from 'i18next'
 
 import type { VerifiedSignature } from '@/api/types'
@@ -8,12 +9,14 @@ const OUTCOMES = ['fail', 'unknown', 'warning', 'pass'] as const
 export type FactOutcome = (typeof OUTCOMES)[number]
 export type SignatureFact = { outcome: FactOutcome; title: string; detail: string | null }
 
+type CertificateFinding = VerifiedSignature['certificateStatus'] | 'expiredSince'
 type Translate = TFunction<'verify'>
 type FormatDate = (time: string) => string
 
-const certificateOutcomes: Record<VerifiedSignature['certificateStatus'], FactOutcome> = {
+const certificateOutcomes: Record<CertificateFinding, FactOutcome> = {
   valid: 'pass',
   expired: 'fail',
+  expiredSince: 'warning',
   revoked: 'fail',
   unknown: 'warning',
 }
@@ -46,14 +49,26 @@ function describeIntegrity(signature: VerifiedSignature, t: Translate): Signatur
   }
 }
 
+/** The server reports `expired` also for a certificate that was valid at the stated time. */
+function getCertificateFinding(signature: VerifiedSignature): CertificateFinding {
+  const { certificateStatus, signedAt, certificateNotBefore, certificateNotAfter } = signature
+  if (certificateStatus !== 'expired' || !certificateNotBefore || !certificateNotAfter) {
+    return certificateStatus
+  }
+  const validityPeriod = { start: certificateNotBefore, end: certificateNotAfter }
+  return signedAt && !isWithinInterval(signedAt, validityPeriod) ? 'expired' : 'expiredSince'
+}
+
 function describeCertificate(
-  { certificateStatus, certificateNotBefore, certificateNotAfter }: VerifiedSignature,
+  signature: VerifiedSignature,
   t: Translate,
   formatDate: FormatDate,
 ): SignatureFact {
+  const { certificateNotBefore, certificateNotAfter } = signature
+  const finding = getCertificateFinding(signature)
   return {
-    outcome: certificateOutcomes[certificateStatus],
-    title: t(`facts.certificate.${certificateStatus}`),
+    outcome: certificateOutcomes[finding],
+    title: t(`facts.certificate.${finding}`),
     detail:
       certificateNotBefore && certificateNotAfter
         ? t('facts.validityPeriod', {
@@ -71,7 +86,7 @@ function describeIssuer({ isTrusted, issuerName }: VerifiedSignature, t: Transla
 }
 
 function describeTime(signature: VerifiedSignature, t: Translate): SignatureFact {
-  if (signature.hasTimestamp && signature.isTrusted) {
+  if (signature.isTimeProven) {
     return {
       outcome: 'pass',
       title: t('facts.timestamped'),

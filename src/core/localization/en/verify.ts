@@ -28,7 +28,7 @@ export const verify = {
     },
     invalid: {
       title: 'Invalid signature',
-      message: 'A certificate had expired or been revoked when it was used to sign.',
+      message: 'A signature was made with a certificate that cannot be relied on.',
       advice: 'Ask that person to sign again with a valid certificate.',
     },
     modified: {
@@ -80,7 +80,8 @@ export const verify = {
     integrityUnknownDetail: 'This kind of signature cannot be read',
     certificate: {
       valid: 'Certificate valid when signed',
-      expired: 'Certificate expired',
+      expired: 'Certificate not valid when signed',
+      expiredSince: 'Certificate has since expired',
       revoked: 'Certificate revoked',
       unknown: 'Certificate status not confirmed',
     },

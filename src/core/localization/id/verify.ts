@@ -28,7 +28,7 @@ export const verify = {
     },
     invalid: {
       title: 'Tanda tangan tidak valid',
-      message: 'Ada sertifikat yang sudah kedaluwarsa atau dicabut saat dipakai menandatangani.',
+      message: 'Ada tanda tangan yang sertifikatnya tidak dapat diandalkan.',
       advice: 'Mintalah orang tersebut menandatangani ulang dengan sertifikat yang berlaku.',
     },
     modified: {
@@ -86,7 +86,8 @@ export const verify = {
     integrityUnknownDetail: 'Jenis tanda tangan ini tidak dapat dibaca',
     certificate: {
       valid: 'Sertifikat berlaku saat ditandatangani',
-      expired: 'Sertifikat kedaluwarsa',
+      expired: 'Sertifikat tidak berlaku saat ditandatangani',
+      expiredSince: 'Sertifikat kini sudah kedaluwarsa',
       revoked: 'Sertifikat dicabut',
       unknown: 'Status sertifikat belum pasti',
     },
