@@ -14,9 +14,8 @@ import {
   test,
 } from './support'
 import {
-  captureSelfie,
+  captureIdentity,
   enterNewPin,
-  giveConsent,
   signInWithCode,
   submitRegistration,
 } from './support/onboarding'
@@ -82,8 +81,8 @@ test('a forgotten PIN is reset after a selfie and staff approval', async ({ page
   await signInWithCode(page, server, user.email)
   await getButton(page, 'Forgot PIN?').click()
   await getButton(page, 'Start').click()
-  await giveConsent(page)
-  await captureSelfie(page)
+  // A test user has no enrolled face, so the server also asks for the card.
+  await captureIdentity(page)
   await expect(getText(page, 'Our team is checking')).toBeVisible()
 
   const cases = await server.request<StaffCaseSummary[]>(staff, 'GET', '/staff/cases')

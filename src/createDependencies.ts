@@ -53,8 +53,14 @@ export function createDependencies({ apiUrl, adapters }: Options): Dependencies 
       predicate: ({ queryKey }) => queryKey[0] !== QUERY_ROOTS.files,
     })
   })
-  sessionStore.subscribe(({ token }, previous) => {
+  sessionStore.subscribe(({ token, activeAccountId }, previous) => {
     if (token !== previous.token) eraseUserData(dependencies)
+    // The active account becomes null when the server says that the user is no longer a member.
+    else if (activeAccountId === null && previous.activeAccountId !== null) {
+      queryClient.removeQueries({
+        predicate: ({ queryKey }) => queryKey.includes(previous.activeAccountId),
+      })
+    }
   })
   return dependencies
 }

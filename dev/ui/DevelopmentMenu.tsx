@@ -10,7 +10,7 @@ import { useSentMessagesQuery } from './developmentApi'
 import { TestLoginDialog } from './TestLoginDialog'
 
 const styles = StyleSheet.create({
-  top: { position: 'absolute', alignSelf: 'center' },
+  top: { position: 'absolute', left: 0, right: 0, alignItems: 'center', pointerEvents: 'box-none' },
   edge: { position: 'absolute', right: 0, top: '45%' },
   pill: {
     justifyContent: 'center',

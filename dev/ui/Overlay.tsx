@@ -24,7 +24,9 @@ export function Overlay({ title, children }: { title: string; children: ReactNod
       <ThemeProvider colorScheme="dark">
         <ScrollView style={styles.backdrop} contentContainerStyle={styles.content}>
           <View role="dialog" aria-label={title} style={styles.dialog}>
-            <Card title={title}>{children}</Card>
+            <Card title={title} className="gap-2">
+              {children}
+            </Card>
           </View>
         </ScrollView>
       </ThemeProvider>

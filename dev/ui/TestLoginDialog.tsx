@@ -49,7 +49,7 @@ export function TestLoginDialog({
         <ListRow
           key={login.contact}
           title={login.name}
-          description={`${login.contact} · PIN ${login.pin}`}
+          description={`${login.contact} · PIN\u00A0${login.pin}`}
           leading={<Avatar name={login.name} color={getRecipientColor(index)} />}
           onPress={() => signIn.mutate(login)}
         />

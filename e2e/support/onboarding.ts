@@ -5,7 +5,7 @@ import { expect, type Page } from '@playwright/test'
 import { enterCode, enterPin, getButton, getText } from './app'
 import type { ServerApi } from './ServerApi'
 
-export function createNationalId() {
+function createNationalId() {
   return `327301450890${randomInt(1000, 10_000)}`
 }
 
@@ -31,12 +31,12 @@ export async function submitRegistration(
   await getButton(page, 'Continue').click()
 }
 
-export async function giveConsent(page: Page) {
+async function giveConsent(page: Page) {
   await page.getByRole('checkbox').click()
   await getButton(page, 'Start').click()
 }
 
-export async function captureSelfie(page: Page) {
+async function captureSelfie(page: Page) {
   await getButton(page, 'I am ready').click()
   await expect(getText(page, 'Look straight ahead')).toBeVisible()
   await expect(getText(page, 'Your selfie frames are deleted after the check.')).toBeHidden({

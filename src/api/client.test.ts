@@ -2,6 +2,8 @@ import { PERSONAL_ACCOUNT_ID } from '@dev/testing/builders'
 import { createRefusal } from '@dev/testing/FakeApi'
 import { createTestDependencies } from '@dev/testing/testDependencies'
 
+import { documentKeys } from './documents'
+
 const UNAUTHENTICATED = createRefusal(401, 'unauthenticated', 'Sign in again.')
 
 it('sends the token, the account and the language', async () => {
@@ -76,4 +78,16 @@ it('leaves an account that the user was removed from', async () => {
   await expect(dependencies.api.get('/me')).rejects.toThrow()
 
   expect(dependencies.sessionStore.getState().activeAccountId).toBeNull()
+})
+
+it('forgets the documents of an account that the user was removed from', async () => {
+  const { dependencies } = createTestDependencies({
+    routes: { 'GET /me': createRefusal(403, 'account_access_denied', 'Not your account.') },
+  })
+  const queryKey = documentKeys.detail(PERSONAL_ACCOUNT_ID, 'document-1')
+  dependencies.queryClient.setQueryData(queryKey, {})
+
+  await expect(dependencies.api.get('/me')).rejects.toThrow()
+
+  expect(dependencies.queryClient.getQueryData(queryKey)).toBeUndefined()
 })

@@ -70,7 +70,12 @@ export function useSetPinMutation(): UseMutationResult<void, Error, string> {
   const setMe = useSetMe()
   return useMutation({
     async mutationFn(pin) {
-      const me = await api.put('/me/pin', { body: { pin } })
+      const me = await api.put('/me/pin', { body: { pin } }).catch(async (error: unknown) => {
+        // An earlier request may have succeeded without its response arriving.
+        if (!hasErrorCode(error, 'pin_already_set')) throw error
+        await api.post('/auth/unlock', { body: { pin } })
+        return api.get('/me')
+      })
       offlinePin.save(pin)
       sessionStore.getState().setAppLocked(false)
       setMe(me)

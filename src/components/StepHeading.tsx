@@ -1,11 +1,10 @@
 import type { ReactElement } from 'react'
-import { useWindowDimensions, View } from 'react-native'
+import { View } from 'react-native'
 
 import type { Tone } from '@/theme'
 import { type IconComponent, IconTile, Text } from '@/ui'
 
-/** Below this window height, the icon would push a keypad or a keyboard over the input. */
-const MIN_HEIGHT_FOR_ICON = 700
+import { useIsShortWindow } from './useIsShortWindow'
 
 interface StepHeadingProps {
   icon: IconComponent
@@ -16,7 +15,7 @@ interface StepHeadingProps {
 
 /** The centered icon, title and description that open a step such as PIN or code entry. */
 export function StepHeading({ icon, tone, title, description }: StepHeadingProps): ReactElement {
-  const hasIcon = useWindowDimensions().height >= MIN_HEIGHT_FOR_ICON
+  const hasIcon = !useIsShortWindow()
   return (
     <View className="items-center gap-2 px-2">
       {hasIcon && <IconTile icon={icon} tone={tone} size="large" className="my-3" />}

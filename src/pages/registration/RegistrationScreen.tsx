@@ -8,6 +8,7 @@ import { useSetMe } from '@/api/me'
 import { markSessionActive, useSessionQuery } from '@/api/session'
 import { GateHeader } from '@/components/GateHeader'
 import { formatContact } from '@/core/contact'
+import { hasErrorCode } from '@/core/errors'
 import { useDependencies } from '@/dependencies'
 import { Banner, Button, FormTextField, Icon, Screen, Text } from '@/ui'
 
@@ -42,7 +43,9 @@ export function RegistrationScreen(): ReactElement {
       setMe(await api.post('/auth/register', { body }))
       markSessionActive(queryClient)
     } catch (error) {
-      showServerError(error)
+      // An earlier request may have succeeded without its response arriving.
+      if (hasErrorCode(error, 'already_registered')) markSessionActive(queryClient)
+      else showServerError(error)
     }
   })
 

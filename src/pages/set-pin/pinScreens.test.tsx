@@ -1,4 +1,5 @@
 import { buildMe } from '@dev/testing/builders'
+import { createRefusal } from '@dev/testing/FakeApi'
 import { enterPin } from '@dev/testing/interactions'
 import { renderScreen } from '@dev/testing/renderScreen'
 import { screen, waitFor } from '@testing-library/react-native'
@@ -75,6 +76,16 @@ it('offers biometrics again after a change turned them off', async () => {
   })
 
   for (const pin of ['246813', '975310', '975310']) await enterPin(user, pin)
+
+  expect(await screen.findByRole('button', { name: 'Turn on biometrics' })).toBeVisible()
+})
+
+it('goes on when the first PIN was saved but its response was lost', async () => {
+  const refusal = createRefusal(409, 'pin_already_set', 'You already have a PIN.')
+  const { user } = renderScreen(SetPinScreen, { routes: { ...routes, 'PUT /me/pin': refusal } })
+
+  await enterPin(user, '246813')
+  await enterPin(user, '246813')
 
   expect(await screen.findByRole('button', { name: 'Turn on biometrics' })).toBeVisible()
 })

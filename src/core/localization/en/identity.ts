@@ -47,11 +47,11 @@ export const identity = {
   card: {
     step: 'Step 1 of 2 · ID card',
     title: 'Fit your KTP in the frame',
-    hint: 'Lay it flat in good light, without glare or fingers over it.',
+    hint: 'Lay it flat in good light, without glare.',
     capture: 'Take photo',
     photo: 'The photo of your ID card',
     reviewTitle: 'Can you read every digit?',
-    reviewHint: 'The number, your name and your portrait must be sharp.',
+    reviewHint: 'The number, name and portrait must be sharp.',
     use: 'Use this photo',
     retake: 'Retake',
   },

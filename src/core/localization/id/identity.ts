@@ -65,8 +65,8 @@ export const identity = {
     retention: 'Swafoto Anda dihapus setelah pemeriksaan.',
     prompts: {
       ready: {
-        title: 'Paskan wajah di dalam oval',
-        hint: 'Menghadaplah ke cahaya, lepas kacamata dan masker. Kami akan meminta tiga gerakan.',
+        title: 'Paskan wajah di oval',
+        hint: 'Cari cahaya terang, lepas kacamata, lalu ikuti tiga gerakan.',
       },
       neutral: { title: 'Lihat lurus ke depan', hint: 'Buka mata dan jangan bergerak' },
       blink: {

@@ -6,7 +6,7 @@ export const pin = {
     useBiometrics: 'Gunakan biometrik',
     forgot: 'Lupa PIN?',
     lockedTitle: 'Tanda tangan dikunci',
-    lockedDescription: 'PIN salah 5 kali. Anda dapat mencoba lagi dalam',
+    lockedDescription: 'PIN salah 5 kali. Coba lagi dalam',
   },
   create: {
     title: 'Buat PIN Anda',

@@ -1,6 +1,6 @@
 export const signIn = {
   welcome: {
-    title: 'Teken sekali.\nBuktikan di mana saja.',
+    title: 'Teken sekali.\nBuktikan kapan pun.',
     description: 'Setiap tanda tangan memuat sertifikat dan identitas terverifikasi milik Anda.',
     contactLabel: 'Nomor ponsel atau e-mail',
     sendCode: 'Kirim kode',

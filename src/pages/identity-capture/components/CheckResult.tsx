@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
 import type { KycState, Me } from '@/api/types'
+import { useIsShortWindow } from '@/components/useIsShortWindow'
 import { useFormatters } from '@/core/formatting'
 import { Button, Screen, StatusChip, Text } from '@/ui'
 
@@ -35,6 +36,7 @@ export function CheckResult(props: CheckResultProps): ReactElement {
   const { layout, outcome, state, me, leaveLabel, onLeave, onRetry, onEditRegistration } = props
   const { t } = useTranslation(['identity', 'common'])
   const { formatDate, formatShortDateTime } = useFormatters()
+  const isShortWindow = useIsShortWindow()
   const isRejected = outcome === 'rejected'
   const date = me.certificate ? formatDate(me.certificate.expiresAt) : ''
 
@@ -64,7 +66,7 @@ export function CheckResult(props: CheckResultProps): ReactElement {
     <Screen {...layout} footer={footer} footerVariant="plain">
       <View className="grow justify-center gap-6">
         <View aria-live="polite" className="items-center gap-3 px-2">
-          <IdCardIllustration {...APPEARANCES[outcome]} />
+          {!(isRejected && isShortWindow) && <IdCardIllustration {...APPEARANCES[outcome]} />}
           <StatusChip
             {...APPEARANCES[outcome]}
             label={t(`result.${outcome}.status`)}
