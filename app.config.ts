@@ -23,11 +23,13 @@ const PERMISSION_TEXTS = {
   },
 }
 
-/** What the libraries' manifests request and the app never uses. */
+/**
+ * What the libraries' manifests request and the app never uses. DETECT_SCREEN_CAPTURE must stay:
+ * expo-screen-capture registers a callback that needs it at start on Android 14 and later.
+ */
 const BLOCKED_ANDROID_PERMISSIONS = [
   'ACCESS_BACKGROUND_LOCATION',
   'ACCESS_FINE_LOCATION',
-  'DETECT_SCREEN_CAPTURE',
   'DOWNLOAD_WITHOUT_NOTIFICATION',
   'READ_EXTERNAL_STORAGE',
   'READ_MEDIA_IMAGES',
@@ -117,7 +119,6 @@ const config: ExpoConfig = {
     ],
     'expo-font',
     'expo-local-authentication',
-    'expo-mail-composer',
     'expo-secure-store',
     '@config-plugins/react-native-blob-util',
     '@config-plugins/react-native-pdf',

@@ -12,6 +12,7 @@ import {
   openAppAs,
   storeSession,
   test,
+  TEST_PIN,
 } from './support'
 import {
   captureIdentity,
@@ -113,4 +114,14 @@ test('a remote sign-out returns the open app to Welcome', async ({ page, server 
   await server.request({ ...user, ...otherDevice }, 'DELETE', `/me/sessions/${session?.id}`)
 
   await expect(getButton(page, 'Send code')).toBeVisible()
+})
+
+test('the PIN can be typed on a keyboard', async ({ page, server }) => {
+  await storeSession(page, await server.createUser('Budi Santoso'))
+  await page.goto('/')
+  await expect(getButton(page, '0')).toBeVisible()
+
+  for (const key of ['9', 'Backspace', ...TEST_PIN]) await page.keyboard.press(key)
+
+  await expect(getHomeHeading(page)).toBeVisible()
 })

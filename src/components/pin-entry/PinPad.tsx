@@ -1,5 +1,5 @@
 import { LockKeyIcon } from 'phosphor-react-native/src/icons/LockKey'
-import { type ReactElement, type ReactNode, useState } from 'react'
+import { type ReactElement, type ReactNode, useEffect, useRef, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { ActivityIndicator, View } from 'react-native'
 
@@ -34,8 +34,11 @@ export function PinPad(props: PinPadProps): ReactElement {
   const getErrorMessage = useErrorMessage()
   const [digits, setDigits] = useState('')
   const [failure, setFailure] = useState({ count: 0, message: '' })
+  const viewRef = useRef<View>(null)
   const isSubmitting = digits.length === PIN_LENGTH
   const message = digits === '' ? failure.message || error : null
+
+  useEffect(() => viewRef.current?.focus(), [])
 
   async function submitPin(pin: string): Promise<void> {
     try {
@@ -55,8 +58,17 @@ export function PinPad(props: PinPadProps): ReactElement {
     if (nextDigits.length === PIN_LENGTH) void submitPin(nextDigits)
   }
 
+  // For a desktop's keyboard. React Native's types do not declare `onKeyDown`.
+  const keyboardProps = {
+    tabIndex: -1 as const,
+    onKeyDown({ nativeEvent: { key } }: { nativeEvent: { key: string } }): void {
+      if (/^\d$/.test(key)) changeDigits(digits + key)
+      else if (key === 'Backspace') changeDigits(digits.slice(0, -1))
+    },
+  }
+
   return (
-    <View className="grow justify-between gap-2">
+    <View ref={viewRef} {...keyboardProps} className="grow justify-between gap-2 web:outline-none">
       <View className="gap-5">
         <StepHeading icon={LockKeyIcon} title={title} description={description} />
         <View className="gap-2 pt-2">
