@@ -57,7 +57,9 @@ body {
   background: var(--background);
   color: var(--foreground);
   font: 0.875rem/1.25rem 'Plus Jakarta Sans', system-ui, sans-serif;
+  word-spacing: 0.08em;
   overflow-wrap: anywhere;
+  text-rendering: geometricPrecision;
 }
 main {
   display: grid;

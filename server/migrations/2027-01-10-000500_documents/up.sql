@@ -212,8 +212,10 @@ CREATE TABLE recent_recipients (
     user_id uuid NOT NULL REFERENCES users,
     account_id uuid NOT NULL REFERENCES accounts,
     contact text NOT NULL,
-    -- Set once that person has opened one of the user's documents.
-    name text,
+    -- Set once that person has opened one of the user's documents. Their name is shown only while
+    -- they still hold the contact, because phone numbers are recycled.
+    holder_id uuid REFERENCES users,
     used_at timestamptz NOT NULL,
     PRIMARY KEY (user_id, account_id, contact)
 );
+CREATE INDEX recent_recipients_holder_index ON recent_recipients (holder_id);

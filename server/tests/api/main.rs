@@ -22,6 +22,7 @@ mod privacy;
 mod profile;
 mod registration;
 mod sign_in;
+mod sign_in;
 mod storage;
 mod support_chat;
 mod verification;

@@ -20,6 +20,7 @@ diesel::allow_tables_to_appear_in_same_query!(
     kyc_checks,
     kyc_images,
     membership_invitations,
+    recent_recipients,
     revisions,
     sessions,
     signing_challenges,

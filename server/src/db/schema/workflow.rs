@@ -135,7 +135,7 @@ diesel::table! {
         user_id -> Uuid,
         account_id -> Uuid,
         contact -> Text,
-        name -> Nullable<Text>,
+        holder_id -> Nullable<Uuid>,
         used_at -> Timestamptz,
     }
 }

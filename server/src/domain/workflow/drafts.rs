@@ -2,23 +2,17 @@
 
 use std::collections::{HashMap, HashSet};
 
-use absah_pades::Placement;
 use chrono::{DateTime, SubsecRound, Utc};
 use uuid::Uuid;
 
 use super::{Action, Actor, ContactHolders, DocumentRefusal, Transition, View};
 use crate::db::documents::{
-    AuditAction, DocumentRow, FieldRow, FieldType, FileLayout, RecipientRole, RecipientRow,
-    RecipientState, RunRow, RunState, Sequence, Workflow,
+    AuditAction, DocumentRow, FieldRow, FileLayout, RecipientRole, RecipientRow, RecipientState,
+    RunRow, RunState, Sequence, Workflow,
 };
 use crate::random::generate_token;
 
 const MAX_RECIPIENT_COUNT: usize = 50;
-const MAX_FIELD_COUNT: usize = 500;
-/// On an upload that is already signed, every field costs a signature of its own.
-const MAX_SIGNED_UPLOAD_FIELD_COUNT: usize = 50;
-/// The smallest width and height of a field, as a fraction of the page.
-const MIN_FIELD_SIZE: f64 = 0.01;
 
 /// A stored PDF that passed inspection.
 #[derive(Clone, Debug)]
@@ -34,13 +28,6 @@ pub struct RecipientInput {
     /// A normalized e-mail address or phone number.
     pub contact: String,
     pub role: RecipientRole,
-}
-
-#[derive(Clone, Debug)]
-pub struct FieldInput {
-    pub recipient_id: Uuid,
-    pub field_type: FieldType,
-    pub placement: Placement,
 }
 
 impl Transition {
@@ -159,32 +146,6 @@ impl Transition {
         Ok(())
     }
 
-    pub fn set_fields(
-        &mut self,
-        actor: &Actor,
-        inputs: &[FieldInput],
-    ) -> Result<(), DocumentRefusal> {
-        let view = self.authorize(actor, Action::Edit)?;
-        check_field_count(view.run, inputs.len())?;
-        inputs.iter().try_for_each(|input| check_field(&view, input))?;
-        let document_id = self.workflow.document.id;
-        self.remove_fields(|_| true);
-        self.workflow.fields.extend(inputs.iter().zip(0..).map(|(input, field_index)| FieldRow {
-            id: Uuid::new_v4(),
-            document_id,
-            recipient_id: input.recipient_id,
-            field_index,
-            field_type: input.field_type,
-            page_number: input.placement.page_number.cast_signed(),
-            x: input.placement.x,
-            y: input.placement.y,
-            width: input.placement.width,
-            height: input.placement.height,
-        }));
-        self.mark_updated();
-        Ok(())
-    }
-
     /// Sets or clears the deadline of a draft or of a run in progress.
     pub fn set_deadline(
         &mut self,
@@ -210,15 +171,6 @@ impl Transition {
         self.workflow.recipients.retain(|step| step.run_id != run_id);
         self.workflow.runs.pop();
         Ok(())
-    }
-
-    /// Removes the fields of the newest run for which `is_removed` holds.
-    fn remove_fields(&mut self, is_removed: impl Fn(&FieldRow) -> bool) {
-        let steps = self.workflow.list_steps(self.get_run().id);
-        let step_ids: HashSet<Uuid> = steps.map(|step| step.id).collect();
-        self.workflow
-            .fields
-            .retain(|field| !(step_ids.contains(&field.recipient_id) && is_removed(field)));
     }
 
     /// Copies the sequence, recipients and fields of `source_run` into the newest run.
@@ -250,30 +202,6 @@ impl Transition {
 pub fn check_recipient_count(recipient_count: usize) -> Result<(), DocumentRefusal> {
     let limit = MAX_RECIPIENT_COUNT;
     if recipient_count > limit { Err(DocumentRefusal::TooManyRecipients { limit }) } else { Ok(()) }
-}
-
-pub(super) fn check_field_count(run: &RunRow, field_count: usize) -> Result<(), DocumentRefusal> {
-    let limit =
-        if run.file_layout.is_signed { MAX_SIGNED_UPLOAD_FIELD_COUNT } else { MAX_FIELD_COUNT };
-    if field_count > limit { Err(DocumentRefusal::TooManyFields { limit }) } else { Ok(()) }
-}
-
-fn check_field(view: &View, input: &FieldInput) -> Result<(), DocumentRefusal> {
-    let placement = &input.placement;
-    let page_numbers = 1..=view.run.file_layout.pages.len();
-    let is_signer =
-        |step: &RecipientRow| step.id == input.recipient_id && step.role == RecipientRole::Signer;
-    if !view.list_steps().any(is_signer) {
-        Err(DocumentRefusal::FieldWithoutSigner)
-    } else if !page_numbers.contains(&(placement.page_number as usize))
-        || !placement.is_within_page()
-    {
-        Err(DocumentRefusal::FieldOutsidePage)
-    } else if placement.width.min(placement.height) < MIN_FIELD_SIZE {
-        Err(DocumentRefusal::FieldTooSmall)
-    } else {
-        Ok(())
-    }
 }
 
 fn get_base_file(run: &RunRow) -> BaseFile {

@@ -3,6 +3,7 @@
 mod actions;
 mod audit;
 mod drafts;
+mod fields;
 mod listing;
 mod participants;
 mod refusal;
@@ -16,7 +17,8 @@ mod property_tests;
 
 pub use actions::{Action, Availability};
 pub use audit::{AuditRecord, ChainError, RequestOrigin, append_audit_events, verify_audit_chain};
-pub use drafts::{BaseFile, FieldInput, RecipientInput, check_recipient_count};
+pub use drafts::{BaseFile, RecipientInput, check_recipient_count};
+pub use fields::FieldInput;
 pub use listing::{compute_list_entries, normalize_search_text};
 pub use participants::{ContactHolder, ContactHolders};
 pub use refusal::DocumentRefusal;

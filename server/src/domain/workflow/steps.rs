@@ -3,7 +3,7 @@
 
 use uuid::Uuid;
 
-use super::drafts::check_field_count;
+use super::fields::check_field_count;
 use super::{Action, Actor, ContactHolders, DocumentRefusal, NotificationType, Transition, View};
 use crate::db::documents::{
     AuditAction, FieldType, RecipientRole, RecipientRow, RecipientState, RunState, Stamp,

@@ -10,8 +10,8 @@ use super::{DocumentDetail, Requester};
 use crate::db::Connection;
 use crate::db::accounts::list_members;
 use crate::db::documents::{
-    AuditAction, RunState, Workflow, delete_unnamed_recent_recipient, insert_audit_entries,
-    lock_workflow, replace_list_entries, save_workflow, update_recent_recipient_name,
+    AuditAction, RunState, Workflow, delete_unconfirmed_recent_recipient, insert_audit_entries,
+    lock_workflow, replace_list_entries, save_workflow, update_recent_recipient_holder,
     upsert_recent_recipients,
 };
 use crate::db::live_events::{LiveEvent, publish_live_event};
@@ -97,7 +97,7 @@ pub(super) async fn commit_transition(
     Ok(workflow)
 }
 
-/// Remembers the contacts of a run that is sent, and the names of those who open it.
+/// Remembers the contacts of a run that is sent, and who opens it under each.
 async fn update_recent_recipients(
     connection: &mut Connection,
     transition: &Transition,
@@ -117,9 +117,12 @@ async fn update_recent_recipients(
         let previous_step = previous_workflow.as_ref().and_then(|rows| rows.find_step(step.id));
         let Some(previous_step) = previous_step else { continue };
         if previous_step.contact != step.contact {
-            delete_unnamed_recent_recipient(connection, document, &previous_step.contact).await?;
-        } else if let (None, Some(name)) = (&previous_step.name, &step.name) {
-            update_recent_recipient_name(connection, document, &step.contact, name).await?;
+            delete_unconfirmed_recent_recipient(connection, document, &previous_step.contact)
+                .await?;
+        } else if let (None, Some(_), Some(holder_id)) =
+            (previous_step.opened_at, step.opened_at, step.user_id)
+        {
+            update_recent_recipient_holder(connection, document, &step.contact, holder_id).await?;
         }
     }
     Ok(())

@@ -109,7 +109,8 @@ pub async fn export_document_data(
                 documents.push(export_document(&detail)?);
             }
         }
-        let rows = list_recent_recipients(connection, user_id, actor.account_id, i64::MAX).await?;
+        let rows =
+            list_recent_recipients(connection, user_id, actor.account_id, None, i64::MAX).await?;
         recent_recipients
             .extend(rows.iter().map(|row| json!({ "contact": row.contact, "name": row.name })));
     }

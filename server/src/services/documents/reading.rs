@@ -11,7 +11,7 @@ use super::notifications::format_sender;
 use crate::db::Connection;
 use crate::db::documents::{
     AuditEntry, RecipientRow, RunRow, RunState, Workflow, find_id_by_invitation_token,
-    find_id_by_status_token, find_recent_recipients, find_workflow, list_audit_entries,
+    find_id_by_status_token, find_workflow, list_audit_entries, list_recent_recipients,
 };
 use crate::domain::workflow::{Actor, DocumentRefusal, Transition, View};
 use crate::error::AppResult;
@@ -94,8 +94,14 @@ pub(super) async fn load_detail(
     let contacts: Vec<&str> = unnamed_steps.map(|step| step.contact.as_str()).collect();
     let mut known_names = HashMap::new();
     if !contacts.is_empty() {
-        let rows =
-            find_recent_recipients(connection, actor.user_id, actor.account_id, &contacts).await?;
+        let rows = list_recent_recipients(
+            connection,
+            actor.user_id,
+            actor.account_id,
+            Some(&contacts),
+            i64::MAX,
+        )
+        .await?;
         known_names.extend(rows.into_iter().filter_map(|row| Some((row.contact, row.name?))));
     }
     let now = state.now();

@@ -7,15 +7,21 @@ use super::commit::{begin_transition, commit_and_load_detail, update_document};
 use super::contacts::{find_contact_holders, normalize_recipient_contact};
 use super::requester::load_actor;
 use super::{DocumentDetail, Requester};
+use crate::db::accounts::find_role;
 use crate::db::documents::lock_key;
 use crate::db::users::get_user;
 use crate::domain::input::{InputRefusal, normalize_paragraphs};
-use crate::domain::workflow::Transition;
+use crate::domain::workflow::{Actor, Transition};
 use crate::error::{AppResult, FieldContext};
 use crate::services::AppState;
+use crate::services::auth::AuthRefusal;
+use crate::services::rate_limit::{HourlyLimit, enforce_hourly_limit};
 
 /// The longest note or reason, in characters.
 pub const MAX_NOTE_LENGTH: usize = 1000;
+/// Each correction sends a message to a contact of the sender's choice.
+const CORRECTIONS_PER_USER: HourlyLimit =
+    HourlyLimit { name: "contact correction", max_request_count: 60 };
 
 pub async fn send_document(
     state: &AppState,
@@ -26,10 +32,14 @@ pub async fn send_document(
     connection
         .transaction(async |connection| {
             let mut transition = begin_transition(connection, state, document_id).await?;
+            // A member who was removed while this request waited for the lock must not send.
+            let Actor { account_id, user_id, .. } = requester.actor;
+            find_role(connection, account_id, user_id)
+                .await?
+                .ok_or(AuthRefusal::AccountAccessDenied)?;
             let steps = transition.workflow.list_steps(transition.get_run().id);
             let contacts: Vec<&str> = steps.map(|step| step.contact.as_str()).collect();
-            let holders =
-                find_contact_holders(connection, &contacts, requester.actor.account_id).await?;
+            let holders = find_contact_holders(connection, &contacts, account_id).await?;
             transition.send(&requester.actor, &holders)?;
             commit_and_load_detail(connection, state, requester, transition).await
         })
@@ -101,6 +111,13 @@ pub async fn correct_contact(
     let mut connection = state.database.get().await?;
     connection
         .transaction(async |connection| {
+            enforce_hourly_limit(
+                connection,
+                state,
+                &CORRECTIONS_PER_USER,
+                &actor.user_id.to_string(),
+            )
+            .await?;
             // Someone who verifies this contact right now is either found here or links the step.
             lock_key(connection, &contact).await?;
             let mut transition = begin_transition(connection, state, document_id).await?;

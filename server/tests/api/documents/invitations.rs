@@ -200,3 +200,19 @@ async fn refuses_to_correct_a_contact_to_that_of_another_recipient() {
 
     response.expect_refusal(422, "duplicate_recipient");
 }
+
+#[tokio::test]
+async fn limits_corrections_to_60_an_hour() {
+    let Parties { app: _app, siti, .. } = create_parties().await;
+    let path = siti.send_document("serial", &invite_signer()).await.build_recipient_path(0);
+    let correct = async |number| {
+        siti.patch(&path, json!({"contact": format!("p{number}@example.com")})).await
+    };
+    for number in 1..=60 {
+        correct(number).await.expect_ok();
+    }
+
+    let response = correct(61).await;
+
+    response.expect_refusal(429, "too_many_requests");
+}

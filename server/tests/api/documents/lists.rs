@@ -156,3 +156,14 @@ async fn a_recipients_socket_hears_of_a_sent_document_but_not_of_a_draft() {
 
     assert_eq!(socket.wait_for_event("document").await["documentId"], document.get_id());
 }
+
+#[tokio::test]
+async fn a_recent_recipient_loses_their_name_when_they_give_up_the_contact() {
+    let Parties { app, siti, budi, .. } = create_parties().await;
+    budi.get_document(&siti.send_document("serial", &[as_signer(&budi)]).await).await;
+
+    app.execute_sql("DELETE FROM contacts WHERE value = 'budi@example.com'").await.unwrap();
+
+    let recipients = siti.get("/recent-recipients").await.expect_ok();
+    assert_eq!(recipients, json!([{"contact": budi.email, "name": null}]));
+}

@@ -146,7 +146,10 @@ async fn countersigning_keeps_a_signed_upload_as_a_valid_prefix() {
     app.sign(&budi, &original).await;
     let signed_pdf = siti.download(&original, "signed-file").await;
     let draft = TestDocument(siti.upload("Countersign", &signed_pdf).await.expect_ok());
-    let document = siti.send_draft(&draft, "serial", &[as_signer(&wayan)]).await;
+    let document = siti.prepare_draft(&draft, "serial", &[as_signer(&wayan)]).await;
+    // On page 1, the field would cover the first signature, which Verify reports as a change.
+    siti.set_fields(&document, &[create_field(&document.0["recipients"][0], 2)]).await.expect_ok();
+    siti.post_action(&document, "send", json!({})).await.expect_ok();
 
     app.sign(&wayan, &document).await;
 

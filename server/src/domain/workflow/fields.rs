@@ -1,0 +1,83 @@
+//! The fields of a draft: what users call boxes.
+
+use std::collections::HashSet;
+
+use absah_pades::Placement;
+use uuid::Uuid;
+
+use super::{Action, Actor, DocumentRefusal, Transition, View};
+use crate::db::documents::{FieldRow, FieldType, RecipientRole, RecipientRow, RunRow};
+
+const MAX_FIELD_COUNT: usize = 500;
+/// On an upload that is already signed, every field costs a signature of its own.
+const MAX_SIGNED_UPLOAD_FIELD_COUNT: usize = 50;
+/// The smallest width and height of a field, as a fraction of the page.
+const MIN_FIELD_SIZE: f64 = 0.01;
+
+#[derive(Clone, Debug)]
+pub struct FieldInput {
+    pub recipient_id: Uuid,
+    pub field_type: FieldType,
+    pub placement: Placement,
+}
+
+impl Transition {
+    pub fn set_fields(
+        &mut self,
+        actor: &Actor,
+        inputs: &[FieldInput],
+    ) -> Result<(), DocumentRefusal> {
+        let view = self.authorize(actor, Action::Edit)?;
+        check_field_count(view.run, inputs.len())?;
+        inputs.iter().try_for_each(|input| check_field(&view, input))?;
+        let document_id = self.workflow.document.id;
+        self.remove_fields(|_| true);
+        self.workflow.fields.extend(inputs.iter().zip(0..).map(|(input, field_index)| FieldRow {
+            id: Uuid::new_v4(),
+            document_id,
+            recipient_id: input.recipient_id,
+            field_index,
+            field_type: input.field_type,
+            page_number: input.placement.page_number.cast_signed(),
+            x: input.placement.x,
+            y: input.placement.y,
+            width: input.placement.width,
+            height: input.placement.height,
+        }));
+        self.mark_updated();
+        Ok(())
+    }
+
+    /// Removes the fields of the newest run for which `is_removed` holds.
+    pub(super) fn remove_fields(&mut self, is_removed: impl Fn(&FieldRow) -> bool) {
+        let steps = self.workflow.list_steps(self.get_run().id);
+        let step_ids: HashSet<Uuid> = steps.map(|step| step.id).collect();
+        self.workflow
+            .fields
+            .retain(|field| !(step_ids.contains(&field.recipient_id) && is_removed(field)));
+    }
+}
+
+pub(super) fn check_field_count(run: &RunRow, field_count: usize) -> Result<(), DocumentRefusal> {
+    let limit =
+        if run.file_layout.is_signed { MAX_SIGNED_UPLOAD_FIELD_COUNT } else { MAX_FIELD_COUNT };
+    if field_count > limit { Err(DocumentRefusal::TooManyFields { limit }) } else { Ok(()) }
+}
+
+fn check_field(view: &View, input: &FieldInput) -> Result<(), DocumentRefusal> {
+    let placement = &input.placement;
+    let page_numbers = 1..=view.run.file_layout.pages.len();
+    let is_signer =
+        |step: &RecipientRow| step.id == input.recipient_id && step.role == RecipientRole::Signer;
+    if !view.list_steps().any(is_signer) {
+        Err(DocumentRefusal::FieldWithoutSigner)
+    } else if !page_numbers.contains(&(placement.page_number as usize))
+        || !placement.is_within_page()
+    {
+        Err(DocumentRefusal::FieldOutsidePage)
+    } else if placement.width.min(placement.height) < MIN_FIELD_SIZE {
+        Err(DocumentRefusal::FieldTooSmall)
+    } else {
+        Ok(())
+    }
+}
