@@ -199,10 +199,9 @@ CREATE TABLE list_entries (
     search_text text NOT NULL,
     PRIMARY KEY (document_id, entry_index)
 );
--- Serves a page in order, and the filter counts as an index-only scan.
+-- Serves the ids of a page, and the filter counts, as index-only scans.
 CREATE INDEX list_entries_filter_index ON list_entries (account_id, filter, updated_at, document_id)
     INCLUDE (user_id, excluded_owner_ids);
-CREATE INDEX list_entries_recency_index ON list_entries (account_id, updated_at, document_id);
 -- An index-only scan reads the heap for pages changed since the last vacuum.
 ALTER TABLE list_entries SET (
     autovacuum_vacuum_scale_factor = 0.01, autovacuum_vacuum_insert_scale_factor = 0.01

@@ -42,6 +42,15 @@ pub struct ListScope {
     pub is_account_owner: bool,
 }
 
+impl ListScope {
+    /// The condition of `build_scope_predicate`, for a row that is already loaded.
+    pub fn contains(&self, entry: &ListEntryRow) -> bool {
+        let is_for_viewer = entry.user_id.map_or(self.is_account_owner, |id| id == self.user_id);
+        let is_excluded = self.is_account_owner && entry.excluded_owner_ids.contains(&self.user_id);
+        entry.account_id == self.account_id && is_for_viewer && !is_excluded
+    }
+}
+
 /// The sort key of the last row of the previous page.
 #[derive(Clone, Copy, Debug, PartialEq)]
 pub struct ListCursor {
@@ -74,6 +83,9 @@ fn build_scope_predicate(scope: ListScope) -> Predicate {
 }
 
 /// Returns one page, most recently updated first.
+///
+/// The ids are selected first, from the index alone. The planner takes `account_id` and `user_id`
+/// as independent, so it underestimates a large account, and would read every row to sort it.
 pub async fn list_entry_page(
     connection: &mut Connection,
     scope: ListScope,
@@ -91,10 +103,13 @@ pub async fn list_entry_page(
             list_entries::updated_at.lt(updated_at).or(list_entries::document_id.lt(document_id));
         rows = rows.filter(list_entries::updated_at.le(updated_at).and(is_after_cursor));
     }
-    rows.order((list_entries::updated_at.desc(), list_entries::document_id.desc()))
-        .limit(query.row_limit)
-        .load(connection)
-        .await
+    let order = (list_entries::updated_at.desc(), list_entries::document_id.desc());
+    let page = rows.order(order).limit(query.row_limit).select(list_entries::document_id);
+    let ids: Vec<Uuid> = page.load(connection).await?;
+    let all_viewers = list_entries::table.filter(list_entries::document_id.eq_any(ids));
+    let mut entries: Vec<ListEntryRow> = all_viewers.order(order).load(connection).await?;
+    entries.retain(|entry| scope.contains(entry));
+    Ok(entries)
 }
 
 /// Returns the number of rows under each filter that has any.

@@ -237,18 +237,14 @@ fn check_notifications(transition: &Transition) {
     }
 }
 
-/// The list query, applied to the entries, shows each viewer exactly what the detail shows.
+/// The list shows each viewer exactly what the detail shows.
 fn check_lists(workflow: &Workflow) {
     let entries = compute_list_entries(workflow);
     let personal_actors = (0..USER_COUNT).map(|index| create_actor(index, false));
     for actor in personal_actors.chain((0..MEMBER_COUNT).map(|index| create_actor(index, true))) {
-        let is_listed = |entry: &&ListEntryRow| {
-            let is_excluded =
-                actor.is_account_owner && entry.excluded_owner_ids.contains(&actor.user_id);
-            let is_match = entry.user_id.map_or(actor.is_account_owner, |id| id == actor.user_id);
-            entry.account_id == actor.account_id && is_match && !is_excluded
-        };
-        let listed = entries.iter().filter(is_listed);
+        let Actor { user_id, account_id, is_account_owner, .. } = actor;
+        let scope = ListScope { user_id, account_id, is_account_owner };
+        let listed = entries.iter().filter(|entry| scope.contains(entry));
         let actual: Vec<_> = listed.map(|entry| (entry.filter, entry.display_status)).collect();
         let view = View::resolve(workflow, &actor).ok();
         let expected = view.map(|view| (view.get_filter(), view.get_display_status()));
