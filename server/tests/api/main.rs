@@ -22,7 +22,6 @@ mod privacy;
 mod profile;
 mod registration;
 mod sign_in;
-mod sign_in;
 mod storage;
 mod support_chat;
 mod verification;

@@ -11,3 +11,4 @@ mod authority_pkilint;
 mod authority_softhsm;
 mod authority_tools;
 mod identity_check;
+mod signed_documents;
