@@ -31,7 +31,7 @@ function renderToast({ text1, type, isVisible }: ToastConfigParams<unknown>): Re
     <View
       aria-hidden={!isVisible}
       role="status"
-      className="mx-4 flex-row items-center gap-2.5 rounded-2xl border border-border bg-surface px-4 py-3"
+      className="pointer-events-none mx-4 flex-row items-center gap-2.5 rounded-2xl border border-border bg-surface px-4 py-3"
       style={{ boxShadow: '0 8px 24px rgba(7, 24, 46, 0.18)' }}
     >
       <Icon icon={toneIcons[tone]} color={toneTokens[tone].foreground} weight="fill" />
