@@ -7,6 +7,7 @@ mod support;
 
 mod authority_commands;
 mod authority_repository;
+mod authority_rotation;
 mod certificates;
 mod documents;
 mod generated_files;

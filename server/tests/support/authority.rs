@@ -142,3 +142,8 @@ pub fn read_output(output: Output) -> Result<String, String> {
     }
     Err(String::from_utf8_lossy(&[output.stdout, output.stderr].concat()).into_owned())
 }
+
+#[track_caller]
+pub fn assert_error_contains(result: Result<String, String>, expected: &str) {
+    assert!(result.as_ref().is_err_and(|message| message.contains(expected)), "{result:?}");
+}
