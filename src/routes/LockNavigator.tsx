@@ -2,12 +2,12 @@ import { useNavigationContainerRef } from '@react-navigation/native'
 import { type ReactElement, useCallback } from 'react'
 import { BackHandler } from 'react-native'
 
+import type { RootStackParamList } from '@/core/routeTypes'
 import { ForgotPinScreen } from '@/pages/forgot-pin/ForgotPinScreen'
 import { UnlockScreen } from '@/pages/unlock/UnlockScreen'
 import { useBackHandler } from '@/ui'
 
 import { helpScreens } from './helpScreens'
-import type { RootStackParamList } from "@/core/routeTypes"
 import { Stack, StackHost } from './StackHost'
 
 export function LockNavigator(): ReactElement {

@@ -1,12 +1,12 @@
 import { useNavigationContainerRef } from '@react-navigation/native'
 import { type ReactElement, useEffect, useState } from 'react'
 
+import type { RootStackParamList } from '@/core/routeTypes'
 import { useSession } from '@/dependencies'
 import { SignInCodeScreen } from '@/pages/sign-in/SignInCodeScreen'
 import { WelcomeScreen } from '@/pages/sign-in/WelcomeScreen'
 
 import { helpScreens } from './helpScreens'
-import type { RootStackParamList } from "@/core/routeTypes"
 import { Stack, StackHost } from './StackHost'
 
 export function SignedOutNavigator(): ReactElement {

@@ -10,7 +10,7 @@ import { useSaveDeadlineMutation } from '@/api/drafts'
 import type { Document } from '@/api/types'
 import { useErrorMessage } from '@/core/errors'
 import { useFormatters } from '@/core/formatting'
-import { ChoiceRow, Card, ListRow, Sheet, showToast } from '@/ui'
+import { Card, ChoiceRow, ListRow, Sheet, showToast } from '@/ui'
 
 const DEADLINE_DAY_COUNTS = [1, 3, 7, 14, 30]
 

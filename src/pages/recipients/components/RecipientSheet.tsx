@@ -8,7 +8,7 @@ import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
 import { formatContact } from '@/core/contact'
-import { ChoiceRow, Banner, Divider, ListRow, Sheet } from '@/ui'
+import { Banner, ChoiceRow, Divider, ListRow, Sheet } from '@/ui'
 
 import type { RecipientEditor, RecipientEntry } from '../useRecipientEditor'
 
