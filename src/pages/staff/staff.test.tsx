@@ -1,5 +1,5 @@
 import { renderScreen } from '@dev/testing/renderScreen'
-import { screen } from '@testing-library/react-native'
+import { screen, waitFor } from '@testing-library/react-native'
 
 import type { StaffCase } from '@/api/types'
 
@@ -29,9 +29,11 @@ async function renderCase(overrides: Partial<StaffCase> = {}) {
   }
   const context = renderScreen(StaffCaseScreen, { params: { caseId: 'case-1' }, routes })
   await screen.findByText('Sukarni')
-  const pressLastButton = (name: string) =>
-    context.user.press(screen.getAllByRole('button', { name }).at(-1)!)
-  return { ...context, pressLastButton }
+  await waitFor(() => expect(context.dependencies.queryClient.isFetching()).toBe(0))
+  // An open sheet precedes the footer, whose button has the same name.
+  const pressButton = (name: string) =>
+    context.user.press(screen.getAllByRole('button', { name })[0]!)
+  return { ...context, pressButton }
 }
 
 it('opens a case from the queue', async () => {
@@ -45,21 +47,21 @@ it('opens a case from the queue', async () => {
 })
 
 it('needs a reason to reject', async () => {
-  const { pressLastButton } = await renderCase()
-  await pressLastButton('Reject')
+  const { pressButton } = await renderCase()
+  await pressButton('Reject')
 
-  await pressLastButton('Reject')
+  await pressButton('Reject')
 
   expect(await screen.findByText('Give a reason')).toBeOnTheScreen()
 })
 
 it('sends the number from the card when the check could not confirm it', async () => {
-  const { user, api, pressLastButton } = await renderCase({ isNationalIdRequired: true })
-  await pressLastButton('Approve')
+  const { user, api, pressButton } = await renderCase({ isNationalIdRequired: true })
+  await pressButton('Approve')
   await user.paste(screen.getByLabelText('Reason'), 'Same person')
   await user.paste(screen.getByLabelText('ID number on the card'), '3273014508900004')
 
-  await pressLastButton('Approve')
+  await pressButton('Approve')
 
   await screen.findByText('Case approved')
   expect(api.findRequests(DECISION_ROUTE)[0]?.body).toEqual({
