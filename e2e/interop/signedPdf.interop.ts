@@ -17,8 +17,8 @@ const FIELD_CENTERS = [
   { x: 0.28, y: 0.7 },
   { x: 0.72, y: 0.85 },
 ]
-/** Half the size of a new signature field on a Letter page, plus 1% of the page. */
-const FIELD_EXTENT = { x: 0.168 + 0.01, y: 0.052 + 0.01 }
+/** Half the size of a new signature field on an A4 page, plus 1% of the page. */
+const FIELD_EXTENT = { x: 0.168 + 0.01, y: 0.0475 + 0.01 }
 const RENDER_SIZE = 800
 /** Of 255. Antialiasing changes a pixel by less. */
 const MIN_INK_DIFFERENCE = 64

@@ -56,7 +56,7 @@ export function FieldPlaceholder({
   ...frameProps
 }: FieldPlaceholderProps): ReactElement {
   const { color } = frameProps
-  const fontSize = Math.min(MAX_LABEL_FONT_SIZE, 0.55 * size.height, size.width / 6)
+  const fontSize = Math.min(MAX_LABEL_FONT_SIZE, 0.62 * size.height, size.width / 6)
   return (
     <FieldFrame {...frameProps}>
       {fontSize >= MIN_LABEL_FONT_SIZE && (

@@ -4,6 +4,9 @@ import { clamp, type Point, type Rectangle, type Size } from '@/components/page-
 /** Width of an A4 page in PDF points. */
 const REFERENCE_PAGE_WIDTH = 595
 
+/** The server refuses a side below 0.01 of the page, which matters on a long till receipt. */
+const MIN_SIDE_FRACTION = 0.011
+
 /** In PDF points on an A4 page. The signature size has room for the QR code and the caption. */
 const DEFAULT_SIZES: Record<FieldType, Size> = {
   signature: { width: 200, height: 80 },
@@ -18,8 +21,8 @@ const MINIMUM_SIZES: Record<FieldType, Size> = {
 function convertToFractionalSize(referenceSize: Size, pageSize: Size): Size {
   const scale = Math.min(pageSize.width, pageSize.height) / REFERENCE_PAGE_WIDTH
   return {
-    width: (referenceSize.width * scale) / pageSize.width,
-    height: (referenceSize.height * scale) / pageSize.height,
+    width: Math.max(MIN_SIDE_FRACTION, (referenceSize.width * scale) / pageSize.width),
+    height: Math.max(MIN_SIDE_FRACTION, (referenceSize.height * scale) / pageSize.height),
   }
 }
 

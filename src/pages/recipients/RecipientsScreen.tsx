@@ -162,7 +162,7 @@ function RecipientsForm({ document, ...header }: RecipientsFormProps): ReactElem
       )}
       <TextField
         label={t('recipients.contactLabel')}
-        placeholder={t('recipients.contactLabel')}
+        placeholder={t('recipients.contactPlaceholder')}
         isLabelHidden
         icon={UserPlusIcon}
         value={input}

@@ -68,7 +68,7 @@ export function ConfirmSignatureScreen({
             icon={SealWarningIcon}
             tone="warning"
             title={t('renewal.title')}
-            message={`${step.refusal.message}\n\n${t('renewal.message')}`}
+            message={step.refusal.message}
             actionLabel={t('renewal.action')}
             onAction={() => navigation.replace('IdentityCapture')}
           />

@@ -9,7 +9,7 @@ import type { Document } from '@/api/types'
 import { DocumentLoader } from '@/components/DocumentLoader'
 import { formatSerial, useFormatters } from '@/core/formatting'
 import type { RootNavigation, ScreenProps } from '@/core/routeTypes'
-import { Button, Card, Divider, DocumentIllustration, Screen, Text } from '@/ui'
+import { Button, Card, Divider, DocumentIllustration, Screen, StepProgress, Text } from '@/ui'
 
 import { NextStepRow } from './components/NextStepRow'
 
@@ -85,13 +85,20 @@ function SigningReceipt({ document }: { document: Document }): ReactElement {
           {document.title}
         </Text>
       </View>
-      <Card className="gap-2">
+      <Card className="gap-2 pb-2">
         {ownStep?.actedAt ? (
           <Fact label={t('success.signedAt')} value={formatDateTime(ownStep.actedAt)} />
         ) : null}
         {ownStep?.certificateSerial ? (
           <Fact label={t('success.certificate')} value={formatSerial(ownStep.certificateSerial)} />
         ) : null}
+        <View className="flex-row items-center justify-between gap-3 pb-1">
+          <Text color="muted">{t('success.progress')}</Text>
+          <StepProgress
+            completedCount={document.completedStepCount}
+            totalCount={document.totalStepCount}
+          />
+        </View>
         <Divider />
         <NextStepRow document={document} />
       </Card>

@@ -53,6 +53,7 @@ export const send = {
     fieldLossWarning_other:
       'Their {{count}} boxes are deleted if you remove them or make them a reviewer.',
     contactLabel: 'E-mail or phone number',
+    contactPlaceholder: 'E-mail or phone',
     add: 'Add',
     addMe: 'Add me',
     addPerson: 'Add {{name}}',
@@ -82,7 +83,7 @@ export const send = {
     fieldLabel: '{{type}} box for {{name}}',
     adjustTitle: '{{type}} · {{name}}',
     hints: {
-      signature: 'Tap the page where {{name}} should sign.',
+      signature: 'Tap the page to add a box for {{name}}.',
       ownSignature: 'Tap the page where you will sign.',
       date: 'Tap the page where the signing date goes.',
       selected: 'Drag the box to move it, or its corner to resize it.',

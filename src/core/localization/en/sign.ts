@@ -17,7 +17,6 @@ export const sign = {
   },
   renewal: {
     title: 'Renew your certificate',
-    message: 'A quick selfie check gives you a new one. The document waits for you.',
     action: 'Renew certificate',
     verifyAction: 'Verify your identity',
   },
@@ -34,6 +33,7 @@ export const sign = {
     title: 'You signed',
     signedAt: 'Signed at',
     certificate: 'Certificate',
+    progress: 'Progress',
     nextPerson: '{{name}} is next',
     youAreNext: 'It is your turn again',
     waitingForMany: 'Waiting for {{recipientCount}} people',

@@ -18,7 +18,6 @@ export const sign = {
   },
   renewal: {
     title: 'Perbarui sertifikat Anda',
-    message: 'Cukup swafoto singkat untuk mendapat sertifikat baru. Dokumen tetap menunggu Anda.',
     action: 'Perbarui sertifikat',
     verifyAction: 'Verifikasi identitas Anda',
   },
@@ -35,6 +34,7 @@ export const sign = {
     title: 'Ditandatangani',
     signedAt: 'Waktu',
     certificate: 'Sertifikat',
+    progress: 'Progres',
     nextPerson: 'Berikutnya {{name}}',
     youAreNext: 'Giliran Anda lagi',
     waitingForMany: 'Menunggu {{recipientCount}} orang',

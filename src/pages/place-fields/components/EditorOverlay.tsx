@@ -1,4 +1,3 @@
-import { SealCheckIcon } from 'phosphor-react-native/src/icons/SealCheck'
 import { WarningIcon } from 'phosphor-react-native/src/icons/Warning'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
@@ -6,24 +5,15 @@ import { View } from 'react-native'
 import { Gesture, GestureDetector } from 'react-native-gesture-handler'
 
 import type { Document } from '@/api/types'
-import {
-  FIELD_ICONS,
-  FieldFrame,
-  FieldPlaceholder,
-} from '@/components/page-viewer/FieldPlaceholder'
-import {
-  convertToLayout,
-  convertToPageFraction,
-  getBounds,
-} from '@/components/page-viewer/geometry'
+import { FIELD_ICONS, FieldPlaceholder } from '@/components/page-viewer/FieldPlaceholder'
+import { convertToLayout, convertToPageFraction } from '@/components/page-viewer/geometry'
 import type { PageLayout } from '@/components/page-viewer/pageOverlay'
-import { PAPER_PALETTE } from '@/components/page-viewer/paper'
 import { useRecipientAppearance } from '@/components/page-viewer/useRecipientAppearance'
-import { Text } from '@/ui'
 
 import { type DraftField, isCoveringSignature } from '../draftFields'
 import type { FieldEditor } from '../useFieldEditor'
 import { EditableField } from './EditableField'
+import { ExistingSignatureMark } from './ExistingSignatureMark'
 
 const MAX_TAP_DISTANCE = 10
 
@@ -83,26 +73,9 @@ export function EditorOverlay({ document, page, editor }: EditorOverlayProps): R
     <>
       {document.existingSignatures
         .filter((signature) => signature.page === pageNumber)
-        .map((signature, index) => {
-          const layout = convertToLayout(getBounds(signature), layoutSize)
-          return (
-            <View key={index} className="absolute" style={layout}>
-              <FieldFrame color={PAPER_PALETTE.warning} isHighlighted />
-              <View className="absolute -top-4 w-44 flex-row items-center gap-0.5">
-                <SealCheckIcon color={PAPER_PALETTE.warning} size={12} weight="fill" />
-                {isInteractive && (
-                  <Text
-                    variant="captionStrong"
-                    allowFontScaling={false}
-                    style={{ color: PAPER_PALETTE.warning, fontSize: 10 }}
-                  >
-                    {t('placeFields.existingSignature')}
-                  </Text>
-                )}
-              </View>
-            </View>
-          )
-        })}
+        .map((signature, index) => (
+          <ExistingSignatureMark key={index} signature={signature} page={page} />
+        ))}
       {isInteractive && (
         <GestureDetector gesture={tap}>
           <View collapsable={false} className="absolute inset-0" />

@@ -5,28 +5,18 @@ import { useTranslation } from 'react-i18next'
 
 import type { Document } from '@/api/types'
 import { useRecipientAppearance } from '@/components/page-viewer/useRecipientAppearance'
-import { Avatar, IconTile, ListRow, StepProgress } from '@/ui'
+import { Avatar, IconTile, ListRow } from '@/ui'
 
-/** Who acts next on `document`, or that it is completed, with its progress. */
+/** Who acts next on `document`, or that it is completed. */
 export function NextStepRow({ document }: { document: Document }): ReactElement | null {
   const { t } = useTranslation('sign')
   const getAppearance = useRecipientAppearance(document)
   const pendingRecipients = document.recipients.filter(({ state }) => state === 'pending')
   const [nextRecipient] = pendingRecipients
-  const rowProps = {
-    className: 'pb-0',
-    trailing: (
-      <StepProgress
-        completedCount={document.completedStepCount}
-        totalCount={document.totalStepCount}
-      />
-    ),
-  }
 
   if (document.state === 'completed') {
     return (
       <ListRow
-        {...rowProps}
         leading={<IconTile icon={SealCheckIcon} tone="success" size="small" />}
         title={t('success.completed')}
         description={t('success.completedMessage')}
@@ -36,7 +26,6 @@ export function NextStepRow({ document }: { document: Document }): ReactElement 
   if (pendingRecipients.length > 1) {
     return (
       <ListRow
-        {...rowProps}
         leading={<IconTile icon={UsersThreeIcon} size="small" />}
         title={t('success.waitingForMany', { recipientCount: pendingRecipients.length })}
         description={t('success.askedMany')}
@@ -48,7 +37,6 @@ export function NextStepRow({ document }: { document: Document }): ReactElement 
   const { name, color } = getAppearance(nextRecipient.id)
   return (
     <ListRow
-      {...rowProps}
       leading={
         <Avatar name={nextRecipient.name ?? nextRecipient.contact} color={color} size={36} />
       }
