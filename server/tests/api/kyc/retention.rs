@@ -1,9 +1,11 @@
 use std::path::Path;
 
 use absah_dev::fakes::FakeOutcome;
+use absah_dev::users::TEST_PIN;
 use chrono::TimeDelta;
+use serde_json::json;
 
-use super::{create_applicant, enroll};
+use super::{create_applicant, create_staff, enroll};
 use crate::support::TestApp;
 
 const CAPTURE_IMAGE_COUNT: usize = 5;
@@ -77,4 +79,39 @@ async fn images_stay_while_staff_have_not_decided() {
     enroll(&app, &create_applicant(&app).await, FakeOutcome::StaffReview).await;
 
     assert_eq!(count_files_after(&app, TimeDelta::days(8)).await, CAPTURE_IMAGE_COUNT);
+}
+
+#[tokio::test]
+async fn account_deletion_removes_the_images_and_the_case() {
+    let app = TestApp::start().await;
+    let (user, staff) = (create_applicant(&app).await, create_staff(&app).await);
+    enroll(&app, &user, FakeOutcome::StaffReview).await;
+
+    user.post("/me/delete", json!({"pin": TEST_PIN})).await.expect_ok();
+
+    assert_eq!(count_files_after(&app, TimeDelta::zero()).await, 0);
+    assert_eq!(staff.get("/staff/cases").await.expect_ok(), json!([]));
+}
+
+#[tokio::test]
+async fn account_deletion_removes_the_enrolled_face_and_the_national_id_hash() {
+    let app = TestApp::start().await;
+    let user = create_applicant(&app).await;
+    enroll(&app, &user, FakeOutcome::Verified).await;
+
+    user.post("/me/delete", json!({"pin": TEST_PIN})).await.expect_ok();
+
+    assert_eq!(app.count_rows("enrolled_faces").await, 0);
+    assert_eq!(app.count_rows("kyc_checks WHERE confirmed_national_id_hash IS NOT NULL").await, 0);
+}
+
+#[tokio::test]
+async fn data_export_holds_the_consent_record() {
+    let app = TestApp::start().await;
+    let user = create_applicant(&app).await;
+    enroll(&app, &user, FakeOutcome::Verified).await;
+
+    let export = user.get("/me/export").await.expect_ok();
+
+    assert!(export["identity"]["checks"][0]["consentedAt"].is_string(), "{export}");
 }
