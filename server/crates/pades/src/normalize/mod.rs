@@ -10,11 +10,11 @@ mod widget_appearance;
 
 use lopdf::Object;
 
-use crate::Result;
 use crate::reader::{Reader, View, XrefKind};
+use crate::{MAX_OBJECT_COUNT, MAX_XREF_SECTION_COUNT, Result};
 
-/// The catalog entries for the form, XFA and usage rights.
-const INTERACTIVE_CATALOG_KEYS: [&str; 3] = ["AcroForm", "NeedsRendering", "Perms"];
+/// The catalog entries for the form, XFA, usage rights, and validation data that no signature uses.
+const REMOVED_CATALOG_KEYS: [&str; 4] = ["AcroForm", "NeedsRendering", "Perms", "DSS"];
 
 /// Returns whether an unsigned file, which the strict reader accepts, still needs `normalize_pdf`.
 pub fn is_normalization_needed(reader: &Reader) -> Result<bool> {
@@ -22,7 +22,9 @@ pub fn is_normalization_needed(reader: &Reader) -> Result<bool> {
     let is_hybrid =
         reader.revisions().iter().any(|revision| revision.xref_kind == XrefKind::Hybrid);
     Ok(is_hybrid
+        || is_near_reader_limits(reader)
         || view.get_catalog()?.has(b"Perms")
+        || view.get_catalog()?.has(b"DSS")
         || has_active_form(view)?
         || has_annotation_to_flatten(view)?
         || actions::has_active_action(view)?)
@@ -41,10 +43,16 @@ pub fn normalize_pdf(bytes: &[u8]) -> Result<Vec<u8>> {
     flatten::flatten_annotations(&mut document)?;
     actions::remove_active_actions(&mut document)?;
     let catalog = document.catalog_mut()?;
-    for key in INTERACTIVE_CATALOG_KEYS {
+    for key in REMOVED_CATALOG_KEYS {
         catalog.remove(key.as_bytes());
     }
     repair::save_document(document)
+}
+
+/// Signing adds sections and object numbers, and the result must still be readable.
+fn is_near_reader_limits(reader: &Reader) -> bool {
+    reader.revisions().len() > MAX_XREF_SECTION_COUNT / 2
+        || reader.next_object_number() as usize > MAX_OBJECT_COUNT / 2
 }
 
 /// `/NeedAppearances` counts even without fields: viewers would redraw the signers' text fields.

@@ -40,6 +40,8 @@ pub fn load_document(bytes: &[u8]) -> Result<Document> {
             return Err(Error::malformed(format!("content of page {page_number} is missing")));
         }
     }
+    // lopdf derives this from `/Size`, which may leave no number for a new object.
+    document.max_id = document.objects.keys().next_back().map_or(0, |&(number, _)| number);
     // Otherwise a new object could take the number of a missing one.
     remove_dangling_references(&mut document);
     Ok(document)

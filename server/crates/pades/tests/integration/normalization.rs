@@ -1,6 +1,6 @@
-use absah_pades::Error;
 use absah_pades::normalize::{is_normalization_needed, normalize_pdf};
 use absah_pades::reader::Reader;
+use absah_pades::{Error, inspect_upload};
 
 use crate::support::pdf::{PagePdf, build_annotated_pdf};
 use crate::support::signing::{send_file, sign_as};
@@ -127,6 +127,26 @@ fn recovers_object_whose_offset_is_wrong() {
         replace_text(&file, &format!("{offset:010}"), &format!("{:010}", offset + 20));
 
     assert!(normalize_to_text(&damaged_file).contains(PAGE_CONTENT));
+}
+
+#[test]
+fn upload_with_unusable_structure_can_be_signed() {
+    let annotated_file = build_annotated_pdf("/Subtype/Square", &[]);
+    let uploads = [
+        replace_text(&PagePdf::default().build(), "/Size 5", "/Size 4294967295"),
+        replace_text(&annotated_file, "/Size 6", "/Size 4294967295"),
+        PagePdf { catalog_entries: "/DSS 7", ..PagePdf::default() }.build(),
+        PagePdf { catalog_entries: "/AcroForm 7", ..PagePdf::default() }.build(),
+        PagePdf { page_entries: "/Annots 7", ..PagePdf::default() }.build(),
+    ];
+    for upload in uploads {
+        let base = inspect_upload(&upload).unwrap().normalized_bytes.unwrap_or(upload);
+        let mut file = send_file(base, &["a"]);
+
+        let revision = sign_as(&mut file, "a", "Budi");
+
+        assert!(revision.bytes.ends_with(b"%%EOF\n"));
+    }
 }
 
 #[test]
