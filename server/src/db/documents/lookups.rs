@@ -129,6 +129,19 @@ pub async fn list_ids_by_party(
     Ok(ids)
 }
 
+/// Lists the documents that the user is the sender of, in any account.
+pub async fn list_ids_by_sender(
+    connection: &mut Connection,
+    user_id: Uuid,
+) -> QueryResult<Vec<Uuid>> {
+    documents::table
+        .filter(documents::sender_id.eq(user_id))
+        .select(documents::id)
+        .order(documents::id)
+        .load(connection)
+        .await
+}
+
 /// Lists the documents whose deadline or next automatic reminder has come.
 pub async fn list_due_ids(
     connection: &mut Connection,

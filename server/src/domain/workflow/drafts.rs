@@ -166,11 +166,15 @@ impl Transition {
     /// and the commit deletes the document.
     pub fn delete_draft(&mut self, actor: &Actor) -> Result<(), DocumentRefusal> {
         self.authorize(actor, Action::Delete)?;
+        self.remove_draft();
+        Ok(())
+    }
+
+    pub(super) fn remove_draft(&mut self) {
         let run_id = self.get_run().id;
         self.remove_fields(|_| true);
         self.workflow.recipients.retain(|step| step.run_id != run_id);
         self.workflow.runs.pop();
-        Ok(())
     }
 
     /// Copies the sequence, recipients and fields of `source_run` into the newest run.

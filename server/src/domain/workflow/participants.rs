@@ -5,7 +5,7 @@ use std::collections::HashMap;
 use uuid::Uuid;
 
 use super::{Action, Actor, DocumentRefusal, IdentityStatus, NotificationType, Transition, View};
-use crate::db::documents::{AuditAction, RecipientRow, RecipientState, RunState};
+use crate::db::documents::{AuditAction, DocumentRow, RecipientRow, RecipientState, RunState};
 use crate::random::generate_token;
 
 /// The user who has verified a contact, and the account in which they receive a document: the
@@ -127,7 +127,7 @@ impl Transition {
                 blocked_step_id = Some(step.id);
             }
         }
-        if blocked_step_id.is_some() {
+        if blocked_step_id.is_some() && user_id != self.workflow.document.sender_id {
             self.mark_updated();
             self.notify_sender(NotificationType::StepBlocked, blocked_step_id);
         }
@@ -159,18 +159,19 @@ impl Transition {
         }
     }
 
-    /// Ends what `actor`, whose user is being deleted, leaves open as the sender: a draft is
-    /// removed, and a run in progress is cancelled. With `has_successor`, what was sent stays for
-    /// the owner who takes over.
-    pub fn withdraw(&mut self, actor: &Actor, has_successor: bool) -> Result<(), DocumentRefusal> {
-        let Ok(view) = View::resolve(&self.workflow, actor) else { return Ok(()) };
-        if !view.is_sender || (has_successor && view.find_sent_run().is_some()) {
-            return Ok(());
-        }
-        match view.run.state {
-            RunState::Draft => self.delete_draft(actor),
-            RunState::InProgress => self.cancel(actor, None),
-            _ => Ok(()),
+    /// Ends what a sender leaves open when their user is deleted and no owner has taken over: a
+    /// draft is removed, and a run in progress is cancelled.
+    pub fn withdraw(&mut self) {
+        match self.get_run().state {
+            RunState::Draft => self.remove_draft(),
+            RunState::InProgress => {
+                let DocumentRow { sender_id, sender_name, .. } = self.workflow.document.clone();
+                self.end_run(RunState::Cancelled);
+                let record = self.record_event(AuditAction::Cancelled, None);
+                (record.actor_id, record.actor_name) = (Some(sender_id), Some(sender_name));
+                self.notify_parties(NotificationType::Cancelled, Some(sender_id), None, None);
+            }
+            _ => {}
         }
     }
 

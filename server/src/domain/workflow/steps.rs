@@ -111,7 +111,12 @@ impl Transition {
             view.find_turn(Some(RecipientRole::Reviewer)).ok_or(DocumentRefusal::NotYourTurn)?;
         self.record_decision(actor, step_id, RecipientState::Returned, Some(note));
         self.end_run(RunState::Returned);
-        self.notify_parties(NotificationType::Returned, Some(actor), Some(step_id), Some(note));
+        self.notify_parties(
+            NotificationType::Returned,
+            Some(actor.user_id),
+            Some(step_id),
+            Some(note),
+        );
         self.create_next_run();
         Ok(())
     }
@@ -128,7 +133,12 @@ impl Transition {
         let step_id = view.find_turn(None).ok_or(DocumentRefusal::NotYourTurn)?;
         self.record_decision(actor, step_id, RecipientState::Declined, Some(reason));
         self.end_run(RunState::Declined);
-        self.notify_parties(NotificationType::Declined, Some(actor), Some(step_id), Some(reason));
+        self.notify_parties(
+            NotificationType::Declined,
+            Some(actor.user_id),
+            Some(step_id),
+            Some(reason),
+        );
         Ok(())
     }
 
@@ -140,7 +150,7 @@ impl Transition {
         view.check_action(actor, Action::Cancel, self.now)?;
         self.end_run(RunState::Cancelled);
         self.record_event(AuditAction::Cancelled, Some(actor)).note = reason.map(str::to_owned);
-        self.notify_parties(NotificationType::Cancelled, Some(actor), None, reason);
+        self.notify_parties(NotificationType::Cancelled, Some(actor.user_id), None, reason);
         Ok(())
     }
 

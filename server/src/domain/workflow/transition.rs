@@ -217,11 +217,11 @@ impl Transition {
         self.notify(notification_type, self.get_sender_addressee(), step_id, None);
     }
 
-    /// Notifies the sender and every recipient whose turn has come, except `actor`.
+    /// Notifies the sender and every recipient whose turn has come, except the user `actor_id`.
     pub(super) fn notify_parties(
         &mut self,
         notification_type: NotificationType,
-        actor: Option<&Actor>,
+        actor_id: Option<Uuid>,
         step_id: Option<Uuid>,
         note: Option<&str>,
     ) {
@@ -230,8 +230,8 @@ impl Transition {
         let mut addressees = vec![self.get_sender_addressee()];
         addressees.extend(reached_steps.map(get_addressee));
         for addressee in addressees {
-            let is_actor = matches!((&addressee, actor),
-                (Addressee::User { user_id, .. }, Some(actor)) if *user_id == actor.user_id);
+            let is_actor =
+                matches!(addressee, Addressee::User { user_id, .. } if Some(user_id) == actor_id);
             if !is_actor {
                 self.notify(notification_type, addressee, step_id, note);
             }

@@ -14,7 +14,7 @@ use crate::db::Connection;
 use crate::db::accounts::{Member, list_members, list_memberships};
 use crate::db::documents::{
     delete_audit_origins, delete_recent_recipients, find_workflow, list_ids_by_party,
-    list_ids_by_unlinked_contact, list_recent_recipients, lock_key,
+    list_ids_by_sender, list_ids_by_unlinked_contact, list_recent_recipients, lock_key,
 };
 use crate::db::users::get_user;
 use crate::domain::account::AccountRole;
@@ -76,16 +76,15 @@ pub async fn erase_document_data(
     state: &AppState,
     user_id: Uuid,
 ) -> AppResult<()> {
-    for actor in list_actors(connection, state, user_id).await? {
-        let has_successor =
-            find_other_owner(connection, actor.account_id, user_id).await?.is_some();
-        for document_id in list_ids_by_party(connection, user_id, actor.account_id).await? {
-            let transition = try_begin_transition(connection, state, document_id).await?;
-            let Some(mut transition) = transition else { continue };
-            transition.withdraw(&actor, has_successor)?;
+    for (account, _) in list_memberships(connection, user_id).await? {
+        handle_member_removed(connection, state, account.id, user_id).await?;
+    }
+    // What no owner has taken over, including drafts in organisations that the user has left.
+    for document_id in list_ids_by_sender(connection, user_id).await? {
+        if let Some(mut transition) = try_begin_transition(connection, state, document_id).await? {
+            transition.withdraw();
             commit_transition(connection, state, transition, RequestOrigin::default()).await?;
         }
-        handle_member_removed(connection, state, actor.account_id, user_id).await?;
     }
     delete_recent_recipients(connection, user_id).await?;
     Ok(delete_audit_origins(connection, user_id).await?)

@@ -1,3 +1,4 @@
+use absah_dev::users::TEST_PIN;
 use serde_json::json;
 
 use super::{Parties, create_parties};
@@ -176,4 +177,27 @@ async fn refuses_to_move_a_document_to_the_account_of_others() {
     let response = parties.wayan.post_action(&document, "move", json!({"accountId": id})).await;
 
     response.expect_refusal(403, "account_access_denied");
+}
+
+#[tokio::test]
+async fn deleting_a_user_deletes_their_draft_in_an_organisation_that_they_left() {
+    let organisation = create_organisation().await;
+    let Parties { app, budi, .. } = &organisation.parties;
+    organisation.member.create_draft().await;
+    organisation.remove_member().await;
+
+    budi.post("/me/delete", json!({"pin": TEST_PIN})).await.expect_ok();
+
+    assert_eq!((app.count_rows("documents").await, app.count_rows("files").await), (0, 0));
+}
+
+#[tokio::test]
+async fn deleting_a_member_leaves_what_they_sent_in_progress_with_an_owner() {
+    let Organisation { parties, owner, member, .. } = create_organisation().await;
+    let document = member.send_document("serial", &[as_signer(&parties.wayan)]).await;
+
+    parties.budi.post("/me/delete", json!({"pin": TEST_PIN})).await.expect_ok();
+
+    let view = owner.get_document(&document).await;
+    assert_eq!((&view["state"], &view["isSender"]), (&json!("in_progress"), &json!(true)));
 }

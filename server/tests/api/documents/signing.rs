@@ -147,6 +147,22 @@ async fn a_wrong_pin_sends_no_otp() {
 }
 
 #[tokio::test]
+async fn only_the_enrolled_biometric_secret_replaces_the_pin() {
+    let Parties { app, siti, budi, .. } = create_parties().await;
+    let document = siti.send_document("serial", &[as_signer(&budi)]).await;
+    let enrollment = budi.put("/me/biometrics", json!({"pin": TEST_PIN})).await.expect_ok();
+    let request_challenge = async |secret: &str| {
+        let body = json!({"documentIds": [document.get_id()], "biometricSecret": secret});
+        budi.post("/signing-challenges", body).await
+    };
+
+    request_challenge("another secret").await.expect_refusal(422, "biometric_secret_invalid");
+    request_challenge(enrollment["biometricSecret"].as_str().unwrap()).await.expect_ok();
+
+    budi.sign_with_otp(&document, &app.read_otp(&budi.email).await).await.expect_ok();
+}
+
+#[tokio::test]
 async fn a_resent_otp_signs_after_the_first_has_expired() {
     let Parties { app, siti, budi, .. } = create_parties().await;
     let document = siti.send_document("serial", &[as_signer(&budi)]).await;
