@@ -27,7 +27,7 @@ pub(crate) use self::lexer::{is_whitespace, parse_hex_string};
 use self::object_stream::ObjectStream;
 pub use self::pages::Page;
 pub use self::revision::Revision;
-pub(crate) use self::scan::{has_encrypt_key, scan_objects_with_key};
+pub(crate) use self::scan::{has_encrypt_key, scan_object_headers, scan_objects_with_key};
 pub(crate) use self::text::{decode_text, parse_date};
 pub use self::view::{View, get_entry};
 use self::xref::Location;
@@ -114,20 +114,10 @@ impl<'a> Reader<'a> {
         self.definitions.last().map_or(size, |highest| size.max(highest.number + 1))
     }
 
-    /// Checks that every entry in use in the latest revision leads to a well-formed object.
+    /// Checks that every entry in use leads to a well-formed object, and that the file holds no
+    /// other object or trailer, which a viewer that repairs files could show instead.
     pub fn check_objects(&self) -> Result<()> {
-        for definitions in self.definitions.chunk_by(|left, right| left.number == right.number) {
-            self.check_definition(&definitions[definitions.len() - 1], self.latest_view())?;
-        }
-        Ok(())
-    }
-
-    /// Parses without caching, so that memory does not grow with the object count.
-    fn check_definition(&self, definition: &Definition, view: View) -> Result<()> {
-        if let Object::Stream(stream) = self.parse_definition(definition)? {
-            view.get_stream_bytes(&stream)?;
-        }
-        Ok(())
+        (0..self.revisions.len()).try_for_each(|revision_index| self.check_update(revision_index))
     }
 
     /// Returns whether a revision after `revision_index` has an entry for object `number`.

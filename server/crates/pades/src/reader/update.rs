@@ -1,4 +1,4 @@
-//! Checks that every viewer reads an incremental update the way that this reader does.
+//! Checks that every viewer reads a revision the way that this reader does.
 
 use std::collections::HashSet;
 
@@ -10,16 +10,16 @@ use super::xref::{Location, XrefKind, convert_to_unsigned};
 use super::{Definition, Reader, Revision};
 use crate::{Error, Result};
 
-/// One update, and the revision that it was appended to.
+/// One update, and the revision that it was appended to. The original file updates an empty one.
 struct Update<'r> {
     reader: &'r Reader<'r>,
     index: usize,
     revision: &'r Revision,
-    previous: &'r Revision,
+    previous: Option<&'r Revision>,
 }
 
 impl Reader<'_> {
-    /// Checks that the update at `revision_index`, which must not be 0, is unambiguous.
+    /// Checks that the update at `revision_index` is unambiguous.
     ///
     /// # Errors
     /// `Malformed` when a viewer that repairs files, or that resolves conflicting entries
@@ -29,7 +29,7 @@ impl Reader<'_> {
             reader: self,
             index: revision_index,
             revision: &self.revisions[revision_index],
-            previous: &self.revisions[revision_index - 1],
+            previous: self.revisions[..revision_index].last(),
         };
         update.check_conflicting_entries()?;
         let definitions = update.list_changed_definitions();
@@ -48,6 +48,16 @@ impl<'r> Update<'r> {
         definition.map_or(Location::Free, |definition| definition.location)
     }
 
+    fn get_previous_location(&self, number: u32) -> Location {
+        self.index.checked_sub(1).map_or(Location::Free, |index| self.get_location(number, index))
+    }
+
+    /// Returns the offset of the second section of a linearized original (ISO 32000-2 §F.3.11).
+    fn find_linearized_section(&self) -> Option<usize> {
+        let offset = self.revision.trailer.get(b"Prev").ok().filter(|_| self.previous.is_none())?;
+        convert_to_unsigned(offset).ok().filter(|&offset| offset != 0)
+    }
+
     /// Omits entries that only restate a location, as a copied `/XRefStm` does.
     fn list_changed_definitions(&self) -> Vec<&'r Definition> {
         self.revision
@@ -55,7 +65,7 @@ impl<'r> Update<'r> {
             .iter()
             .filter_map(|entry| self.reader.find_definition(entry.number, self.index))
             .filter(|definition| {
-                definition.location != self.get_location(definition.number, self.index - 1)
+                definition.location != self.get_previous_location(definition.number)
             })
             .collect()
     }
@@ -64,7 +74,7 @@ impl<'r> Update<'r> {
     fn check_conflicting_entries(&self) -> Result<()> {
         for entry in &self.revision.entries {
             if entry.location != self.get_location(entry.number, self.index)
-                && entry.location != self.get_location(entry.number, self.index - 1)
+                && entry.location != self.get_previous_location(entry.number)
             {
                 return Err(Error::malformed(format!("object {} has two entries", entry.number)));
             }
@@ -75,7 +85,10 @@ impl<'r> Update<'r> {
     /// Some viewers ignore objects whose number is not below `/Size` (ISO 32000-2 §7.5.5).
     fn check_size(&self, definitions: &[&Definition]) -> Result<()> {
         let size: u32 = convert_to_unsigned(self.revision.trailer.get(b"Size")?)?;
-        let previous_size: u32 = convert_to_unsigned(self.previous.trailer.get(b"Size")?)?;
+        let previous_size: u32 = match self.previous {
+            Some(previous) => convert_to_unsigned(previous.trailer.get(b"Size")?)?,
+            None => 0,
+        };
         let is_hidden = |number| match self.get_location(number, self.index) {
             Location::Free => false,
             Location::Uncompressed { offset, .. } => offset != self.revision.xref_offset,
@@ -97,7 +110,7 @@ impl<'r> Update<'r> {
         let replaced_numbers: HashSet<u32> = definitions
             .iter()
             .map(|definition| definition.number)
-            .filter(|&number| self.get_location(number, self.index - 1) != Location::Free)
+            .filter(|&number| self.get_previous_location(number) != Location::Free)
             .collect();
         if replaced_numbers.is_empty() {
             return Ok(());
@@ -152,13 +165,16 @@ impl<'r> Update<'r> {
     /// A repairing viewer takes the last object with each number, listed or not, and any trailer.
     fn check_unlisted_syntax(&self) -> Result<()> {
         let bytes = &self.reader.bytes[..self.revision.end];
+        let start = self.previous.map_or(0, |previous| previous.end);
         if let Some(header) =
-            scan_object_headers(bytes, self.previous.end).find(|header| !self.is_listed(header))
+            scan_object_headers(bytes, start).find(|header| !self.is_listed(header))
         {
             return Err(Error::malformed(format!("object {} is not listed", header.number)));
         }
-        let expected_count = usize::from(self.revision.xref_kind != XrefKind::Stream);
-        if count_trailers(&bytes[self.previous.end..]) > expected_count {
+        let section_count = 1 + usize::from(self.find_linearized_section().is_some());
+        let expected_count =
+            if self.revision.xref_kind == XrefKind::Stream { 0 } else { section_count };
+        if count_trailers(&bytes[start..]) > expected_count {
             return Err(Error::malformed("update has a trailer that is not in the chain"));
         }
         Ok(())
@@ -177,10 +193,14 @@ impl<'r> Update<'r> {
     }
 
     fn is_section_offset(&self, offset: usize) -> bool {
-        [Some(self.revision.xref_offset), self.revision.hybrid_stream_offset]
-            .into_iter()
-            .flatten()
-            .any(|section_offset| self.is_same_position(section_offset, offset))
+        [
+            Some(self.revision.xref_offset),
+            self.revision.hybrid_stream_offset,
+            self.find_linearized_section(),
+        ]
+        .into_iter()
+        .flatten()
+        .any(|section_offset| self.is_same_position(section_offset, offset))
     }
 
     /// Writers may give the offset of the white space before an object.

@@ -52,6 +52,40 @@ fn reports_the_displayed_page_size() {
 }
 
 #[test]
+fn removes_an_object_that_only_a_repairing_viewer_would_show() {
+    let unlisted = "4 0 obj\n<< /Length 12 >>\nstream\n(Pay Rp 900)\nendstream\nendobj\n";
+    let file = create_page_revision().with_unlisted_bytes(unlisted).create_file();
+
+    let normalized = inspect_upload(&file).unwrap().normalized_bytes.unwrap();
+
+    let text = String::from_utf8_lossy(&normalized);
+    assert_eq!((text.contains("Pay Rp 100"), text.contains("Pay Rp 900")), (true, false));
+}
+
+#[test]
+fn compresses_an_attached_pdf_whose_objects_a_repairing_viewer_would_show() {
+    let attachment = create_blank_pages(20);
+    let file = create_page_revision()
+        .with_object(3, format_page("/AF [<< /Type /Filespec /EF << /F 6 0 R >> >>]"))
+        .with_stream(6, "/Type /EmbeddedFile", &attachment)
+        .create_file();
+
+    let normalized = inspect_upload(&file).unwrap().normalized_bytes.unwrap();
+
+    let document = Document::load_mem(&normalized).unwrap();
+    let mut streams = document.objects.values().filter_map(|object| object.as_stream().ok());
+    let stream = streams.find(|stream| stream.dict.has_type(b"EmbeddedFile")).unwrap();
+    assert_eq!(stream.decompressed_content().unwrap(), attachment);
+}
+
+#[test]
+fn refuses_an_unlisted_object_that_normalization_cannot_remove() {
+    let file = create_page_revision().with_object(5, "<< /Type /Font /Name (3 0 obj) >>");
+
+    assert_eq!(inspect_upload(&file.create_file()).unwrap_err(), Refusal::Damaged);
+}
+
+#[test]
 fn normalizes_an_unsigned_file_that_the_strict_reader_refuses() {
     let file = create_page_revision().create_file();
     let without_startxref = &file[..find_last(&file, "startxref")];
