@@ -87,8 +87,8 @@ pub async fn take_sent_invitation(
         .optional()
 }
 
-/// Deletes the account's invitations that a departing member sent or received, so that none of
-/// them can be a way back in.
+/// Deletes the account's invitations that `user_id` sent or that `contacts` received, so that
+/// none of them can restore access that the member has lost.
 pub async fn delete_invitations_of_member(
     connection: &mut Connection,
     account_id: Uuid,

@@ -178,3 +178,15 @@ async fn keeps_one_of_two_owners_who_leave_together() {
 
     assert_eq!([first.status.min(second.status), first.status.max(second.status)], [204, 409]);
 }
+
+#[tokio::test]
+async fn closes_the_invitations_of_an_owner_who_becomes_a_member() {
+    let fixture = Fixture::create().await;
+    let Fixture { owner, member, account_id, .. } = &fixture;
+    owner.patch(&fixture.get_member_path(member), json!({"role": "owner"})).await.expect_ok();
+    invite_member(member, account_id, "dewi@example.com").await;
+
+    let response = owner.patch(&fixture.get_member_path(member), json!({"role": "member"})).await;
+
+    assert_eq!(response.expect_ok()["invitations"], json!([]));
+}

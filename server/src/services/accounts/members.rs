@@ -111,6 +111,14 @@ pub async fn change_role(
             organisation.get_role(user_id)?;
             if role == AccountRole::Member {
                 organisation.require_owner_other_than(user_id)?;
+                // An open invitation of a former owner could make an associate an owner.
+                membership_invitations::delete_invitations_of_member(
+                    connection,
+                    account_id,
+                    user_id,
+                    &[],
+                )
+                .await?;
             }
             accounts::update_role(connection, account_id, user_id, role).await?;
             organisation.publish_change(connection).await
