@@ -30,10 +30,6 @@ pub async fn insert_account(connection: &mut Connection, account: &Account) -> Q
     diesel::insert_into(accounts::table).values(account).execute(connection).await.map(drop)
 }
 
-pub async fn get_account(connection: &mut Connection, id: Uuid) -> QueryResult<Account> {
-    accounts::table.find(id).first(connection).await
-}
-
 /// Returns the account, and serializes changes to its members until the transaction ends.
 pub async fn lock_account(connection: &mut Connection, id: Uuid) -> QueryResult<Option<Account>> {
     accounts::table.find(id).for_no_key_update().first(connection).await.optional()

@@ -8,20 +8,22 @@ use diesel_async::RunQueryDsl;
 use super::Connection;
 use super::schema::rate_limits::dsl::{key, rate_limits, request_count, resets_at};
 
-/// Counts one request under `counter_key`. Returns the count in the window, and the window's end.
+/// Adds `increment` under `counter_key`. Returns the count in the window, and the window's end.
 pub async fn increment_counter(
     connection: &mut Connection,
     counter_key: &str,
+    increment: i32,
     window: TimeDelta,
     now: DateTime<Utc>,
 ) -> QueryResult<(i32, DateTime<Utc>)> {
     let is_window_open = resets_at.gt(now);
     diesel::insert_into(rate_limits)
-        .values((key.eq(counter_key), request_count.eq(1), resets_at.eq(now + window)))
+        .values((key.eq(counter_key), request_count.eq(increment), resets_at.eq(now + window)))
         .on_conflict(key)
         .do_update()
         .set((
-            request_count.eq(case_when(is_window_open, request_count + 1).otherwise(1)),
+            request_count
+                .eq(case_when(is_window_open, request_count + increment).otherwise(increment)),
             resets_at.eq(case_when(is_window_open, resets_at).otherwise(now + window)),
         ))
         .returning((request_count, resets_at))

@@ -1,4 +1,4 @@
-//! Adds and removes a user's verified contacts.
+//! What follows when a contact is verified: at registration, in the profile or in a recovery.
 
 use uuid::Uuid;
 

@@ -39,9 +39,7 @@ pub async fn request_contact_otp(
     if existing_contacts.contains(&contact) {
         return Err(ContactRefusal::ContactAlreadyAdded).for_field("contact");
     }
-    if existing_contacts.len() >= MAX_CONTACT_COUNT {
-        return Err(ContactRefusal::TooManyContacts { max_contact_count: MAX_CONTACT_COUNT }.into());
-    }
+    check_contact_count(&existing_contacts)?;
     let request = OtpRequest {
         purpose: OtpPurpose::AddContact,
         subject: &build_otp_subject(caller, &contact),
@@ -65,6 +63,9 @@ pub async fn verify_contact(
     let connection = &mut *state.database.get().await?;
     connection
         .transaction(async |connection| {
+            // Several codes can be open at once, so the count is checked again, under the lock.
+            users::lock_user(connection, caller.user.id).await?;
+            check_contact_count(&contacts::list_contacts(connection, caller.user.id).await?)?;
             announce_change(connection, state, caller, "notice-contact-added", &contact).await?;
             attach_contact(connection, state, caller.user.id, &contact).await
         })
@@ -109,6 +110,14 @@ pub async fn remove_contact(
             Ok(contacts::delete_contact(connection, user_id, &contact).await?)
         })
         .await
+}
+
+fn check_contact_count(existing_contacts: &[String]) -> Result<(), ContactRefusal> {
+    if existing_contacts.len() < MAX_CONTACT_COUNT {
+        Ok(())
+    } else {
+        Err(ContactRefusal::TooManyContacts { max_contact_count: MAX_CONTACT_COUNT })
+    }
 }
 
 fn build_otp_subject(caller: &Caller, contact: &str) -> String {

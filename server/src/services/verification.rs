@@ -10,7 +10,7 @@ use bytes::Bytes;
 use super::AppState;
 use super::auth::Client;
 use super::certificates::{find_revocation_statuses, list_issuer_certificates, load_trust_store};
-use super::rate_limit::{HourlyLimit, enforce_hourly_limit};
+use super::rate_limit::{HourlyLimit, enforce_address_limit};
 use crate::error::AppResult;
 
 /// Generous, because mobile carriers put many people behind one address.
@@ -42,9 +42,8 @@ fn read_certificate_file(path: &Path) -> anyhow::Result<Vec<Certificate>> {
 
 /// Counts a request by `client`. Call it before reading the file, so that a refusal is cheap.
 pub async fn enforce_verification_limit(state: &AppState, client: &Client) -> AppResult<()> {
-    let Some(address) = client.ip_address else { return Ok(()) };
     let mut connection = state.database.get().await?;
-    enforce_hourly_limit(&mut connection, state, &VERIFICATIONS_PER_ADDRESS, &address.to_string())
+    enforce_address_limit(&mut connection, state, &VERIFICATIONS_PER_ADDRESS, client.ip_address)
         .await
 }
 

@@ -154,3 +154,16 @@ async fn turns_biometrics_off_at_a_lockout() {
 
     assert_eq!(budi.get("/me").await.expect_ok()["biometricEnabled"], false);
 }
+
+#[tokio::test]
+async fn limits_pin_changes_to_5_an_hour() {
+    let app = TestApp::start().await;
+    let budi = app.create_user("Budi").await;
+    for _ in 0..5 {
+        change_pin(&budi, TEST_PIN).await.expect_ok();
+    }
+
+    let response = change_pin(&budi, NEW_PIN).await;
+
+    response.expect_refusal(429, "too_many_requests");
+}

@@ -29,6 +29,22 @@ async fn signs_in_with_an_added_contact() {
 }
 
 #[tokio::test]
+async fn refuses_an_eleventh_contact_whose_code_was_sent_earlier() {
+    let app = TestApp::start().await;
+    let budi = app.create_user("Budi").await;
+    budi.post("/me/contacts", json!({"contact": WORK_EMAIL, "pin": TEST_PIN})).await.expect_ok();
+    let code = app.read_otp(WORK_EMAIL).await;
+    for number in 2..=10 {
+        add_contact(&app, &budi, &format!("budi{number}@example.com")).await.expect_ok();
+    }
+
+    let response =
+        budi.post("/me/contacts/verify", json!({"contact": WORK_EMAIL, "code": code})).await;
+
+    response.expect_refusal(409, "too_many_contacts");
+}
+
+#[tokio::test]
 async fn reveals_that_a_contact_is_taken_only_after_its_code() {
     let app = TestApp::start().await;
     let budi = app.create_user("Budi").await;

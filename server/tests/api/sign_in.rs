@@ -1,6 +1,7 @@
 use absah_dev::users::TEST_PIN;
 use chrono::TimeDelta;
 use futures_util::future::join_all;
+use reqwest::Method;
 use serde_json::json;
 
 use crate::support::{TestApp, TestResponse};
@@ -90,6 +91,25 @@ async fn caps_codes_per_contact_per_hour() {
     }
 
     request_code(&app, EMAIL).await.expect_refusal(429, "too_many_requests");
+}
+
+#[tokio::test]
+async fn counts_the_addresses_of_one_ipv6_network_together() {
+    let app = TestApp::start_with(|config, _| {
+        config.trusted_proxies = vec!["127.0.0.1/32".parse().unwrap()];
+    })
+    .await;
+    let request_code = |address: &str, contact: &str| {
+        let request = app.anonymous().build_request(Method::POST, "/auth/otp/request");
+        let request = request.header("x-forwarded-for", address).json(&json!({"contact": contact}));
+        TestResponse::receive(request)
+    };
+    request_code("2001:db8::1", "siti@example.com").await.expect_ok();
+    app.execute_sql("UPDATE rate_limits SET request_count = 200").await.unwrap();
+
+    let response = request_code("2001:db8::2", "dewi@example.com").await;
+
+    response.expect_refusal(429, "too_many_requests");
 }
 
 #[tokio::test]

@@ -12,8 +12,8 @@ mod signing_challenge;
 pub use caller::{Caller, Client, resolve_caller};
 pub use otp::{OtpDelivery, OtpRequest, check_otp, consume_otp, send_otp};
 pub use pin::{
-    change_pin, check_pin, disable_biometrics, enroll_biometrics, hash_new_pin, replace_pin,
-    set_first_pin, unlock_session,
+    change_pin, check_pin, disable_biometrics, enroll_biometrics, hash_new_pin, set_first_pin,
+    unlock_session,
 };
 pub use refusal::AuthRefusal;
 pub use registration::{

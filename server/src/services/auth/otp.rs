@@ -18,7 +18,7 @@ use crate::messaging::Notice;
 use crate::random::generate_otp;
 use crate::services::AppState;
 use crate::services::notices::{is_contact_reachable, notify_contact};
-use crate::services::rate_limit::{HourlyLimit, enforce_hourly_limit};
+use crate::services::rate_limit::{HourlyLimit, enforce_address_limit, enforce_hourly_limit};
 
 const OTPS_PER_CONTACT: HourlyLimit = HourlyLimit { name: "otp", max_request_count: 10 };
 /// Indonesian mobile networks put many people behind one address.
@@ -93,9 +93,7 @@ async fn enforce_otp_limits(
     if purpose == OtpPurpose::Signing {
         return enforce_hourly_limit(connection, state, &SIGNING_OTPS_PER_CONTACT, contact).await;
     }
-    if let Some(ip_address) = client.ip_address {
-        enforce_hourly_limit(connection, state, &OTPS_PER_ADDRESS, &ip_address.to_string()).await?;
-    }
+    enforce_address_limit(connection, state, &OTPS_PER_ADDRESS, client.ip_address).await?;
     enforce_hourly_limit(connection, state, &OTPS_PER_CONTACT, contact).await
 }
 

@@ -13,9 +13,12 @@ use crate::messaging::Notice;
 use crate::random::generate_token;
 use crate::services::AppState;
 use crate::services::notices::notify_all_contacts;
+use crate::services::rate_limit::{HourlyLimit, enforce_hourly_limit};
 
 const PIN_KEY_PURPOSE: &str = "pin";
 const BIOMETRIC_KEY_PURPOSE: &str = "biometric secret";
+/// Each change sends a message to every contact.
+const PIN_CHANGES_PER_USER: HourlyLimit = HourlyLimit { name: "pin change", max_request_count: 5 };
 
 /// Six digits are quickly enumerated, so the hash also depends on a key that the database lacks.
 fn create_hasher(secret: &[u8]) -> Argon2<'_> {
@@ -128,6 +131,8 @@ pub async fn set_first_pin(state: &AppState, caller: &Caller, pin: &str) -> AppR
         .await
 }
 
+/// Replaces the PIN, turns biometrics off, makes the user's other sessions ask for the new PIN,
+/// and tells every contact.
 pub async fn change_pin(
     state: &AppState,
     caller: &Caller,
@@ -136,25 +141,18 @@ pub async fn change_pin(
 ) -> AppResult<()> {
     let pin_hash = hash_new_pin(state, new_pin).await.for_field("newPin")?;
     check_pin(state, caller, current_pin).await.for_field("currentPin")?;
+    let user_id = caller.user.id;
     let connection = &mut *state.database.get().await?;
     connection
-        .transaction(async |connection| replace_pin(connection, state, caller, &pin_hash).await)
-        .await
-}
-
-/// Stores a hash from [`hash_new_pin`], turns biometrics off, makes the user's other sessions ask
-/// for the new PIN, and tells every contact. Call it inside a transaction.
-pub async fn replace_pin(
-    connection: &mut Connection,
-    state: &AppState,
-    caller: &Caller,
-    pin_hash: &str,
-) -> AppResult<()> {
-    let user_id = caller.user.id;
-    users::update_pin_hash(connection, user_id, pin_hash).await?;
-    sessions::clear_biometric_secrets(connection, user_id).await?;
-    sessions::lock_other_sessions(connection, user_id, caller.session.id).await?;
-    notify_all_contacts(connection, state, user_id, &Notice::new(Text::new("notice-pin-changed")))
+        .transaction(async |connection| {
+            enforce_hourly_limit(connection, state, &PIN_CHANGES_PER_USER, &user_id.to_string())
+                .await?;
+            users::update_pin_hash(connection, user_id, &pin_hash).await?;
+            sessions::clear_biometric_secrets(connection, user_id).await?;
+            sessions::lock_other_sessions(connection, user_id, caller.session.id).await?;
+            let notice = Notice::new(Text::new("notice-pin-changed"));
+            notify_all_contacts(connection, state, user_id, &notice).await
+        })
         .await
 }
 

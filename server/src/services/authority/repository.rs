@@ -9,7 +9,7 @@ use crate::db::{Connection, issued_certificates, issuers};
 use crate::error::{AppResult, CommonRefusal};
 use crate::services::AppState;
 use crate::services::auth::Client;
-use crate::services::rate_limit::{HourlyLimit, enforce_hourly_limit};
+use crate::services::rate_limit::{HourlyLimit, enforce_address_limit};
 
 // Each answer costs an RSA signature, on the threads that also sign documents.
 const OCSP_REQUESTS_PER_ADDRESS: HourlyLimit =
@@ -48,7 +48,8 @@ pub async fn answer_ocsp_request(
     };
     let now = state.now();
     let mut connection = state.database.get().await?;
-    limit_address(&mut connection, state, &OCSP_REQUESTS_PER_ADDRESS, client).await?;
+    enforce_address_limit(&mut connection, state, &OCSP_REQUESTS_PER_ADDRESS, client.ip_address)
+        .await?;
     let hierarchy = state.authority.load_hierarchy(&mut connection).await?;
     let Some(issuer) =
         hierarchy.issuers.iter().find(|issuer| is_responsible(issuer, &certificate_ids, now))
@@ -71,7 +72,13 @@ pub async fn answer_timestamp_request(
     request: Vec<u8>,
 ) -> AppResult<Vec<u8>> {
     let mut connection = state.database.get().await?;
-    limit_address(&mut connection, state, &TIMESTAMP_REQUESTS_PER_ADDRESS, client).await?;
+    enforce_address_limit(
+        &mut connection,
+        state,
+        &TIMESTAMP_REQUESTS_PER_ADDRESS,
+        client.ip_address,
+    )
+    .await?;
     let hierarchy = state.authority.load_hierarchy(&mut connection).await?;
     drop(connection);
     // The clock is read after the wait for a thread, which could exceed the token's accuracy.
@@ -106,16 +113,4 @@ async fn find_statuses(
         row.map_or(RevocationStatus::Unknown, |row| row.get_status())
     });
     Ok(certificate_ids.into_iter().zip(statuses).collect())
-}
-
-async fn limit_address(
-    connection: &mut Connection,
-    state: &AppState,
-    limit: &HourlyLimit,
-    client: Client,
-) -> AppResult<()> {
-    match client.ip_address {
-        Some(address) => enforce_hourly_limit(connection, state, limit, &address.to_string()).await,
-        None => Ok(()),
-    }
 }
