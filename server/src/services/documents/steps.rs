@@ -12,13 +12,15 @@ use crate::db::documents::lock_key;
 use crate::db::users::get_user;
 use crate::domain::input::{InputRefusal, normalize_paragraphs};
 use crate::domain::workflow::{Actor, Transition};
-use crate::error::{AppResult, FieldContext};
+use crate::error::{AppError, AppResult, FieldContext};
 use crate::services::AppState;
 use crate::services::auth::AuthRefusal;
-use crate::services::rate_limit::{HourlyLimit, enforce_hourly_limit};
+use crate::services::rate_limit::{HourlyLimit, enforce_hourly_limit, enforce_hourly_total};
 
 /// The longest note or reason, in characters.
 pub const MAX_NOTE_LENGTH: usize = 1000;
+/// Each recipient gets mail or SMS with the sender's text, at a contact of the sender's choice.
+const RECIPIENTS_PER_USER: HourlyLimit = HourlyLimit { name: "recipient", max_request_count: 1000 };
 /// Each correction sends a message to a contact of the sender's choice.
 const CORRECTIONS_PER_USER: HourlyLimit =
     HourlyLimit { name: "contact correction", max_request_count: 60 };
@@ -40,7 +42,12 @@ pub async fn send_document(
             let steps = transition.workflow.list_steps(transition.get_run().id);
             let contacts: Vec<&str> = steps.map(|step| step.contact.as_str()).collect();
             let holders = find_contact_holders(connection, &contacts, account_id).await?;
+            let recipient_count = i32::try_from(contacts.len()).map_err(AppError::internal)?;
             transition.send(&requester.actor, &holders)?;
+            if transition.has_changes() {
+                let (limit, subject) = (&RECIPIENTS_PER_USER, user_id.to_string());
+                enforce_hourly_total(connection, state, limit, &subject, recipient_count).await?;
+            }
             commit_and_load_detail(connection, state, requester, transition).await
         })
         .await

@@ -216,3 +216,16 @@ async fn limits_corrections_to_60_an_hour() {
 
     response.expect_refusal(429, "too_many_requests");
 }
+
+#[tokio::test]
+async fn limits_a_sender_to_1000_recipients_an_hour() {
+    let Parties { app, siti, .. } = create_parties().await;
+    siti.send_document("serial", &invite_signer()).await;
+    app.execute_sql("UPDATE rate_limits SET request_count = 999").await.unwrap();
+    let recipients = ["a", "b"].map(|name| (format!("{name}@example.com"), "signer"));
+    let draft = siti.prepare_draft(&siti.create_draft().await, "parallel", &recipients).await;
+
+    let response = siti.post_action(&draft, "send", json!({})).await;
+
+    response.expect_refusal(429, "too_many_requests");
+}
