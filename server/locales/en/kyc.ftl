@@ -63,7 +63,7 @@ kyc-reason-no_enrolled_face = Our team is checking your selfie and ID card.
     .staff = There is no earlier face to compare with. Compare the selfie and the details with the card.
 kyc-reason-no_second_contact = Your face matched. Because your account has no second contact, our team confirms the reset.
     .staff = The face matched, but the account has no second contact to send a code to.
-kyc-reason-pin_was_reset = Your PIN was reset, so we need new photos. This did not use an attempt.
+kyc-reason-pin_was_reset = Your PIN was reset, so we need new photos.
 kyc-reason-rejected_by_staff = Our team could not confirm your identity: { $reason }
 
 kyc-reason-review_requested = Our team is looking at your photos.

@@ -59,7 +59,7 @@ kyc-reason-no_enrolled_face = Tim kami sedang memeriksa swafoto dan KTP Anda.
     .staff = Tidak ada wajah terdahulu sebagai pembanding. Cocokkan swafoto dan data dengan KTP.
 kyc-reason-no_second_contact = Wajah Anda cocok. Karena akun Anda tidak punya kontak kedua, tim kami yang akan mengonfirmasi.
     .staff = Wajah cocok, tetapi akun tidak punya kontak kedua untuk menerima kode.
-kyc-reason-pin_was_reset = PIN Anda diatur ulang, jadi kami perlu foto baru. Kesempatan Anda tidak berkurang.
+kyc-reason-pin_was_reset = PIN Anda diatur ulang, jadi kami perlu foto baru.
 kyc-reason-rejected_by_staff = Tim kami belum dapat memastikan identitas Anda: { $reason }
 
 kyc-reason-review_requested = Tim kami sedang memeriksa foto Anda.

@@ -38,6 +38,12 @@ pub struct Check {
 }
 
 impl Check {
+    /// A failed check is free unless the checker had scored it. Otherwise withdrawing an uncertain
+    /// result would allow any number of tries at the face match.
+    pub fn uses_attempt(&self) -> bool {
+        self.status != CheckStatus::Failed || self.scores.is_some()
+    }
+
     /// Returns whether `user_id` is a party to this check, and so must not review it.
     pub fn involves_user(&self, user_id: Uuid) -> bool {
         self.user_id == user_id || self.existing_user_id == Some(user_id)

@@ -59,7 +59,7 @@ define_text_enum! {
         StaffReview,
         Verified,
         Rejected,
-        /// It ended without a judgment on the person, and uses no attempt.
+        /// It ended without a decision on the person.
         Failed,
     }
 }

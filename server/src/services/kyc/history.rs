@@ -5,7 +5,7 @@ use chrono::{DateTime, Utc};
 use crate::db::Connection;
 use crate::db::kyc::checks::{Check, list_checks};
 use crate::db::sessions::Session;
-use crate::domain::kyc::{Attempts, CheckStatus, KycPurpose, KycRefusal};
+use crate::domain::kyc::{Attempts, KycPurpose, KycRefusal};
 use crate::error::AppResult;
 use crate::services::auth::Caller;
 
@@ -42,10 +42,8 @@ impl<'a> CheckHistory<'a> {
 
     /// Counts across sessions, but per purpose: a stranger's resets must not block a renewal.
     pub fn count_attempts(&self, purpose: KycPurpose, now: DateTime<Utc>) -> Attempts {
-        let attempts = self
-            .checks
-            .iter()
-            .filter(|check| check.purpose == purpose && check.status != CheckStatus::Failed);
+        let attempts =
+            self.checks.iter().filter(|check| check.purpose == purpose && check.uses_attempt());
         Attempts::count(attempts.map(|check| check.created_at), now)
     }
 

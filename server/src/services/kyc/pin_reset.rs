@@ -173,6 +173,10 @@ pub async fn complete_pin_reset(state: &AppState, caller: &Caller, pin: &str) ->
             withdraw_checks(connection, state, user.id, &purposes, ServerReason::PinWasReset)
                 .await?;
 
+            // Nor must that contact alone hand over the staff role.
+            if user.kyc_status != KycStatus::Verified {
+                users::update_staff_role(connection, user.id, false).await?;
+            }
             users::update_pin_hash(connection, user.id, &pin_hash).await?;
             sessions::clear_biometric_secrets(connection, user.id).await?;
             sessions::delete_other_sessions(connection, user.id, session_id).await?;

@@ -20,9 +20,12 @@ use crate::domain::kyc::{
 use crate::error::{AppError, AppResult, FieldContext};
 use crate::services::AppState;
 use crate::services::auth::Caller;
+use crate::services::rate_limit::{HourlyLimit, enforce_hourly_limit};
 
 const CARD_FIELD: &str = "card";
 const PIXELS_PER_MEGAPIXEL: u64 = 1_000_000;
+/// Bounds the captures that use no attempt, such as those with a damaged image.
+const CAPTURES_PER_USER: HourlyLimit = HourlyLimit { name: "kyc capture", max_request_count: 10 };
 
 pub struct Capture {
     pub challenge_id: Uuid,
@@ -129,6 +132,8 @@ async fn record_check(
     challenge: &Challenge,
     images: &[CheckImage],
 ) -> AppResult<()> {
+    enforce_hourly_limit(connection, state, &CAPTURES_PER_USER, &caller.user.id.to_string())
+        .await?;
     let now = state.now();
     let check = Check {
         id: challenge.id,

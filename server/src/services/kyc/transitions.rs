@@ -73,7 +73,7 @@ pub(super) async fn reject_check(
     notify_user(connection, state, user.id, &notice).await
 }
 
-/// Ends the check without a judgment on the person, which gives its attempt back.
+/// Ends the check without a decision on the person; see [`Check::uses_attempt`].
 pub(super) async fn fail_check(
     connection: &mut Connection,
     state: &AppState,

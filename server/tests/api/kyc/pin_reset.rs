@@ -90,6 +90,32 @@ async fn reset_by_code_withdraws_an_open_enrollment() {
 }
 
 #[tokio::test]
+async fn withdrawn_enrollment_keeps_its_attempt_used() {
+    let app = TestApp::start().await;
+    let user = create_applicant(&app).await;
+    enroll(&app, &user, FakeOutcome::StaffReview).await;
+    let reset = Reset::start(app, user).await;
+    reset.confirm_code_from(&reset.user.email).await.expect_ok();
+
+    reset.complete().await.expect_ok();
+
+    assert_eq!(reset.client.get("/kyc/status").await.expect_ok()["remainingAttemptCount"], 2);
+}
+
+#[tokio::test]
+async fn reset_by_code_alone_removes_the_staff_role() {
+    let app = TestApp::start().await;
+    let user = create_applicant(&app).await;
+    app.execute_sql("UPDATE users SET is_staff = true").await.unwrap();
+    let reset = Reset::start(app, user).await;
+    reset.confirm_code_from(&reset.user.email).await.expect_ok();
+
+    reset.complete().await.expect_ok();
+
+    reset.client.get("/staff/cases").await.expect_refusal(403, "staff_required");
+}
+
+#[tokio::test]
 async fn code_confirmed_before_verification_is_no_longer_enough() {
     let app = TestApp::start().await;
     let user = create_applicant(&app).await;

@@ -156,6 +156,19 @@ async fn prompt_takes_at_most_three_frames() {
 }
 
 #[tokio::test]
+async fn limits_captures_that_use_no_attempt_to_10_an_hour() {
+    let app = TestApp::start().await;
+    let user = create_applicant(&app).await;
+    enroll(&app, &user, FakeOutcome::ServerFault).await;
+    app.execute_sql("UPDATE rate_limits SET request_count = 10").await.unwrap();
+    let challenge = request_challenge(&user, "enrollment").await.expect_ok();
+
+    let response = TestCapture::create_blank().submit(&user, &challenge).await;
+
+    response.expect_refusal(429, "too_many_requests");
+}
+
+#[tokio::test]
 async fn accepts_png() {
     let card = encode_blank_image(ImageFormat::Png, 8, 8);
 
