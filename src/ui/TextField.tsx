@@ -16,7 +16,7 @@ const textFieldStyles = tv({
       'min-h-14 flex-row items-center gap-2.5 rounded-2xl border border-border bg-surface pl-4',
     // A line height would move the text of an iOS input off its center.
     input:
-      'min-w-0 flex-1 py-3.5 font-normal text-[16px] text-foreground placeholder:text-foreground-muted web:outline-none',
+      'min-w-0 flex-1 py-3.5 font-normal text-[16px] text-foreground web:outline-none web:placeholder-shown:text-foreground-muted',
   },
   variants: {
     isFocused: { true: { frame: 'border-accent' } },
