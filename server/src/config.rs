@@ -1,6 +1,7 @@
 //! Settings, from environment variables or the matching command-line flags.
 
 use std::net::IpAddr;
+use std::num::NonZeroUsize;
 use std::path::PathBuf;
 
 use absah_kyc::Thresholds;
@@ -56,6 +57,9 @@ pub struct Config {
     /// TCP port to listen on
     #[arg(long, env, default_value_t = 8080)]
     pub port: u16,
+    /// Number of threads that serve HTTP [default: one per core]
+    #[arg(long, env)]
+    pub http_worker_count: Option<NonZeroUsize>,
     /// Directory that holds the encrypted files
     #[arg(long, env, required_unless_present = "s3_bucket")]
     pub data_directory: Option<PathBuf>,

@@ -2,6 +2,7 @@
 
 use std::net::TcpListener;
 use std::sync::Arc;
+use std::thread::available_parallelism;
 
 use actix_web::HttpServer;
 use anyhow::Context;
@@ -50,8 +51,10 @@ pub async fn run_server(
     let live_listener = tokio::spawn(run_live_listener(state.clone()));
 
     let shutdown = state.shutdown.clone();
+    let worker_count = state.config.http_worker_count.map_or_else(available_parallelism, Ok)?;
     let server =
         HttpServer::new(move || create_app(State::from(state.clone()), extra_routes.clone()))
+            .workers(worker_count.get())
             .shutdown_signal(shutdown.cancelled_owned())
             .shutdown_timeout(SHUTDOWN_TIMEOUT_SECONDS)
             .tcp_nodelay(true)

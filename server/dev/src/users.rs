@@ -56,7 +56,7 @@ impl Default for NewTestUser {
 }
 
 /// An unlocked session.
-#[derive(Clone, Serialize)]
+#[derive(Clone, Serialize, Deserialize)]
 #[serde(rename_all = "camelCase")]
 pub struct TestSession {
     pub token: String,

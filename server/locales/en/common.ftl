@@ -5,6 +5,7 @@ error-invalid_request = The request could not be understood. Update the app and 
 error-not_found = This could not be found, or you no longer have access to it.
 error-request_too_large = This is too large to send.
 error-file_too_large = The file is larger than { $maxMegabytes } MB. Choose a smaller one.
+error-upload_timed_out = The upload took too long. Check your connection and try again.
 error-too_many_requests = Too many requests. Try again in { $retryAfterMinutes } min.
 error-server_busy = The service is busy. Try again in a moment.
 

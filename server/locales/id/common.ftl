@@ -5,6 +5,7 @@ error-invalid_request = Permintaan tidak dapat diproses. Perbarui aplikasi, lalu
 error-not_found = Data tidak ditemukan, atau Anda tidak lagi memiliki akses.
 error-request_too_large = Data ini terlalu besar untuk dikirim.
 error-file_too_large = Ukuran file melebihi { $maxMegabytes } MB. Pilih file yang lebih kecil.
+error-upload_timed_out = Unggahan terlalu lama. Periksa koneksi Anda, lalu coba lagi.
 error-too_many_requests = Terlalu banyak permintaan. Coba lagi dalam { $retryAfterMinutes } menit.
 error-server_busy = Layanan sedang sibuk. Coba lagi sebentar lagi.
 

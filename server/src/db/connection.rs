@@ -11,8 +11,9 @@ use diesel_async::pooled_connection::deadpool::{Object, Pool};
 use diesel_async::pooled_connection::{
     AsyncDieselConnectionManager, ManagerConfig, RecyclingMethod,
 };
-use futures_util::FutureExt;
+use futures_util::{FutureExt, TryFutureExt};
 use sqlx::postgres::{PgConnectOptions, PgPool, PgPoolOptions, PgSslMode};
+use tokio::runtime::Handle;
 use tokio_postgres::config::SslMode;
 use tokio_postgres_rustls::MakeRustlsConnect;
 use url::Url;
@@ -95,15 +96,17 @@ impl Database {
         let mut config = ManagerConfig::default();
         // A closed connection is detected without a round trip.
         config.recycling_method = RecyclingMethod::Fast;
-        let setup_url = url.clone();
+        // A connection's driver runs on the runtime that opened it. An idle HTTP worker stops its
+        // runtime at shutdown, while requests on other workers still use pooled connections.
+        let (setup_url, runtime) = (url.clone(), Handle::current());
         config.custom_setup = Box::new(move |_| {
             let url = setup_url.clone();
-            async move {
-                connect(&url)
-                    .await
-                    .map_err(|error| ConnectionError::BadConnection(format!("{error:#}")))
-            }
-            .boxed()
+            let connecting = runtime.spawn(async move { connect(&url).await });
+            async move { connecting.await? }
+                .map_err(|error: anyhow::Error| {
+                    ConnectionError::BadConnection(format!("{error:#}"))
+                })
+                .boxed()
         });
         let manager = AsyncDieselConnectionManager::new_with_config(url.as_str(), config);
         Ok(Self { pool: Pool::builder(manager).max_size(pool_size).build()? })

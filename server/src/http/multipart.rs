@@ -1,15 +1,21 @@
-//! Reads a multipart body into memory, within limits. Nothing unencrypted touches the disk.
+//! Reads a multipart body, within limits. Nothing unencrypted touches the disk.
 
-use actix_multipart::{Field, Multipart};
+use std::ops::Range;
+use std::time::Duration;
+
+use actix_multipart::Multipart;
 use bytes::Bytes;
 use futures_util::TryStreamExt;
 
 use crate::error::{AppResult, CommonRefusal, FieldContext};
+use crate::storage::{Spool, SpoolBudget};
 
 const BYTES_PER_MEBIBYTE: usize = 1024 * 1024;
 /// Room for the text parts beside the files.
 const MAX_TEXT_BYTES: usize = 64 * 1024;
 const MAX_TEXT_PART_COUNT: usize = 8;
+/// Enough for 20 MiB at 100 kbit/s. It frees the disk space of a client that has stalled.
+const FORM_TIMEOUT: Duration = Duration::from_secs(30 * 60);
 
 pub struct MultipartLimits {
     pub max_file_count: usize,
@@ -19,37 +25,50 @@ pub struct MultipartLimits {
 /// The parts of a form, by name and in order.
 pub struct FormParts(Vec<(String, Bytes)>);
 
-/// Refuses with `file_too_large`, which names the limit, as soon as a part exceeds it.
-pub async fn read_form(mut multipart: Multipart, limits: &MultipartLimits) -> AppResult<FormParts> {
-    let mut remaining_bytes = limits.max_file_count * limits.max_file_bytes + MAX_TEXT_BYTES;
-    let mut parts = Vec::new();
+/// Receives a form, and loads it once `budget` has room for it.
+///
+/// # Errors
+/// `file_too_large`, which names the limit, as soon as a part exceeds it; `upload_timed_out`;
+/// `server_busy`.
+pub async fn read_form(
+    multipart: Multipart,
+    limits: &MultipartLimits,
+    budget: &SpoolBudget,
+) -> AppResult<FormParts> {
+    let mut spool = budget.create_spool();
+    let ranges = tokio::time::timeout(FORM_TIMEOUT, receive_parts(multipart, limits, &mut spool))
+        .await
+        .map_err(|_| CommonRefusal::UploadTimedOut)??;
+    let content = spool.into_bytes().await?;
+    Ok(FormParts(ranges.into_iter().map(|(name, range)| (name, content.slice(range))).collect()))
+}
+
+/// Returns each part's name and its range in `spool`.
+async fn receive_parts(
+    mut multipart: Multipart,
+    limits: &MultipartLimits,
+    spool: &mut Spool<'_>,
+) -> AppResult<Vec<(String, Range<usize>)>> {
+    let max_total_bytes = limits.max_file_count * limits.max_file_bytes + MAX_TEXT_BYTES;
+    let mut ranges = Vec::new();
     while let Some(mut field) =
         multipart.try_next().await.map_err(|_| CommonRefusal::InvalidRequest)?
     {
-        if parts.len() == limits.max_file_count + MAX_TEXT_PART_COUNT {
+        if ranges.len() == limits.max_file_count + MAX_TEXT_PART_COUNT {
             return Err(CommonRefusal::RequestTooLarge.into());
         }
-        let content = read_part(&mut field, limits.max_file_bytes.min(remaining_bytes))
-            .await?
-            .ok_or(CommonRefusal::FileTooLarge {
-                max_megabytes: limits.max_file_bytes / BYTES_PER_MEBIBYTE,
-            })?;
-        remaining_bytes -= content.len();
-        parts.push((field.name().unwrap_or_default().to_owned(), content));
-    }
-    Ok(FormParts(parts))
-}
-
-/// Returns `None` once the part exceeds `max_bytes`.
-async fn read_part(field: &mut Field, max_bytes: usize) -> AppResult<Option<Bytes>> {
-    let mut content = Vec::new();
-    while let Some(chunk) = field.try_next().await.map_err(|_| CommonRefusal::InvalidRequest)? {
-        if content.len() + chunk.len() > max_bytes {
-            return Ok(None);
+        let start = spool.get_length();
+        let max_end = max_total_bytes.min(start + limits.max_file_bytes);
+        while let Some(chunk) = field.try_next().await.map_err(|_| CommonRefusal::InvalidRequest)? {
+            if spool.get_length() + chunk.len() > max_end {
+                let max_megabytes = limits.max_file_bytes / BYTES_PER_MEBIBYTE;
+                return Err(CommonRefusal::FileTooLarge { max_megabytes }.into());
+            }
+            spool.append(&chunk).await?;
         }
-        content.extend_from_slice(&chunk);
+        ranges.push((field.name().unwrap_or_default().to_owned(), start..spool.get_length()));
     }
-    Ok(Some(content.into()))
+    Ok(ranges)
 }
 
 impl FormParts {

@@ -179,7 +179,8 @@ async fn verify_document(
     multipart: Multipart,
 ) -> AppResult<Json<Verification>> {
     enforce_verification_limit(&state, &client).await?;
-    let file = read_form(multipart, &FORM_LIMITS).await?.get_file("file")?;
+    let file =
+        read_form(multipart, &FORM_LIMITS, &state.verification_budget).await?.get_file("file")?;
     let validation = verify_file(&state, file).await?;
     Ok(Json(Verification::new(&validation, client.locale)))
 }

@@ -19,7 +19,7 @@ use crate::db::{Database, connect, run_migrations};
 use crate::keyring::Keyring;
 use crate::messaging::{MailSender, SmsSender};
 use crate::pdf_process::{PdfProcessor, PdfProgram};
-use crate::storage::FileStore;
+use crate::storage::{FileStore, SpoolBudget};
 
 /// The parts that an entry point chooses.
 #[derive(Clone)]
@@ -40,6 +40,9 @@ pub struct AppState {
     pub keyring: Arc<Keyring>,
     pub authority: AuthorityStore,
     pub files: FileStore,
+    pub upload_budget: SpoolBudget,
+    /// Separate, so that anonymous verification cannot delay uploads.
+    pub verification_budget: SpoolBudget,
     pub cpu_pool: CpuPool,
     pub pdf_processor: PdfProcessor,
     /// Other providers' roots, from the operator's directory.
@@ -75,6 +78,8 @@ impl AppState {
                 cpu_pool.clone(),
             ),
             pdf_processor: PdfProcessor::new(dependencies.pdf_program.clone()),
+            upload_budget: SpoolBudget::default(),
+            verification_budget: SpoolBudget::default(),
             live_hub: LiveHub::default(),
             shutdown: CancellationToken::new(),
             trust_anchors,

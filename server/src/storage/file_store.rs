@@ -6,7 +6,7 @@ use anyhow::{Context, ensure};
 use aws_lc_rs::digest::{SHA256, digest};
 use bytes::Bytes;
 use chrono::{DateTime, Utc};
-use futures_util::{Stream, TryStreamExt, future};
+use futures_util::{Stream, StreamExt, TryStreamExt, future, stream};
 use object_store::aws::AmazonS3Builder;
 use object_store::local::LocalFileSystem;
 use object_store::path::Path;
@@ -20,6 +20,7 @@ use crate::error::AppResult;
 use crate::keyring::Keyring;
 
 const KEY_PREFIX: &str = "files";
+const MAX_CONCURRENT_READ_COUNT: usize = 8;
 
 /// Opens the bucket or the directory that `config` names, creating the directory if needed.
 pub fn open_object_store(config: &Config) -> anyhow::Result<Arc<dyn ObjectStore>> {
@@ -74,18 +75,39 @@ impl FileStore {
 
     /// Returns the plaintext. Fails if it does not have the length and hash of `file`.
     pub async fn read(&self, file: &StoredFile) -> AppResult<Vec<u8>> {
-        let ciphertext = async { self.objects.get(&build_key(file.id)).await?.bytes().await }
-            .await
-            .with_context(|| format!("cannot read file {}", file.id))?;
+        self.read_concatenated(vec![file.clone()]).await
+    }
+
+    /// Like [`Self::read`], for the plaintexts of `files` in order. It takes one turn in the CPU
+    /// queue, however many files there are.
+    pub async fn read_concatenated(&self, files: Vec<StoredFile>) -> AppResult<Vec<u8>> {
+        let ciphertexts: Vec<Bytes> = stream::iter(files.clone())
+            .map(|file| self.read_ciphertext(file.id))
+            .buffered(MAX_CONCURRENT_READ_COUNT)
+            .try_collect()
+            .await?;
         let keyring = self.keyring.clone();
-        let file = file.clone();
         let decrypt = move || {
-            let content = decrypt_file(&keyring, file.id, ciphertext.into())?;
-            let is_intact = StoredFile::describe(file.id, &content) == file;
-            ensure!(is_intact, "file {} does not have its recorded length and hash", file.id);
-            Ok(content)
+            let mut contents = files.iter().zip(ciphertexts).map(|(file, ciphertext)| {
+                let content = decrypt_file(&keyring, file.id, ciphertext.into())?;
+                let is_intact = StoredFile::describe(file.id, &content) == *file;
+                ensure!(is_intact, "file {} does not have its recorded length and hash", file.id);
+                Ok(content)
+            });
+            // The first file is the large one, so it is extended and not copied.
+            let mut concatenation = contents.next().transpose()?.unwrap_or_default();
+            for content in contents {
+                concatenation.extend(content?);
+            }
+            anyhow::Ok(concatenation)
         };
         Ok(self.cpu_pool.run(decrypt).await??)
+    }
+
+    async fn read_ciphertext(&self, id: Uuid) -> anyhow::Result<Bytes> {
+        async { self.objects.get(&build_key(id)).await?.bytes().await }
+            .await
+            .with_context(|| format!("cannot read file {id}"))
     }
 
     /// Deletes the file. A missing file is not an error.

@@ -2,5 +2,7 @@
 
 mod encryption;
 mod file_store;
+mod spool;
 
 pub use file_store::{FileStore, StoredFile, open_object_store};
+pub use spool::{Spool, SpoolBudget};

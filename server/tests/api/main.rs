@@ -10,6 +10,7 @@ mod authority_repository;
 mod authority_rotation;
 mod certificates;
 mod documents;
+mod faults;
 mod generated_files;
 mod http_surface;
 mod jobs;

@@ -10,5 +10,7 @@ mod authority_openssl;
 mod authority_pkilint;
 mod authority_softhsm;
 mod authority_tools;
+mod backup;
 mod identity_check;
+mod killed_servers;
 mod signed_documents;

@@ -1,4 +1,5 @@
 use std::net::TcpListener;
+use std::num::NonZeroUsize;
 use std::sync::Arc;
 use std::time::{Duration, Instant};
 
@@ -48,8 +49,15 @@ impl TestApp {
 
     /// Starts a server after `customize` has changed its settings or replaced a stand-in.
     pub async fn start_with(customize: impl FnOnce(&mut Config, &mut Dependencies)) -> Self {
-        let database = TestDatabase::create().await;
-        let data_directory = tempfile::tempdir().unwrap();
+        Self::start_on(TestDatabase::create().await, tempfile::tempdir().unwrap(), customize).await
+    }
+
+    /// Like [`Self::start_with`], on existing data.
+    pub async fn start_on(
+        database: TestDatabase,
+        data_directory: TempDir,
+        customize: impl FnOnce(&mut Config, &mut Dependencies),
+    ) -> Self {
         let listener = TcpListener::bind("127.0.0.1:0").unwrap();
         let base_url = format!("http://{}", listener.local_addr().unwrap());
         let mut config = create_config(&DevelopmentSettings {
@@ -60,6 +68,8 @@ impl TestApp {
         })
         .unwrap();
         config.database_pool_size = POOL_SIZE;
+        // Each worker builds the route table, which is most of the cost of starting.
+        config.http_worker_count = Some(NonZeroUsize::MIN);
         let fakes = Fakes::default();
         let mut dependencies = fakes.create_dependencies(&config).unwrap();
         dependencies.pdf_program.path = env!("CARGO_BIN_EXE_absah-server").into();

@@ -24,6 +24,10 @@ impl TestClient {
         Self { http, base_url: base_url.to_owned(), token: None, account_id: None, language: "en" }
     }
 
+    pub fn with_base_url(&self, base_url: &str) -> Self {
+        Self { base_url: base_url.to_owned(), ..self.clone() }
+    }
+
     pub fn with_token(&self, token: &str) -> Self {
         Self { token: Some(token.to_owned()), ..self.clone() }
     }

@@ -18,8 +18,12 @@ impl LiveSocket {
     pub async fn connect(app: &TestApp, client: &TestClient) -> Result<Self, Error> {
         let listeners = "pg_stat_activity WHERE datname = current_database() AND query = 'LISTEN absah_live' AND state = 'idle'";
         wait_until("the server listens", async || app.count_rows(listeners).await > 0).await;
+        Self::open(&app.base_url, client).await
+    }
+
+    pub async fn open(base_url: &str, client: &TestClient) -> Result<Self, Error> {
         let mut request =
-            format!("{}/live", app.base_url.replace("http", "ws")).into_client_request()?;
+            format!("{}/live", base_url.replace("http", "ws")).into_client_request()?;
         let protocols = format!("absah, {}", client.token.as_deref().unwrap_or_default());
         request.headers_mut().insert("sec-websocket-protocol", protocols.parse().unwrap());
         Ok(Self(connect_async(request).await?.0))

@@ -15,6 +15,7 @@ mod organisation;
 pub mod pdf;
 #[path = "../../crates/pades/tests/support/signing.rs"]
 pub mod pdf_signing;
+mod server_process;
 mod smtp_server;
 
 pub use app::{TestApp, wait_until};
@@ -22,4 +23,5 @@ pub use client::{TestClient, TestResponse, TestUser};
 pub use database::TestDatabase;
 pub use live_socket::LiveSocket;
 pub use organisation::{create_organisation, invite_member};
+pub use server_process::ServerProcess;
 pub use smtp_server::{SmtpServer, find_free_port};

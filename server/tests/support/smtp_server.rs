@@ -20,6 +20,14 @@ pub struct ReceivedMail {
     pub source: String,
 }
 
+impl ReceivedMail {
+    /// Returns the `Subject` header with its continuation lines, still encoded.
+    pub fn get_subject(&self) -> String {
+        let source = self.source.replace("\r\n ", " ");
+        source.lines().find_map(|line| line.strip_prefix("Subject: ")).unwrap().to_owned()
+    }
+}
+
 /// npm's `smtp-server`, stopped when this value is dropped.
 pub struct SmtpServer {
     _process: Child,

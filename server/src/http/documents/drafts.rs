@@ -127,7 +127,7 @@ async fn create_document(
     requester: Requester,
     multipart: Multipart,
 ) -> AppResult<Json<Document>> {
-    let form = read_form(multipart, &UPLOAD_LIMITS).await?;
+    let form = read_form(multipart, &UPLOAD_LIMITS, &state.upload_budget).await?;
     let (draft_id, title) = (form.find_value("draftId")?, form.get_value::<String>("title")?);
     let upload = read_upload(&form)?;
     let detail = documents::create_draft(&state, &requester, draft_id, &title, upload).await?;
@@ -184,7 +184,7 @@ async fn replace_file(
     id: Path<Uuid>,
     multipart: Multipart,
 ) -> AppResult<Json<Document>> {
-    let upload = read_upload(&read_form(multipart, &UPLOAD_LIMITS).await?)?;
+    let upload = read_upload(&read_form(multipart, &UPLOAD_LIMITS, &state.upload_budget).await?)?;
     let detail = documents::replace_file(&state, &requester, *id, upload).await?;
     render_document(&state, &requester, &detail)
 }

@@ -78,7 +78,7 @@ async fn submit_kyc_capture(
     caller: PossiblyLocked,
     multipart: Multipart,
 ) -> AppResult<Json<KycState>> {
-    let form = read_form(multipart, &CAPTURE_LIMITS).await?;
+    let form = read_form(multipart, &CAPTURE_LIMITS, &state.upload_budget).await?;
     let capture = Capture {
         challenge_id: form.get_value("challengeId")?,
         card: form.find_file("card"),

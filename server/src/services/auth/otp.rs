@@ -1,6 +1,6 @@
 //! Sends and checks OTPs. Each is stored hashed and is bound to a purpose and a subject.
 
-use diesel_async::AsyncConnection;
+use diesel_async::{AsyncConnection, SimpleAsyncConnection};
 use serde::Serialize;
 use utoipa::ToSchema;
 
@@ -148,6 +148,9 @@ async fn attempt_otp(
             }
             if is_single_use {
                 otps::delete_otp(connection, &otp).await?;
+            } else {
+                // The transaction wrote only its row lock, so its commit need not wait for a flush.
+                connection.batch_execute("SET LOCAL synchronous_commit = off").await?;
             }
             Ok(None)
         })

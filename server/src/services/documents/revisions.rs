@@ -5,7 +5,6 @@ use absah_pki::{DocumentSigner, TimestampAuthority};
 use anyhow::Context;
 use aws_lc_rs::digest::{SHA256, digest};
 use chrono::{DateTime, Utc};
-use futures_util::{StreamExt, TryStreamExt, stream};
 use uuid::Uuid;
 
 use crate::db::Connection;
@@ -20,8 +19,6 @@ use crate::services::certificates::{
     load_signer, load_timestamp_authority, lock_active_certificate,
 };
 use crate::storage::StoredFile;
-
-const MAX_CONCURRENT_READ_COUNT: usize = 4;
 
 enum PdfUpdate {
     CreateFields(Vec<SignerFields>),
@@ -75,11 +72,7 @@ pub(super) async fn read_run_file(
     let sha256 = hex::decode(&run.file_sha256).map_err(AppError::internal)?;
     let mut files = vec![StoredFile { id: run.file_id, size_bytes: run.file_size, sha256 }];
     files.extend_from_slice(revision_files);
-    stream::iter(files)
-        .map(|file| async move { state.files.read(&file).await })
-        .buffered(MAX_CONCURRENT_READ_COUNT)
-        .try_concat()
-        .await
+    state.files.read_concatenated(files).await
 }
 
 /// Returns the address of the public status page of `run`.
