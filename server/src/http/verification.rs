@@ -103,6 +103,8 @@ struct VerifiedSignature {
     /// `signedAt` comes from a timestamp of a trusted authority, not from the signer's own claim.
     is_time_proven: bool,
     has_validation_data: bool,
+    /// The signature relies on SHA-1, so it proves nothing for certain.
+    uses_weak_algorithm: bool,
 }
 
 impl Verification {
@@ -141,6 +143,7 @@ impl VerifiedSignature {
             certificate_status: status.map_or(CertificateStatus::Unknown, Into::into),
             is_trusted: signer.is_some_and(|signer| signer.is_trusted),
             has_timestamp: signer.is_some_and(|signer| signer.has_timestamp),
+            uses_weak_algorithm: signer.is_some_and(|signer| signer.uses_weak_algorithm),
             is_time_proven: signer.is_some_and(|signer| {
                 signer.trusted_time.is_some_and(|time| Some(time) == signer.signed_at)
             }),

@@ -76,6 +76,7 @@ async fn reports_a_valid_signature_without_sign_in() {
         "isTrusted": true,
         "hasTimestamp": true,
         "isTimeProven": true,
+        "usesWeakAlgorithm": false,
         "hasValidationData": true,
     });
     for (key, value) in expected.as_object().unwrap() {

@@ -13,4 +13,5 @@ mod authority_tools;
 mod backup;
 mod identity_check;
 mod killed_servers;
+mod openapi_conformance;
 mod signed_documents;

@@ -22,6 +22,7 @@ function buildSignature(overrides: Partial<VerifiedSignature> = {}): VerifiedSig
     isTrusted: true,
     hasTimestamp: true,
     isTimeProven: true,
+    usesWeakAlgorithm: false,
     hasValidationData: true,
     ...overrides,
   }

@@ -111,6 +111,15 @@ struct DuplicateBody {
     draft_id: Option<Uuid>,
 }
 
+async fn read_upload_form(
+    state: &State,
+    requester: &Requester,
+    multipart: Multipart,
+) -> AppResult<FormParts> {
+    documents::enforce_upload_limit(state, requester.actor.user_id).await?;
+    read_form(multipart, &UPLOAD_LIMITS, &state.upload_budget).await
+}
+
 fn read_upload(form: &FormParts) -> AppResult<Upload> {
     Ok(Upload { bytes: form.get_file("file")?, sha256: form.get_value("sha256")? })
 }
@@ -127,7 +136,7 @@ async fn create_document(
     requester: Requester,
     multipart: Multipart,
 ) -> AppResult<Json<Document>> {
-    let form = read_form(multipart, &UPLOAD_LIMITS, &state.upload_budget).await?;
+    let form = read_upload_form(&state, &requester, multipart).await?;
     let (draft_id, title) = (form.find_value("draftId")?, form.get_value::<String>("title")?);
     let upload = read_upload(&form)?;
     let detail = documents::create_draft(&state, &requester, draft_id, &title, upload).await?;
@@ -184,7 +193,7 @@ async fn replace_file(
     id: Path<Uuid>,
     multipart: Multipart,
 ) -> AppResult<Json<Document>> {
-    let upload = read_upload(&read_form(multipart, &UPLOAD_LIMITS, &state.upload_budget).await?)?;
+    let upload = read_upload(&read_upload_form(&state, &requester, multipart).await?)?;
     let detail = documents::replace_file(&state, &requester, *id, upload).await?;
     render_document(&state, &requester, &detail)
 }

@@ -20,15 +20,24 @@ use crate::domain::workflow::{
 };
 use crate::error::{AppResult, FieldContext};
 use crate::services::AppState;
+use crate::services::rate_limit::{HourlyLimit, enforce_hourly_limit};
 use crate::storage::StoredFile;
 
 /// In characters.
 pub const MAX_TITLE_LENGTH: usize = 200;
+/// Uploading needs no verified identity, and each file takes disk space.
+const UPLOADS_PER_USER: HourlyLimit = HourlyLimit { name: "upload", max_request_count: 300 };
 
 pub struct Upload {
     pub bytes: Bytes,
     /// The hexadecimal SHA-256 that the device computed before the upload.
     pub sha256: String,
+}
+
+/// Counts an upload by `user_id`. Call it before reading the file, so that a refusal is cheap.
+pub async fn enforce_upload_limit(state: &AppState, user_id: Uuid) -> AppResult<()> {
+    let mut connection = state.database.get().await?;
+    enforce_hourly_limit(&mut connection, state, &UPLOADS_PER_USER, &user_id.to_string()).await
 }
 
 /// Creates a draft. Repeating a `draft_id` returns the draft that it created first.

@@ -22,7 +22,7 @@ use crate::storage::StoredFile;
 
 enum PdfUpdate {
     CreateFields(Vec<SignerFields>),
-    Sign { step_id: Uuid, name: String, stamp: Stamp, signer: DocumentSigner },
+    Sign { step_id: Uuid, name: String, stamp: Stamp, signer: Box<DocumentSigner> },
     AddTimestamp(TimestampAuthority),
 }
 
@@ -107,7 +107,7 @@ async fn prepare_signature(
         .and_then(|step| Some((step.id, step.user_id?, step.name.clone()?, step.stamp.clone()?)))
         .context("a `signed` audit record names no signed step")?;
     let certificate = lock_active_certificate(connection, state, user_id).await?;
-    let signer = load_signer(connection, state, &certificate).await?;
+    let signer = Box::new(load_signer(connection, state, &certificate).await?);
     Ok(PdfUpdate::Sign { step_id, name, stamp, signer })
 }
 
@@ -161,7 +161,7 @@ fn apply_update(
             };
             let request =
                 SignatureRequest { signer_id: &step_id.to_string(), signed_at: now, stamp };
-            pades::sign_fields(file, &request, signer)
+            pades::sign_fields(file, &request, signer.as_ref())
                 .with_context(|| format!("cannot sign the fields of recipient {step_id}"))
         }
         PdfUpdate::AddTimestamp(authority) => pades::add_document_timestamp(file, now, authority)

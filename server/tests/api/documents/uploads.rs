@@ -78,6 +78,15 @@ async fn refuses_a_file_over_the_size_limit() {
 }
 
 #[tokio::test]
+async fn refuses_a_user_who_is_over_the_hourly_limit() {
+    let (app, sender) = create_sender().await;
+    sender.create_draft().await;
+    app.execute_sql("UPDATE rate_limits SET request_count = 300").await.unwrap();
+
+    sender.upload("Lease", &create_blank_pdf(1)).await.expect_refusal(429, "too_many_requests");
+}
+
+#[tokio::test]
 async fn puts_a_title_on_one_line() {
     let (_app, sender) = create_sender().await;
 
