@@ -93,6 +93,7 @@ export function TextField({
           keyboardAppearance={colorScheme}
           maxFontSizeMultiplier={MAX_FONT_SCALE}
           cursorColor={colors.accent}
+          placeholderTextColor={colors.foregroundMuted}
           textAlignVertical={inputProps.multiline ? 'top' : 'center'}
           className={styles.input()}
           {...inputProps}
