@@ -105,8 +105,8 @@ beforeEach(() => {
   mockPhone.mmkvFiles.clear()
   mockPhone.isConnected = true
   for (const directory of [Paths.cache, Paths.document]) {
- directory.list().forEach((entry) => entry.delete())
-}
+    directory.list().forEach((entry) => entry.delete())
+  }
   jest.spyOn(AppState, 'addEventListener').mockImplementation((_, listener) => {
     mockPhone.appStateListeners.add(listener)
     return { remove: () => void mockPhone.appStateListeners.delete(listener) }
