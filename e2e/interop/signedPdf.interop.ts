@@ -12,6 +12,7 @@ import {
   signInApp,
   uploadPdf,
 } from '../support/documentFlows'
+import { getReferencePath } from './referenceFiles'
 
 const FIELD_CENTERS = [
   { x: 0.28, y: 0.7 },
@@ -22,12 +23,6 @@ const FIELD_EXTENT = { x: 0.168 + 0.01, y: 0.0475 + 0.01 }
 const RENDER_SIZE = 800
 /** Of 255. Antialiasing changes a pixel by less. */
 const MIN_INK_DIFFERENCE = 64
-
-function getReferencePath(relativePath: string) {
-  const directory = process.env.ABSAH_REFERENCE_DIRECTORY
-  if (!directory) throw new Error('ABSAH_REFERENCE_DIRECTORY must name the reference directory')
-  return path.join(directory, relativePath)
-}
 
 /** Returns the standard output of `program`. Throws when it is missing or exits with an error. */
 function runProgram(program: string, ...parameters: string[]) {
