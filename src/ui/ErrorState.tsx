@@ -7,6 +7,7 @@ import { EmptyState } from './EmptyState'
 
 type ErrorStateProps = {
   title?: string
+  /** Replaced by advice about the connection when `isOffline`. */
   message: string
   onRetry?: () => void
   isRetrying?: boolean
@@ -29,7 +30,7 @@ export function ErrorState({
       icon={isOffline ? CloudSlashIcon : WarningCircleIcon}
       tone={isOffline ? 'warning' : 'danger'}
       title={title ?? t(isOffline ? 'offlineTitle' : 'errorTitle')}
-      message={message}
+      message={isOffline ? t('offlineMessage') : message}
       actionLabel={t('retry')}
       onAction={onRetry}
       isActionLoading={isRetrying}

@@ -72,7 +72,7 @@ export function ListRow({
         ) : null}
       </View>
       {value ? (
-        <Text color="muted" className="max-w-[45%] text-right">
+        <Text color="muted" className="max-w-[50%] text-right">
           {value}
         </Text>
       ) : null}

@@ -105,6 +105,8 @@ export function Screen({
             contentContainerStyle={{ flexGrow: 1 }}
             keyboardShouldPersistTaps="handled"
             refreshControl={refreshControl}
+            // A keyboard must be able to scroll content that has no controls.
+            tabIndex={0}
           >
             {content}
           </KeyboardAwareScrollView>

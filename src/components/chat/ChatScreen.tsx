@@ -6,13 +6,21 @@ import { type ReactElement, useEffect } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import type { Conversation } from '@/api/support'
-import { EmptyState, Screen } from '@/ui'
+import { EmptyState, Screen, Skeleton } from '@/ui'
 
 import { QueryListStates } from '../QueryListStates'
 import { MessageBubble } from './MessageBubble'
 import { MessageComposer } from './MessageComposer'
 
 const STICK_TO_BOTTOM = { startRenderingFromBottom: true, autoscrollToBottomThreshold: 0.5 }
+
+const MESSAGES_SKELETON = (
+  <>
+    <Skeleton className="h-16 w-3/5 self-end rounded-3xl" />
+    <Skeleton className="h-11 w-1/2 rounded-3xl" />
+    <Skeleton className="h-20 w-3/4 rounded-3xl" />
+  </>
+)
 
 interface ChatScreenProps {
   title: string
@@ -47,7 +55,7 @@ export function ChatScreen({
       isScrollable={false}
       footer={<MessageComposer conversation={conversation} />}
     >
-      <QueryListStates query={conversation.query} />
+      <QueryListStates query={conversation.query} skeleton={MESSAGES_SKELETON} />
       {messages?.length === 0 && (
         <EmptyState
           icon={ChatsCircleIcon}

@@ -1,5 +1,4 @@
 import { useMutation } from '@tanstack/react-query'
-import { CloudSlashIcon } from 'phosphor-react-native/src/icons/CloudSlash'
 import { PaperPlaneTiltIcon } from 'phosphor-react-native/src/icons/PaperPlaneTilt'
 import { type ReactElement, useState } from 'react'
 import { useTranslation } from 'react-i18next'
@@ -32,7 +31,7 @@ export function MessageComposer({ conversation }: { conversation: Conversation }
 
   return (
     <>
-      {offlineReason && <DisabledReason icon={CloudSlashIcon} text={offlineReason} />}
+      {offlineReason && <DisabledReason text={offlineReason} />}
       <TextField
         multiline
         isCompact

@@ -53,7 +53,8 @@ export function OrganisationScreen({
       onBack={navigation.goBack}
       refreshControl={refreshControl}
       footer={
-        canManage && (
+        canManage &&
+        !query.isLoadingError && (
           <Button
             icon={UserPlusIcon}
             label={t('invite.title')}

@@ -111,22 +111,22 @@ function ContactCard({ entry, onVerify, onRemove }: ContactCardProps): ReactElem
   const { t } = useTranslation('profile')
   const contact = formatContact(entry.contact)
   return (
-    <Card className="gap-3">
+    <Card className="gap-2">
       <View className="flex-row items-center gap-3">
         <IconTile
           icon={entry.channel === 'email' ? EnvelopeSimpleIcon : DeviceMobileIcon}
-          tone="accent"
+          size="small"
         />
-        <View className="flex-1 items-start gap-1">
-          <Text variant="label" className="max-w-full">
-            {contact}
-          </Text>
-          {entry.isVerified ? (
-            <StatusChip icon={CheckIcon} tone="success" label={t('contacts.verified')} />
-          ) : (
-            <StatusChip icon={WarningIcon} tone="warning" label={t('contacts.unverified')} />
-          )}
-        </View>
+        <Text variant="label" className="flex-1">
+          {contact}
+        </Text>
+      </View>
+      <View className="-my-1 min-h-11 flex-row items-center justify-between gap-3">
+        {entry.isVerified ? (
+          <StatusChip icon={CheckIcon} tone="success" label={t('contacts.verified')} />
+        ) : (
+          <StatusChip icon={WarningIcon} tone="warning" label={t('contacts.unverified')} />
+        )}
         {onRemove && (
           <IconButton
             variant="plain"

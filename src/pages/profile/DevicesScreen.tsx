@@ -33,7 +33,11 @@ export function DevicesScreen({ navigation }: ScreenProps<'Devices'>): ReactElem
               key={device.id}
               icon={DeviceMobileIcon}
               title={getName(device)}
-              description={t('devices.lastSeen', { time: formatShortDateTime(device.lastSeenAt) })}
+              description={
+                device.isCurrent
+                  ? null
+                  : t('devices.lastSeen', { time: formatShortDateTime(device.lastSeenAt) })
+              }
               trailing={
                 device.isCurrent ? (
                   <StatusChip icon={CheckIcon} tone="success" label={t('devices.current')} />

@@ -12,7 +12,7 @@ import { useOfflineReason } from '@/components/useOfflineReason'
 import { hasErrorCode } from '@/core/errors'
 import { useFormatters } from '@/core/formatting'
 import type { ScreenProps } from '@/core/routeTypes'
-import { Banner, Button, Card, DisabledReason, EmptyState, ListRow, Screen } from '@/ui'
+import { Banner, Button, Card, DisabledReason, EmptyState, ListRow, Screen, Text } from '@/ui'
 
 import { CaseImages } from './components/CaseImages'
 import { DecisionSheet } from './components/DecisionSheet'
@@ -105,12 +105,14 @@ function CaseDetails({ staffCase }: { staffCase: StaffCase }): ReactElement {
       {staffCase.reason ? (
         <Banner tone="warning" title={t('case.checkResult')} message={staffCase.reason} />
       ) : null}
-      <Card title={staffCase.userName} className="pb-2">
-        <ListRow title={t('case.nationalId')} description={staffCase.nationalId} />
-        <ListRow title={t('case.dateOfBirth')} description={formatCalendarDate(staffCase.dob)} />
-        <ListRow title={t('case.submittedAt')} description={formatDateTime(staffCase.createdAt)} />
+      <Card title={staffCase.userName}>
+        <View className="gap-2">
+          <Fact label={t('case.nationalId')} value={staffCase.nationalId} />
+          <Fact label={t('case.dateOfBirth')} value={formatCalendarDate(staffCase.dob)} />
+          <Fact label={t('case.submittedAt')} value={formatDateTime(staffCase.createdAt)} />
+        </View>
       </Card>
-      <CaseImages staffCase={staffCase} />
+      {staffCase.images.length > 0 && <CaseImages staffCase={staffCase} />}
       {staffCase.scores.length > 0 && (
         <Card title={t('case.scores')} className="pb-2">
           {staffCase.scores.map(({ name, value }) => (
@@ -119,5 +121,16 @@ function CaseDetails({ staffCase }: { staffCase: StaffCase }): ReactElement {
         </Card>
       )}
     </>
+  )
+}
+
+function Fact({ label, value }: { label: string; value: string }): ReactElement {
+  return (
+    <View accessible>
+      <Text variant="caption" color="muted">
+        {label}
+      </Text>
+      <Text variant="bodyLarge">{value}</Text>
+    </View>
   )
 }

@@ -50,7 +50,7 @@ export const home = {
   identity: {
     none: {
       title: 'Verify your identity to sign and send',
-      message: 'It takes about two minutes, with your KTP and a selfie.',
+      message: 'It takes about a minute, with your KTP and a selfie.',
       action: 'Verify now',
     },
     pending: {

@@ -14,7 +14,7 @@ export const profile = {
   },
   certificate: {
     title: 'Digital certificate',
-    nationalId: '· NIK {{nationalId}}',
+    nationalId: 'NIK {{nationalId}}',
     serial: 'Serial',
     validity: 'Valid',
     revokedOn: 'Revoked on',

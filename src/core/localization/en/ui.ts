@@ -6,6 +6,7 @@ export const ui = {
   retry: 'Try again',
   errorTitle: 'That did not load',
   offlineTitle: 'You are offline',
+  offlineMessage: 'Check your connection, then try again.',
   stepProgress: '{{completedCount}} of {{totalCount}} steps done',
   tabWithBadge: '{{label}}, {{badge}} new',
 }

@@ -67,7 +67,7 @@ export const document = {
     showAll_other: 'Lihat semua ({{count}})',
     someone: 'Mantan pengguna',
     ip: 'IP {{ip}}',
-    fingerprint: 'Sidik berkas (SHA-256)',
+    fingerprint: 'Sidik jari file (SHA-256)',
     certificateNote:
       'Sertifikat audit adalah PDF bersegel berisi para pihak, sertifikat mereka, dan setiap peristiwa.',
     events: {

@@ -51,7 +51,7 @@ export const home = {
     none: {
       title: 'Verifikasi identitas Anda',
       message:
-        'Sekitar dua menit dengan KTP dan swafoto, lalu Anda bisa menandatangani dan mengirim.',
+        'Sekitar satu menit dengan KTP dan swafoto, lalu Anda bisa menandatangani dan mengirim.',
       action: 'Verifikasi sekarang',
     },
     pending: {

@@ -55,7 +55,7 @@ export const pin = {
   },
   code: {
     title: 'Masukkan kode',
-    sentByEmail: 'Kami mengirim 6 digit lewat e-mail ke {{contact}}',
+    sentByEmail: 'Kami mengirim 6 digit lewat email ke {{contact}}',
     sentBySms: 'Kami mengirim 6 digit lewat SMS ke {{contact}}',
     label: 'Kode 6 digit',
     expiresIn: 'Berlaku {{time}} lagi',

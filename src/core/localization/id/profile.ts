@@ -14,7 +14,7 @@ export const profile = {
   },
   certificate: {
     title: 'Sertifikat digital',
-    nationalId: '· NIK {{nationalId}}',
+    nationalId: 'NIK {{nationalId}}',
     serial: 'Nomor seri',
     validity: 'Masa berlaku',
     revokedOn: 'Dicabut pada',

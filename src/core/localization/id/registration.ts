@@ -6,7 +6,7 @@ export const registration = {
   nationalIdHint: '16 digit di bagian atas KTP Anda.',
   dob: 'Tanggal lahir',
   dobPlaceholder: 'HH/BB/TTTT',
-  email: 'Alamat e-mail',
+  email: 'Alamat email',
   phone: 'Nomor ponsel',
   confirmed: 'Terkonfirmasi dengan kode yang Anda masukkan.',
   errors: {
@@ -14,7 +14,7 @@ export const registration = {
     nationalIdMissing: 'Masukkan 16 digit NIK Anda.',
     nationalId: 'NIK terdiri dari 16 digit. Anda memasukkan {{digitCount}}.',
     dob: 'Masukkan tanggal, bulan, dan tahun, misalnya 05/08/1990.',
-    email: 'Masukkan alamat e-mail seperti nama@example.com.',
+    email: 'Masukkan alamat email seperti nama@example.com.',
     phone: 'Masukkan nomor ponsel seperti 0812 3456 7890.',
   },
   edit: {

@@ -19,11 +19,11 @@ export const send = {
     replaced: 'PDF diganti. Periksa letak kotaknya.',
     uploading: 'Mengunggah',
     checking: 'Memeriksa PDF',
-    refusedTitle: 'Berkas ini tidak dapat dipakai',
+    refusedTitle: 'File ini tidak dapat dipakai',
     refusals: {
       tooLarge:
-        'Ukurannya {{size}}, sedangkan batasnya {{maxMegabytes}} MB. Kompres atau pisahkan berkasnya.',
-      notPdf: 'Berkas ini bukan PDF. Simpan atau ekspor sebagai PDF dahulu.',
+        'Ukurannya {{size}}, sedangkan batasnya {{maxMegabytes}} MB. Kompres atau pisahkan filenya.',
+      notPdf: 'File ini bukan PDF. Simpan atau ekspor sebagai PDF dahulu.',
     },
     discardTitle: 'Keluar tanpa mengunggah?',
     discardMessage: 'Draf baru tersimpan setelah PDF-nya diunggah.',

@@ -2,12 +2,12 @@ export const signIn = {
   welcome: {
     title: 'Teken sekali.\nBuktikan kapan pun.',
     description: 'Setiap tanda tangan memuat sertifikat dan identitas terverifikasi milik Anda.',
-    contactLabel: 'Nomor ponsel atau e-mail',
+    contactLabel: 'Nomor ponsel atau email',
     sendCode: 'Kirim kode',
     verify: 'Verifikasi dokumen tanpa akun',
     switchLanguage: 'Switch to English',
   },
-  invalidContact: 'Masukkan nomor ponsel seperti 0812 3456 7890, atau alamat e-mail.',
+  invalidContact: 'Masukkan nomor ponsel seperti 0812 3456 7890, atau alamat email.',
   codeHeader: 'Masuk',
   invitation: {
     header: 'Undangan',

@@ -6,15 +6,15 @@ export const verify = {
     signers: 'Siapa yang menandatangani, dan kapan',
     integrity: 'Apakah isinya berubah setelah itu',
     certificates: 'Apakah sertifikatnya berlaku',
-    privacy: 'Berkas dikirim untuk diperiksa dan tidak disimpan.',
+    privacy: 'File dikirim untuk diperiksa dan tidak disimpan.',
   },
   choose: 'Pilih PDF',
   change: 'Ganti',
   changeLabel: 'Ganti dengan PDF lain',
   uploading: 'Mengunggah',
   checking: 'Memeriksa tanda tangan',
-  failedTitle: 'Berkas belum diperiksa',
-  tooLarge: 'Berkas ini melebihi {{limit}} MB, ukuran terbesar yang dapat diperiksa.',
+  failedTitle: 'File belum diperiksa',
+  tooLarge: 'File ini melebihi {{limit}} MB, ukuran terbesar yang dapat diperiksa.',
   verdicts: {
     valid: {
       title: 'Valid',
@@ -23,8 +23,8 @@ export const verify = {
     },
     tampered: {
       title: 'Dokumen berubah',
-      message: 'Berkas ini diubah setelah ditandatangani.',
-      advice: 'Jangan jadikan pegangan. Mintalah berkas aslinya kepada pengirim.',
+      message: 'File ini diubah setelah ditandatangani.',
+      advice: 'Jangan jadikan pegangan. Mintalah file aslinya kepada pengirim.',
     },
     invalid: {
       title: 'Tanda tangan tidak valid',
@@ -50,7 +50,7 @@ export const verify = {
       title: '{{count}} dari {{totalCount}} ditandatangani',
       message: 'Tanda tangan yang ada valid, tetapi salinan ini belum lengkap.',
       advice:
-        'Dokumen mungkin masih berjalan, dibatalkan, atau salinan lama. Mintalah berkas yang sudah selesai.',
+        'Dokumen mungkin masih berjalan, dibatalkan, atau salinan lama. Mintalah file yang sudah selesai.',
     },
     unsigned: {
       title: 'Tanpa tanda tangan',

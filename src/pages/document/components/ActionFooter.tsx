@@ -1,9 +1,7 @@
-import { CloudSlashIcon } from 'phosphor-react-native/src/icons/CloudSlash'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
-import { useIsOnline } from '@/dependencies'
 import { Button, DisabledReason } from '@/ui'
 
 import type { DocumentAction } from '../actionLayout'
@@ -17,16 +15,13 @@ interface ActionFooterProps {
 
 export function ActionFooter({ primary, secondary, actions }: ActionFooterProps): ReactElement {
   const { t } = useTranslation('document')
-  const isOnline = useIsOnline()
   const primaryReason = actions.getDisabledReason(primary)
   const secondaryReason = secondary && actions.getDisabledReason(secondary)
   const reason = primaryReason ?? secondaryReason
 
   return (
     <View className="gap-3">
-      {reason ? (
-        <DisabledReason text={reason} icon={isOnline ? undefined : CloudSlashIcon} />
-      ) : null}
+      {reason ? <DisabledReason text={reason} /> : null}
       <View className="flex-row flex-wrap-reverse gap-2">
         {secondary && (
           <Button

@@ -12,6 +12,7 @@ import { Card, Divider, Icon, Text } from '@/ui'
 
 const THUMBNAIL_WIDTH_FRACTION = 0.225
 const MAX_THUMBNAIL_WIDTH = 88
+const MAX_LARGE_TITLE_LENGTH = 40
 
 /** The title, status and first page. Pressing it opens the document for reading. */
 export function SummaryCard({ document }: { document: Document }): ReactElement {
@@ -36,7 +37,16 @@ export function SummaryCard({ document }: { document: Document }): ReactElement 
         </View>
         <View className="flex-1 items-start gap-1.5">
           <DocumentStatusChip document={document} />
-          <Text className="self-stretch font-semibold text-lg">{document.title}</Text>
+          <Text
+            variant="subheading"
+            className={
+              document.title.length > MAX_LARGE_TITLE_LENGTH
+                ? 'self-stretch'
+                : 'self-stretch text-lg'
+            }
+          >
+            {document.title}
+          </Text>
           <View className="gap-0.5 self-stretch">
             <Text variant="caption" color="muted">
               {document.isSender ? t('fromYou') : t('from', { name: document.senderName })}

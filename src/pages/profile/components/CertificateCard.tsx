@@ -52,14 +52,18 @@ export function CertificateCard({ me }: { me: Me }): ReactElement {
         <Text variant="heading" color="white">
           {me.name}
         </Text>
-        <View className="flex-row flex-wrap items-center gap-x-1.5">
-          <IdentityIcon color={PAPER_COLOR} size={16} weight="fill" />
-          <Text color="white">{t(`certificate.identity.${kycStatus}`)}</Text>
+        <View className="flex-row flex-wrap items-center gap-x-3">
+          <View className="flex-row items-center gap-1.5">
+            <IdentityIcon color={PAPER_COLOR} size={16} weight="fill" />
+            <Text variant="label" color="white">
+              {t(`certificate.identity.${kycStatus}`)}
+            </Text>
+          </View>
           <Text color="white">{t('certificate.nationalId', { nationalId: me.nationalId })}</Text>
         </View>
       </View>
       {certificate ? (
-        <View className="flex-row flex-wrap gap-x-6 gap-y-2">
+        <View className="flex-row flex-wrap gap-x-4 gap-y-2">
           <Fact label={t('certificate.serial')} value={formatSerial(certificate.serial)} />
           {certificate.revokedAt ? (
             <Fact label={t('certificate.revokedOn')} value={formatDate(certificate.revokedAt)} />
