@@ -55,12 +55,14 @@ export async function chooseFile(
 }
 
 /** Fails when axe finds a serious or critical WCAG violation on the screen. */
-export async function expectAccessible(page: Page) {
+export async function expectAccessible(page: Page, screenName?: string) {
   const { violations } = await new AxeBuilder({ page })
+    // The app has no frames, so axe can skip the blank page in which it merges their results.
+    .setLegacyMode()
     .withTags(['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa'])
     .analyze()
   const findings = violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
     .flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html.slice(0, 200)}`))
-  expect.soft(findings).toEqual([])
+  expect.soft(findings, screenName).toEqual([])
 }

@@ -5,7 +5,7 @@ import { expect, type Page } from '@playwright/test'
 import { enterCode, enterPin, getButton, getText } from './app'
 import type { ServerApi } from './ServerApi'
 
-function createNationalId() {
+export function createNationalId() {
   return `327301450890${randomInt(1000, 10_000)}`
 }
 
