@@ -11,7 +11,7 @@ const signatureOverrides: Record<Verdict, Partial<VerifiedSignature> | null> = {
   invalid: { certificateStatus: 'revoked' },
   modified: { modificationLevel: 'form_values', modifiedFieldNames: ['Nilai sewa', 'Catatan'] },
   untrusted: { isTrusted: false, signerName: LONG_NAME, isTimeProven: false },
-  indeterminate: { certificateStatus: 'unknown' },
+  indeterminate: { usesWeakAlgorithm: true },
   unsupported: { isIntact: null },
   unsigned: null,
 }

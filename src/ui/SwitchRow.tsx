@@ -8,11 +8,17 @@ import { ListRow, type ListRowProps } from './ListRow'
 const THUMB_TRAVEL = 20
 const THUMB_DURATION_MS = 150
 
-const trackStyles = tv({
-  base: 'h-8 w-13 rounded-full p-1',
+const switchStyles = tv({
+  slots: { track: 'h-8 w-13 rounded-full border-2 p-0.5', thumb: 'rounded-full' },
   variants: {
-    value: { true: 'bg-accent', false: 'bg-foreground-muted' },
-    isDisabled: { true: 'opacity-40' },
+    value: {
+      true: { track: 'border-accent bg-accent', thumb: 'h-6 w-6 bg-white' },
+      false: {
+        track: 'border-foreground-muted bg-surface-muted',
+        thumb: 'm-1 h-4 w-4 bg-foreground-muted',
+      },
+    },
+    isDisabled: { true: { track: 'opacity-40' } },
   },
 })
 
@@ -27,6 +33,7 @@ type SwitchRowProps = Pick<
 /** A list row whose whole area toggles its switch. */
 export function SwitchRow({ value, onValueChange, ...rowProps }: SwitchRowProps): ReactElement {
   const { title, isDisabled } = rowProps
+  const styles = switchStyles({ value, isDisabled })
   const thumbStyle = useAnimatedStyle(() => ({
     transform: [
       { translateX: withTiming(value ? THUMB_TRAVEL : 0, { duration: THUMB_DURATION_MS }) },
@@ -45,9 +52,9 @@ export function SwitchRow({ value, onValueChange, ...rowProps }: SwitchRowProps)
       <ListRow
         {...rowProps}
         trailing={
-          <View className={trackStyles({ value, isDisabled })}>
+          <View className={styles.track()}>
             <Animated.View style={[{ alignSelf: 'flex-start' }, thumbStyle]}>
-              <View className="h-6 w-6 rounded-full bg-white" />
+              <View className={styles.thumb()} />
             </Animated.View>
           </View>
         }

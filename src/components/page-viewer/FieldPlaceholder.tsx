@@ -16,7 +16,7 @@ export const FIELD_ICONS: Record<FieldType, IconComponent> = {
 /** Alpha of the fill, as the last two digits of a hex color. */
 const FILL_ALPHA = '17'
 const MAX_LABEL_FONT_SIZE = 12
-const MIN_LABEL_FONT_SIZE = 7
+const MIN_LABEL_FONT_SIZE = 5
 
 interface FieldFrameProps {
   /** `#RRGGBB`. */

@@ -105,6 +105,7 @@ describe('a signature', () => {
     [{ isIntact: null }, 'Unchecked', 'Changes could not be checked'],
     [{ certificateStatus: 'revoked' }, 'Invalid', 'Certificate revoked'],
     [{ certificateStatus: 'unknown' }, 'Caution', 'Certificate status not confirmed'],
+    [{ usesWeakAlgorithm: true }, 'Caution', 'Outdated algorithm'],
     [{ isTrusted: false }, 'Caution', 'Issuer not recognised'],
     [{ modificationLevel: 'annotations' }, 'Caution', 'Signed content intact'],
     [{ certificateStatus: 'expired' }, 'Caution', 'Certificate has since expired'],

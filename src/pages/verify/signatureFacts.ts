@@ -85,6 +85,14 @@ function describeIssuer({ isTrusted, issuerName }: VerifiedSignature, t: Transla
     : { outcome: 'warning', title: t('facts.untrusted'), detail: issuerName }
 }
 
+function describeWeakAlgorithm(t: Translate): SignatureFact {
+  return {
+    outcome: 'warning',
+    title: t('facts.weakAlgorithm'),
+    detail: t('facts.weakAlgorithmDetail'),
+  }
+}
+
 function describeTime(signature: VerifiedSignature, t: Translate): SignatureFact {
   if (signature.isTimeProven) {
     return {
@@ -101,8 +109,8 @@ function describeTime(signature: VerifiedSignature, t: Translate): SignatureFact
 }
 
 /**
- * Describes `signature` as facts about integrity, certificate, issuer and time, and returns the
- * worst outcome of the first three: a signature without a timestamp can still be valid.
+ * Describes `signature` as facts about integrity, certificate, issuer, algorithm and time, and
+ * returns the worst outcome of all but the time: a signature without a timestamp can be valid.
  */
 export function describeSignature(
   signature: VerifiedSignature,
@@ -113,6 +121,7 @@ export function describeSignature(
     describeIntegrity(signature, t),
     describeCertificate(signature, t, formatDate),
     describeIssuer(signature, t),
+    ...(signature.usesWeakAlgorithm ? [describeWeakAlgorithm(t)] : []),
   ]
   const worstOutcome = OUTCOMES.find((outcome) =>
     decisiveFacts.some((fact) => fact.outcome === outcome),

@@ -43,8 +43,8 @@ export const verify = {
     },
     indeterminate: {
       title: 'Not fully confirmed',
-      message: 'The document is unchanged, but not everything about a certificate is confirmed.',
-      advice: 'If it matters, ask the issuer whether the certificate was valid at that time.',
+      message: 'The document is unchanged, but not everything about a signature is confirmed.',
+      advice: 'If it matters, confirm it with the signer or with the certificate’s issuer.',
     },
     incomplete: {
       title: '{{count}} of {{totalCount}} signed',
@@ -88,6 +88,8 @@ export const verify = {
     validityPeriod: '{{from}} – {{until}}',
     trusted: 'Trusted issuer',
     untrusted: 'Issuer not recognised',
+    weakAlgorithm: 'Outdated algorithm',
+    weakAlgorithmDetail: 'This kind of signature is no longer considered secure',
     timestamped: 'Time proven by a timestamp',
     longTerm: 'Still checkable after the certificate expires',
     timeNotProven: 'Time not proven',

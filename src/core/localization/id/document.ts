@@ -13,8 +13,8 @@ export const document = {
   unavailableMessage: 'Dokumen ini telah dihapus, dipindahkan, atau berada di akun lain.',
   backToDocuments: 'Kembali ke dokumen',
   stale: {
-    offline: 'Offline. Menampilkan salinan {{time}}.',
-    failed: 'Gagal memperbarui. Menampilkan salinan {{time}}.',
+    offline: 'Offline. Salinan per {{time}}.',
+    failed: 'Gagal memperbarui. Salinan per {{time}}.',
   },
   status: {
     draft: 'Draf',

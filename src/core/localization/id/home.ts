@@ -5,7 +5,7 @@ export const home = {
   filtersLabel: 'Saring dokumen',
   filters: {
     need_action: 'Perlu tindakan',
-    waiting: 'Menunggu pihak lain',
+    waiting: 'Menunggu',
     completed: 'Selesai',
     drafts: 'Draf',
     declined: 'Ditolak',

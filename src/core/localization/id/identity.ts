@@ -61,7 +61,7 @@ export const identity = {
     step: 'Langkah 2 dari 2 · Swafoto',
     onlyStep: 'Swafoto',
     start: 'Saya siap',
-    next: 'Berikutnya',
+    next: 'Nanti',
     retention: 'Swafoto Anda dihapus setelah pemeriksaan.',
     prompts: {
       ready: {

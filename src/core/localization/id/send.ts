@@ -26,7 +26,7 @@ export const send = {
       notPdf: 'File ini bukan PDF. Simpan atau ekspor sebagai PDF dahulu.',
     },
     discardTitle: 'Keluar tanpa mengunggah?',
-    discardMessage: 'Draf baru tersimpan setelah PDF-nya diunggah.',
+    discardMessage: 'Draf hanya tersimpan setelah PDF-nya diunggah.',
   },
   recipients: {
     title: 'Penerima',
@@ -88,7 +88,7 @@ export const send = {
       date: 'Ketuk letak tanggal penandatanganan.',
       selected: 'Seret kotak, atau tarik sudutnya.',
     },
-    fieldRequired: 'Setiap penanda tangan perlu kotak tanda tangan: {{names}}.',
+    fieldRequired: 'Perlu kotak tanda tangan: {{names}}.',
     limitReached: 'Dokumen ini dapat memiliki maksimal {{maxCount}} kotak.',
     existingSignature: 'Sudah ditandatangani',
     covering: 'Ada kotak yang menutupi tanda tangan sebelumnya di halaman {{pageNumber}}.',

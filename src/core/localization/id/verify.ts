@@ -43,8 +43,8 @@ export const verify = {
     },
     indeterminate: {
       title: 'Belum dapat dipastikan',
-      message: 'Dokumen tidak berubah, tetapi ada sertifikat yang belum dapat dipastikan.',
-      advice: 'Jika perlu, tanyakan kepada penerbit apakah sertifikatnya berlaku saat itu.',
+      message: 'Dokumen tidak berubah, tetapi ada tanda tangan yang belum dapat dipastikan.',
+      advice: 'Jika perlu, pastikan kepada penanda tangan atau penerbit sertifikatnya.',
     },
     incomplete: {
       title: '{{count}} dari {{totalCount}} ditandatangani',
@@ -94,6 +94,8 @@ export const verify = {
     validityPeriod: '{{from}} – {{until}}',
     trusted: 'Penerbit tepercaya',
     untrusted: 'Penerbit tidak dikenali',
+    weakAlgorithm: 'Algoritme usang',
+    weakAlgorithmDetail: 'Jenis tanda tangan ini tidak lagi dianggap aman',
     timestamped: 'Waktu dibuktikan penanda waktu',
     longTerm: 'Tetap dapat diperiksa setelah sertifikat kedaluwarsa',
     timeNotProven: 'Waktu tidak terbukti',
