@@ -19,7 +19,6 @@ use crate::cpu_pool::CpuPool;
 use crate::error::AppResult;
 use crate::keyring::Keyring;
 
-const KEY_PREFIX: &str = "files";
 const MAX_CONCURRENT_READ_COUNT: usize = 8;
 
 /// Opens the bucket or the directory that `config` names, creating the directory if needed.
@@ -50,13 +49,16 @@ impl StoredFile {
 
 pub struct FileStore {
     objects: Arc<dyn ObjectStore>,
+    /// Differs between databases, so that one never takes another's files for unrecorded ones.
+    key_prefix: String,
     keyring: Arc<Keyring>,
     cpu_pool: CpuPool,
 }
 
 impl FileStore {
     pub fn new(objects: Arc<dyn ObjectStore>, keyring: Arc<Keyring>, cpu_pool: CpuPool) -> Self {
-        Self { objects, keyring, cpu_pool }
+        let database_tag = hex::encode(&keyring.derive_stable_key("file key prefix")[..8]);
+        Self { objects, key_prefix: format!("files/{database_tag}"), keyring, cpu_pool }
     }
 
     /// Encrypts `content` and syncs it to disk under a new random id.
@@ -67,7 +69,7 @@ impl FileStore {
             move || (StoredFile::describe(id, &content), encrypt_file(&keyring, id, &content));
         let (file, ciphertext) = self.cpu_pool.run(encrypt).await?;
         self.objects
-            .put_opts(&build_key(id), ciphertext?.into(), PutMode::Create.into())
+            .put_opts(&self.build_key(id), ciphertext?.into(), PutMode::Create.into())
             .await
             .with_context(|| format!("cannot write file {id}"))?;
         Ok(file)
@@ -105,14 +107,14 @@ impl FileStore {
     }
 
     async fn read_ciphertext(&self, id: Uuid) -> anyhow::Result<Bytes> {
-        async { self.objects.get(&build_key(id)).await?.bytes().await }
+        async { self.objects.get(&self.build_key(id)).await?.bytes().await }
             .await
             .with_context(|| format!("cannot read file {id}"))
     }
 
     /// Deletes the file. A missing file is not an error.
     pub async fn delete(&self, id: Uuid) -> anyhow::Result<()> {
-        match self.objects.delete(&build_key(id)).await {
+        match self.objects.delete(&self.build_key(id)).await {
             Ok(()) | Err(object_store::Error::NotFound { .. }) => Ok(()),
             Err(error) => Err(error).with_context(|| format!("cannot delete file {id}")),
         }
@@ -122,14 +124,16 @@ impl FileStore {
         &self,
         cutoff: DateTime<Utc>,
     ) -> impl Stream<Item = object_store::Result<Uuid>> + Unpin + use<> {
-        self.objects.list(Some(&Path::from(KEY_PREFIX))).try_filter_map(move |object| {
-            let id = object.location.filename().and_then(|name| name.parse().ok());
-            future::ok(id.filter(|_| object.last_modified < cutoff))
-        })
+        self.objects.list(Some(&Path::from(self.key_prefix.as_str()))).try_filter_map(
+            move |object| {
+                let id = object.location.filename().and_then(|name| name.parse().ok());
+                future::ok(id.filter(|_| object.last_modified < cutoff))
+            },
+        )
     }
-}
 
-/// Spreads files over 256 directories by the first byte of the id.
-fn build_key(id: Uuid) -> Path {
-    Path::from(format!("{KEY_PREFIX}/{:02x}/{id}", id.as_bytes()[0]))
+    /// Returns the object's key. The first byte of the id spreads files over 256 directories.
+    pub fn build_key(&self, id: Uuid) -> Path {
+        Path::from(format!("{}/{:02x}/{id}", self.key_prefix, id.as_bytes()[0]))
+    }
 }

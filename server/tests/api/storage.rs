@@ -3,17 +3,18 @@ use std::path::PathBuf;
 use std::time::{Duration, SystemTime};
 
 use absah_server::db::files::{delete_file, insert_file};
+use absah_server::services::AppState;
 use absah_server::services::cleanup::delete_unrecorded_files;
 use absah_server::storage::StoredFile;
 
-use crate::support::TestApp;
+use crate::support::{TestApp, TestDatabase};
 
 const CONTENT: &[u8] = b"Perjanjian rahasia";
 
 async fn write_file(app: &TestApp) -> (StoredFile, PathBuf) {
     let file = app.state.files.write(CONTENT.into()).await.unwrap();
-    let id = file.id.to_string();
-    (file, app.data_directory.path().join("files").join(&id[..2]).join(id))
+    let path = app.data_directory.path().join(app.state.files.build_key(file.id).as_ref());
+    (file, path)
 }
 
 async fn record_file(app: &TestApp, file: &StoredFile) {
@@ -73,4 +74,20 @@ async fn sweeps_only_old_files_without_a_row() {
         [old_recorded.exists(), old_unrecorded.exists(), new_unrecorded.exists()],
         [true, false, true]
     );
+}
+
+#[tokio::test]
+async fn does_not_sweep_the_files_of_another_database() {
+    let app = TestApp::start().await;
+    let (file, path) = write_file(&app).await;
+    record_file(&app, &file).await;
+    backdate_file(&path);
+    let empty_database = TestDatabase::create_empty().await;
+    let mut config = app.state.config.clone();
+    config.database.database_url = empty_database.url.clone();
+    let other_state = AppState::open(config, app.state.dependencies.clone()).await.unwrap();
+
+    delete_unrecorded_files(&other_state).await.unwrap();
+
+    assert!(path.exists());
 }

@@ -77,6 +77,10 @@ pub async fn renew_authority_data(state: &AppState) -> AppResult<()> {
 
 /// Logs, and mails to the support mailbox, each expiry that needs the operator.
 pub async fn report_expiries(state: &AppState) -> AppResult<()> {
+    // After downtime, this job can run before the renewal job. A failed renewal is what it reports.
+    if let Err(error) = renew_authority_data(state).await {
+        tracing::error!("cannot renew the CRLs and service certificates: {error}");
+    }
     let connection = &mut *state.database.get().await?;
     let mailbox = state.config.support_email.to_string();
     for expiry in list_expiries(connection, &state.authority).await? {
