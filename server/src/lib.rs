@@ -3,6 +3,8 @@
 //! Requests enter through `http`, `jobs` or `cli` and call one function of `services`, which
 //! applies the rules of `domain` and reads and writes through `db`, `storage` and `messaging`.
 
+#[cfg(all(target_os = "linux", target_env = "gnu"))]
+mod allocator;
 pub mod cli;
 pub mod clock;
 pub mod config;

@@ -44,6 +44,8 @@ pub async fn run_server(
     listener: TcpListener,
     extra_routes: ExtraRoutes,
 ) -> anyhow::Result<()> {
+    #[cfg(all(target_os = "linux", target_env = "gnu"))]
+    crate::allocator::release_large_buffers_on_free();
     let address = listener.local_addr()?;
     let job_pool = connect_sqlx(&state.config.database.database_url)?;
     let worker = tokio::spawn(run_worker(state.clone(), job_pool, state.shutdown.clone()));

@@ -7,6 +7,8 @@ use crate::support::documents::as_signer;
 use crate::support::{TestApp, create_organisation};
 
 const CONFIG_PATH: &str = concat!(env!("CARGO_MANIFEST_DIR"), "/tests/interop/schemathesis.toml");
+const HOOKS_PATH: &str =
+    concat!(env!("CARGO_MANIFEST_DIR"), "/tests/interop/schemathesis_hooks.py");
 const OPENAPI_PATH: &str = concat!(env!("CARGO_MANIFEST_DIR"), "/openapi.json");
 
 #[tokio::test]
@@ -22,6 +24,8 @@ async fn gives_no_server_error_or_undocumented_response() {
         .args(["--config-file", CONFIG_PATH, "run", OPENAPI_PATH, "--url", &app.base_url])
         .current_dir(&working_directory)
         .env("NO_PROXY", "127.0.0.1")
+        .env("PYTHONDONTWRITEBYTECODE", "1")
+        .env("HOOKS_PATH", HOOKS_PATH)
         .env("TOKEN", siti.token.as_ref().unwrap())
         .env("USER_ID", siti.id.to_string())
         .env("DRAFT_ID", siti.create_draft().await.get_id())

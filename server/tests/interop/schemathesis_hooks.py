@@ -1,0 +1,7 @@
+"""Make Schemathesis send the DER media types as raw bytes."""
+
+import schemathesis
+
+schemathesis.serializer.alias(
+    ["application/ocsp-request", "application/timestamp-query"], "application/octet-stream"
+)
