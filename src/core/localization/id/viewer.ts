@@ -16,7 +16,7 @@ export const viewer = {
   notEditable: 'Dokumen ini sudah dikirim',
   notEditableMessage: 'Penerima dan kotaknya tidak dapat diubah lagi.',
   viewDocument: 'Lihat dokumen',
-  leave: 'Keluar',
+  leave: 'Tinggalkan',
   stay: 'Tetap di sini',
   fieldTypes: { signature: 'Tanda tangan', date: 'Tanggal' },
   signedBy: 'Ditandatangani oleh {{name}}',
