@@ -1,4 +1,5 @@
 use std::ops::Deref;
+use std::time::Duration;
 
 use absah_dev::users::TestSession;
 use bytes::Bytes;
@@ -7,6 +8,9 @@ use reqwest::multipart::Form;
 use reqwest::{Method, RequestBuilder};
 use serde_json::Value;
 use uuid::Uuid;
+
+/// Below the server's keep-alive of 5 s, so that no request races with its closing a connection.
+const POOL_IDLE_TIMEOUT: Duration = Duration::from_secs(2);
 
 /// Calls the API in English.
 #[derive(Clone)]
@@ -20,7 +24,8 @@ pub struct TestClient {
 
 impl TestClient {
     pub fn new(base_url: &str) -> Self {
-        let http = reqwest::Client::builder().no_proxy().tls_certs_only([]).build().unwrap();
+        let builder = reqwest::Client::builder().no_proxy().tls_certs_only([]);
+        let http = builder.pool_idle_timeout(POOL_IDLE_TIMEOUT).build().unwrap();
         Self { http, base_url: base_url.to_owned(), token: None, account_id: None, language: "en" }
     }
 
