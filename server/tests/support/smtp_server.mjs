@@ -7,10 +7,16 @@ const server = new SMTPServer({
   authOptional: true,
   disabledCommands: ['STARTTLS'],
   disableReverseLookup: true,
-  async onData(stream, session, accept) {
-    const recipients = session.envelope.rcptTo.map(recipient => recipient.address)
-    console.log(JSON.stringify({ recipients, source: await text(stream) }))
-    accept()
+  onData(stream, session, finish) {
+    const recipients = session.envelope.rcptTo.map((recipient) => recipient.address)
+    text(stream).then((source) => {
+      console.log(JSON.stringify({ recipients, source }))
+      finish()
+    }, finish)
   },
+})
+server.on('error', (error) => {
+  // Some tests kill a client in the middle of a mail.
+  if (!['ECONNRESET', 'EPIPE'].includes(error.code)) throw error
 })
 server.listen(Number(process.argv[2]), '127.0.0.1', () => console.log('listening'))

@@ -221,7 +221,8 @@ async fn limits_corrections_to_60_an_hour() {
 async fn limits_a_sender_to_1000_recipients_an_hour() {
     let Parties { app, siti, .. } = create_parties().await;
     siti.send_document("serial", &invite_signer()).await;
-    app.execute_sql("UPDATE rate_limits SET request_count = 999").await.unwrap();
+    let fill_limit = "UPDATE rate_limits SET request_count = 999 WHERE key LIKE 'recipient %'";
+    app.execute_sql(fill_limit).await.unwrap();
     let recipients = ["a", "b"].map(|name| (format!("{name}@example.com"), "signer"));
     let draft = siti.prepare_draft(&siti.create_draft().await, "parallel", &recipients).await;
 
