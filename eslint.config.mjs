@@ -65,7 +65,7 @@ export default defineConfig([
     'dev/public/',
     'ios/',
     'playwright-report/',
-    'server/',
+    'server/target/',
     'src/api/schema.d.ts',
     'test-results/',
   ]),
