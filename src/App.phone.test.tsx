@@ -152,6 +152,28 @@ it('keeps an offline lockout across a restart', async () => {
   expect(await screen.findByText('Signing is locked')).toBeVisible()
 })
 
+it('starts signed out after a reinstall, although iOS has kept the keychain', async () => {
+  const api = createServer()
+  await startSignedIn(api)
+  await quitApp()
+  phone.mmkvFiles.clear()
+
+  startApp(api)
+
+  expect(await screen.findByRole('button', { name: 'Send code' })).toBeVisible()
+})
+
+it('draws Home from the cache before the server has answered', async () => {
+  const api = await startWithBiometrics()
+  await quitApp()
+  api.setRoute('GET /{path}', () => new Promise(() => undefined))
+  api.setRoute('GET /{path}/{subpath}', () => new Promise(() => undefined))
+
+  startApp(api)
+
+  expect(await screen.findByText(DOCUMENT.title)).toBeVisible()
+})
+
 it('erases the cache, the files and the secrets at sign-out', async () => {
   const dependencies = await startSignedIn(createServer())
   await openDocument()

@@ -46,6 +46,7 @@ jest.mock('react-native-mmkv', () => ({
     if (file.encryptionKey !== encryptionKey) throw new Error(`Wrong encryption key for ${id}`)
     mockPhone.mmkvFiles.set(id, file)
     return {
+      contains: (key: string) => file.entries.has(key),
       getString: (key: string) => file.entries.get(key),
       set: (key: string, value: string) => file.entries.set(key, value),
       remove: (key: string) => file.entries.delete(key),
@@ -98,6 +99,7 @@ jest.mock('expo-image-manipulator', () => ({
   ImageManipulator: { manipulate: jest.fn() },
   SaveFormat: { JPEG: 'jpeg' },
 }))
+jest.mock('react-native-blob-util', () => ({ MediaCollection: { copyToMediaStore: jest.fn() } }))
 jest.mock('react-native-pdf', () => 'Pdf')
 
 beforeEach(() => {

@@ -1,47 +1,79 @@
-import { act, render } from '@testing-library/react-native'
-import Pdf, { type PdfProps } from 'react-native-pdf'
+import { fireEvent, render, screen } from '@testing-library/react-native'
+import { Platform } from 'react-native'
+import Pdf from 'react-native-pdf'
 
 import { NativePdfPage } from './NativePdfPage'
 
-jest.mock('react-native-pdf', () => jest.fn(() => null))
+jest.mock('react-native-pdf', () => 'Pdf')
 
-const getPdfProps = (): PdfProps => (Pdf as unknown as jest.Mock).mock.lastCall[0]
+const SIZE = { width: 300, height: 424 }
 
-function renderPage(pageNumber: number) {
+function renderPage(platform: 'android' | 'ios', pageNumber: number) {
+  jest.replaceProperty(Platform, 'OS', platform)
   render(
-    <NativePdfPage
-      uri="file:///a.pdf"
-      pageNumber={pageNumber}
-      width={300}
-      height={424}
-      onError={jest.fn()}
-    />,
+    <NativePdfPage uri="file:///a.pdf" pageNumber={pageNumber} onError={jest.fn()} {...SIZE} />,
   )
 }
 
-it('draws one page with its annotations and no margin', () => {
-  renderPage(3)
+const getPdf = () => screen.UNSAFE_getByType(Pdf)
+const completeLoad = () => fireEvent(getPdf(), 'loadComplete')
 
-  expect(getPdfProps()).toMatchObject({
+afterEach(() => jest.restoreAllMocks())
+
+it('draws one page with its annotations and no margin', () => {
+  renderPage('android', 3)
+
+  expect(getPdf().props).toMatchObject({
     page: 3,
     singlePage: true,
     spacing: 0,
     enableAnnotationRendering: true,
-    style: { width: 300, height: 424 },
   })
 })
 
 it('turns off the default of trusting all certificates', () => {
-  renderPage(1)
+  renderPage('android', 1)
 
-  expect(getPdfProps().trustAllCerts).toBe(false)
+  expect(getPdf().props.trustAllCerts).toBe(false)
 })
 
-it('makes the library measure again once it has reached the page', () => {
-  renderPage(3)
-  const initialMaxScale = getPdfProps().maxScale
+describe('on Android', () => {
+  it('keeps the native view after its first load', () => {
+    renderPage('android', 3)
+    const firstView = getPdf()
 
-  act(() => getPdfProps().onPageChanged?.(3, 5))
+    completeLoad()
 
-  expect(getPdfProps().maxScale).not.toBe(initialMaxScale)
+    expect(getPdf() === firstView).toBe(true)
+  })
+
+  it('replaces a native view that has loaded again, since it then shows page 1', () => {
+    renderPage('android', 3)
+    const firstView = getPdf()
+    completeLoad()
+
+    completeLoad()
+
+    expect(getPdf() === firstView).toBe(false)
+  })
+})
+
+describe('on iOS', () => {
+  it('lays the view out again once it is at the page', () => {
+    renderPage('ios', 3)
+    expect(screen.getByTestId('pdf-page-3')).not.toHaveStyle(SIZE)
+
+    completeLoad()
+
+    expect(screen.getByTestId('pdf-page-3')).toHaveStyle(SIZE)
+  })
+
+  it('changes no prop after loading, which would load page 1 and take its scale', () => {
+    renderPage('ios', 3)
+    const initialProps = JSON.stringify(getPdf().props)
+
+    completeLoad()
+
+    expect(JSON.stringify(getPdf().props)).toBe(initialProps)
+  })
 })

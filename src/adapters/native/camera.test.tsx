@@ -4,6 +4,7 @@ import { fireEvent, render, screen } from '@testing-library/react-native'
 import { Camera, CameraView } from 'expo-camera'
 import { File, Paths } from 'expo-file-system'
 import { ImageManipulator } from 'expo-image-manipulator'
+import { Platform } from 'react-native'
 
 import { nativeCamera } from './camera'
 
@@ -57,6 +58,18 @@ it('does not mirror selfies', () => {
   const { view } = renderCamera({ width: 3000, height: 4000 })
 
   expect(view.props.mirror).toBe(false)
+})
+
+it.each([
+  ['android', '1600x1200'],
+  ['ios', undefined],
+] as const)('on %s, asks for a selfie size of %s', (platform, pictureSize) => {
+  const replacement = jest.replaceProperty(Platform, 'OS', platform)
+
+  const { view } = renderCamera({ width: 3000, height: 4000 })
+
+  replacement.restore()
+  expect(view.props.pictureSize).toBe(pictureSize)
 })
 
 it.each([

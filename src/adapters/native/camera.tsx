@@ -3,6 +3,7 @@ import { Camera, CameraView } from 'expo-camera'
 import { File } from 'expo-file-system'
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator'
 import { type ReactElement, useRef } from 'react'
+import { Platform } from 'react-native'
 
 import {
   type CameraAdapter,
@@ -10,6 +11,12 @@ import {
   type CameraPreviewProps,
   JPEG_QUALITY,
 } from '../camera'
+
+/**
+ * Without a size, Android captures at the sensor's highest and decodes that bitmap twice for
+ * each frame. It takes the nearest size at or below these. iOS accepts only its own presets.
+ */
+const ANDROID_PICTURE_SIZES = { back: '2592x1944', front: '1600x1200' }
 
 function convertPermission({ granted, canAskAgain }: PermissionResponse): CameraPermission {
   if (granted) return 'granted'
@@ -49,6 +56,7 @@ function NativeCameraPreview({ facing, onReady, onError }: CameraPreviewProps): 
       style={{ flex: 1 }}
       facing={facing}
       mirror={false}
+      pictureSize={Platform.OS === 'android' ? ANDROID_PICTURE_SIZES[facing] : undefined}
       animateShutter={false}
       onCameraReady={() => onReady({ capture })}
       onMountError={({ message }) => onError(new Error(message))}

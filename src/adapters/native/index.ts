@@ -6,7 +6,7 @@ import { nativeFiles } from './files'
 import { nativeLocation } from './location'
 import { NativePdfPage } from './NativePdfPage'
 import { nativeSharing } from './sharing'
-import { createEncryptedStorage, createPreferenceStorage, keychainStorage } from './storage'
+import { createEncryptedStorage, createKeychainStorage, createPreferenceStorage } from './storage'
 import {
   nativeAppState,
   nativeClipboard,
@@ -18,6 +18,7 @@ import {
 } from './system'
 
 export function createNativeAdapters(): Adapters {
+  const keychain = createKeychainStorage()
   return {
     appState: nativeAppState,
     biometrics: nativeBiometrics,
@@ -33,9 +34,9 @@ export function createNativeAdapters(): Adapters {
     network: xhrNetwork,
     PdfPage: NativePdfPage,
     sharing: nativeSharing,
-    secureStorage: keychainStorage,
-    pinStorage: keychainStorage,
-    cacheStorage: createEncryptedStorage(),
+    secureStorage: keychain,
+    pinStorage: keychain,
+    cacheStorage: createEncryptedStorage(keychain),
     preferenceStorage: createPreferenceStorage(),
   }
 }

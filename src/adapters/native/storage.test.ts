@@ -2,10 +2,12 @@ import { phone } from '@dev/testing/nativeLibraries'
 import * as SecureStore from 'expo-secure-store'
 import { createMMKV } from 'react-native-mmkv'
 
-import { createEncryptedStorage, createPreferenceStorage, keychainStorage } from './storage'
+import { createEncryptedStorage, createKeychainStorage, createPreferenceStorage } from './storage'
+
+const openCache = () => createEncryptedStorage(createKeychainStorage())
 
 it('keeps keychain entries out of backups', () => {
-  keychainStorage.setItem('token', 'secret')
+  createKeychainStorage().setItem('token', 'secret')
 
   expect(SecureStore.setItem).toHaveBeenCalledWith('token', 'secret', {
     keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
@@ -13,15 +15,32 @@ it('keeps keychain entries out of backups', () => {
 })
 
 it('reads a removed keychain entry as null at once', () => {
-  keychainStorage.setItem('token', 'secret')
+  createKeychainStorage().setItem('token', 'secret')
 
-  keychainStorage.removeItem('token')
+  createKeychainStorage().removeItem('token')
 
-  expect(keychainStorage.getItem('token')).toBeNull()
+  expect(createKeychainStorage().getItem('token')).toBeNull()
+})
+
+it('ignores a keychain entry that an earlier installation left', () => {
+  createKeychainStorage().setItem('token', 'secret')
+
+  phone.mmkvFiles.clear()
+
+  expect(createKeychainStorage().getItem('token')).toBeNull()
+})
+
+it('starts an empty cache when the keystore cannot decrypt its key', () => {
+  openCache().setItem('list', 'documents')
+  jest.mocked(SecureStore.getItem).mockImplementationOnce(() => {
+    throw new Error('Could not decrypt the value')
+  })
+
+  expect(openCache().getItem('list')).toBeNull()
 })
 
 it('encrypts the cache with a 32-byte AES-256 key from the keychain', () => {
-  createEncryptedStorage()
+  openCache()
 
   const encryptionKey = phone.keychain.get('absah.cache-key')
   expect(encryptionKey).toMatch(/^[\w-]{32}$/)
@@ -33,16 +52,16 @@ it('encrypts the cache with a 32-byte AES-256 key from the keychain', () => {
 })
 
 it('reads the cache again after a restart', () => {
-  createEncryptedStorage().setItem('list', 'documents')
+  openCache().setItem('list', 'documents')
 
-  expect(createEncryptedStorage().getItem('list')).toBe('documents')
+  expect(openCache().getItem('list')).toBe('documents')
 })
 
 it('starts an empty cache when the keychain has lost its key', () => {
-  createEncryptedStorage().setItem('list', 'documents')
+  openCache().setItem('list', 'documents')
   phone.keychain.clear()
 
-  expect(createEncryptedStorage().getItem('list')).toBeNull()
+  expect(openCache().getItem('list')).toBeNull()
 })
 
 it('keeps preferences when the keychain is lost', () => {

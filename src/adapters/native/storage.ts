@@ -13,11 +13,32 @@ const CACHE_KEY_ALPHABET = 'ABCDEFGHIJKLMNOPQRSTUVWXYZabcdefghijklmnopqrstuvwxyz
 // A request that finishes just after the screen locks still writes. No backup holds these entries.
 const KEYCHAIN_OPTIONS = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY }
 
-export const keychainStorage: KeyValueStorage = {
-  getItem: (key) => SecureStore.getItem(key, KEYCHAIN_OPTIONS) || null,
-  setItem: (key, value) => SecureStore.setItem(key, value, KEYCHAIN_OPTIONS),
-  // SecureStore deletes only asynchronously, which could erase a value written afterwards.
-  removeItem: (key) => SecureStore.setItem(key, '', KEYCHAIN_OPTIONS),
+/**
+ * Opens the keychain. iOS keeps its entries when the app is deleted, so an entry counts only while
+ * its key is in an MMKV index, which is deleted with the app.
+ */
+export function createKeychainStorage(): KeyValueStorage {
+  const keyIndex = createMMKV({ id: 'absah.keychain-index' })
+  return {
+    getItem(key) {
+      if (!keyIndex.contains(key)) return null
+      try {
+        return SecureStore.getItem(key, KEYCHAIN_OPTIONS)
+      } catch {
+        // Android throws when its keystore cannot decrypt an entry, which would end every launch.
+        return null
+      }
+    },
+    setItem(key, value) {
+      SecureStore.setItem(key, value, KEYCHAIN_OPTIONS)
+      keyIndex.set(key, true)
+    },
+    removeItem(key) {
+      keyIndex.remove(key)
+      // SecureStore deletes only asynchronously, which could erase a value written afterwards.
+      SecureStore.setItem(key, '', KEYCHAIN_OPTIONS)
+    },
+  }
 }
 
 function wrapMmkv(mmkv: MMKV): KeyValueStorage {
@@ -32,18 +53,18 @@ function wrapMmkv(mmkv: MMKV): KeyValueStorage {
   }
 }
 
-function createCacheKey(): string {
+function createCacheKey(keychain: KeyValueStorage): string {
   // A file restored from a backup was encrypted with a key that did not come with it.
   deleteMMKV(CACHE_ID)
   const bytes = getRandomValues(new Uint8Array(CACHE_KEY_LENGTH))
   const key = Array.from(bytes, (byte) => CACHE_KEY_ALPHABET[byte % 64]).join('')
-  keychainStorage.setItem(CACHE_KEY_NAME, key)
+  keychain.setItem(CACHE_KEY_NAME, key)
   return key
 }
 
-/** Opens the AES-256 cache, whose key is in the keychain. */
-export function createEncryptedStorage(): KeyValueStorage {
-  const encryptionKey = keychainStorage.getItem(CACHE_KEY_NAME) ?? createCacheKey()
+/** Opens the AES-256 cache, whose key is in `keychain`. */
+export function createEncryptedStorage(keychain: KeyValueStorage): KeyValueStorage {
+  const encryptionKey = keychain.getItem(CACHE_KEY_NAME) ?? createCacheKey(keychain)
   return wrapMmkv(createMMKV({ id: CACHE_ID, encryptionKey, encryptionType: 'AES-256' }))
 }
 
