@@ -2,6 +2,7 @@ import {
   type AxiosAdapter,
   AxiosError,
   type AxiosResponse,
+  CanceledError,
   type InternalAxiosRequestConfig,
 } from 'axios'
 
@@ -62,7 +63,7 @@ export class FakeApi {
     const request = parseRequest(config)
     this.requests.push(request)
 
-    const result = await this.createResult(request)
+    const result = await Promise.race([this.createResult(request), waitForAbort(config)])
     const response: AxiosResponse = {
       status: result instanceof Refusal ? result.status : 200,
       data: result instanceof Refusal ? result.body : result,
@@ -83,6 +84,12 @@ export class FakeApi {
     }
     return typeof match[1] === 'function' ? match[1](request) : match[1]
   }
+}
+
+function waitForAbort({ signal }: InternalAxiosRequestConfig) {
+  return new Promise<never>((_, reject) =>
+    signal?.addEventListener?.('abort', () => reject(new CanceledError())),
+  )
 }
 
 function parseRequest(config: InternalAxiosRequestConfig): FakeRequest {

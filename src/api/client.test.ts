@@ -3,6 +3,9 @@ import { createRefusal } from '@dev/testing/FakeApi'
 import { createTestDependencies } from '@dev/testing/testDependencies'
 
 import { documentKeys } from './documents'
+import { REQUEST_TIMEOUT_MS } from './timeout'
+
+jest.useFakeTimers()
 
 const UNAUTHENTICATED = createRefusal(401, 'unauthenticated', 'Sign in again.')
 
@@ -50,6 +53,18 @@ it('goes offline when the server is unreachable', async () => {
   await expect(dependencies.api.get('/me')).rejects.toThrow('Needs connection')
 
   expect(dependencies.connectionStore.getState().isOnline).toBe(false)
+})
+
+it('reports a silent server as a timeout, and stays online', async () => {
+  const { dependencies } = createTestDependencies({
+    routes: { 'GET /me': () => new Promise(() => undefined) },
+  })
+  const failure = dependencies.api.get('/me').catch((error: unknown) => error)
+
+  await jest.advanceTimersByTimeAsync(REQUEST_TIMEOUT_MS)
+
+  expect(await failure).toMatchObject({ code: 'timeout' })
+  expect(dependencies.connectionStore.getState().isOnline).toBe(true)
 })
 
 it('signs out on 401', async () => {

@@ -15,8 +15,9 @@ import type {
   PathFor,
   PathOption,
   ResponseBody,
+  TransferOptions,
 } from './operationTypes'
-import { REQUEST_TIMEOUT_MS, runTransfer, type TransferOptions } from './transfer'
+import { runWithTimeout } from './timeout'
 
 type Request<M extends Method> = <P extends PathFor<M>>(
   path: P,
@@ -86,12 +87,7 @@ export function createApiClient(clientOptions: ClientOptions): ApiClient {
     }
   }
 
-  const http = axios.create({
-    baseURL: baseUrl,
-    adapter: adapters.network.httpTransport,
-    timeout: REQUEST_TIMEOUT_MS,
-    transitional: { clarifyTimeoutError: true },
-  })
+  const http = axios.create({ baseURL: baseUrl, adapter: adapters.network.httpTransport })
   http.interceptors.request.use(
     (config) => {
       config.headers.set(getSessionHeaders(), false)
@@ -133,27 +129,24 @@ export function createApiClient(clientOptions: ClientOptions): ApiClient {
     method: Method,
     path: string,
     options: UntypedOptions,
-    config: AxiosRequestConfig = {},
+    config: AxiosRequestConfig,
   ): Promise<never> {
     const response = await http.request<never>({
       method,
       url: expandPath(path, options.path),
       params: options.query,
       data: options.body,
-      signal: options.signal,
-      timeout: options.timeoutMs,
+      headers: options.accountId ? { 'X-Account-Id': options.accountId } : {},
       ...config,
-      headers: {
-        ...config.headers,
-        ...(options.accountId && { 'X-Account-Id': options.accountId }),
-      },
     })
     return response.data
   }
 
   function createRequest<M extends Method>(method: M): Request<M> {
     const request = (path: string, options: UntypedOptions = {}): Promise<never> =>
-      trackRequest(options.accountId, () => send(method, path, options))
+      trackRequest(options.accountId, () =>
+        runWithTimeout(options, i18n, (signal) => send(method, path, options, { signal })),
+      )
     return request as Request<M>
   }
 
@@ -173,13 +166,10 @@ export function createApiClient(clientOptions: ClientOptions): ApiClient {
       for (const part of options.files) await adapters.files.appendToForm(form, part)
 
       return trackRequest(options.accountId, () =>
-        runTransfer(options, i18n, (signal, reportProgress) =>
+        runWithTimeout(options, i18n, (signal, reportProgress) =>
           send(method, path, options, {
             data: form,
             signal,
-            timeout: 0,
-            // Without it, axios sends its URL-encoded default on Android.
-            headers: { 'Content-Type': 'multipart/form-data' },
             onUploadProgress: (event) => reportProgress(event.progress ?? 0),
           }),
         ),
@@ -188,7 +178,7 @@ export function createApiClient(clientOptions: ClientOptions): ApiClient {
 
     download: (path, options) =>
       trackRequest(options.accountId, () =>
-        runTransfer(options, i18n, (signal, onProgress) =>
+        runWithTimeout(options, i18n, (signal, onProgress) =>
           adapters.files.download({
             url: baseUrl + expandPath(path, options.path),
             headers: getSessionHeaders(options.accountId),

@@ -9,8 +9,8 @@ import type { LocalFile } from '@/adapters/files'
 import { useAdapters, useApi, useSession } from '@/dependencies'
 
 import { useStoreDocument } from './documents'
+import type { TransferOptions } from './operationTypes'
 import { QUERY_ROOTS } from './queryClient'
-import type { TransferOptions } from './transfer'
 import type { Document, Field, RecentRecipient, Recipient, Sequence } from './types'
 
 type DraftMutation<Variables> = UseMutationResult<Document, Error, Variables>

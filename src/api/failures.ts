@@ -1,4 +1,4 @@
-import { isAxiosError, isCancel } from 'axios'
+import { isAxiosError } from 'axios'
 import type { i18n } from 'i18next'
 
 import { DownloadError } from '@/adapters/files'
@@ -36,10 +36,8 @@ function convertStatus(status: number | null, translator: i18n): ApiError {
 
 /** Converts a failure of axios or of a download to an `ApiError`. Returns others unchanged. */
 export function convertFailure(error: unknown, translator: i18n): unknown {
-  if (isCancel(error)) return createClientError('cancelled', null, translator)
   if (error instanceof DownloadError) return convertStatus(error.status, translator)
   if (!isAxiosError(error)) return error
-  if (error.code === 'ETIMEDOUT') return createClientError('timeout', null, translator)
 
   const { response } = error
   return response && isErrorBody(response.data)

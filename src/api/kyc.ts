@@ -10,8 +10,8 @@ import type { FilePart } from '@/adapters/files'
 import { useDependencies } from '@/dependencies'
 
 import { ME_QUERY_KEY } from './me'
+import type { TransferOptions } from './operationTypes'
 import { QUERY_ROOTS } from './queryClient'
-import type { TransferOptions } from './transfer'
 import type { KycChallenge, KycPrompt, KycPurpose, KycState } from './types'
 
 const KYC_STATE_QUERY_KEY = [QUERY_ROOTS.kyc, 'status']

@@ -32,10 +32,16 @@ type BodyOption<O> = O extends { requestBody: Json<infer Body> }
 
 export interface CommonOptions {
   signal?: AbortSignal
-  /** Replaces the 30 s timeout of a request that is not a transfer. */
+  /** Replaces the 30 s timeout. */
   timeoutMs?: number
   /** Replaces the active account in `X-Account-Id`. */
   accountId?: string | null
+}
+
+export interface TransferOptions {
+  signal?: AbortSignal
+  /** Receives the completed fraction, from 0 to 1. */
+  onProgress?: (fraction: number) => void
 }
 
 type Options<M extends Method, P extends keyof paths> = CommonOptions &

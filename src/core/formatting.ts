@@ -111,8 +111,9 @@ export function createFormatters(
 export function useFormatters(): Formatters {
   const { t } = useTranslation('common')
   const locale = usePreferences((state) => state.locale)
-  const timeZone = useAdapters().device.getTimeZone()
-  return useMemo(() => createFormatters(locale, timeZone, t), [locale, timeZone, t])
+  const { device } = useAdapters()
+  // On a phone, `getTimeZone` is a synchronous native call, too slow for each render of each row.
+  return useMemo(() => createFormatters(locale, device.getTimeZone(), t), [device, locale, t])
 }
 
 /** Formats a number of seconds as `m:ss`. */

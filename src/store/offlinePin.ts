@@ -8,8 +8,8 @@ const STORAGE_KEY = 'absah.pin'
 const MAX_ATTEMPT_COUNT = 5
 const LOCKOUT_MS = 30 * 60 * 1000
 // No iteration count protects six digits from an offline search, so the keychain is the defense.
-// This count keeps a check short in an interpreter.
-const ITERATION_COUNT = 2048
+// Hermes has no JIT, and each unlock waits for the hash on the JavaScript thread.
+const ITERATION_COUNT = 128
 
 interface PinRecord {
   salt: string

@@ -1,12 +1,13 @@
 import { createI18n } from '@/core/localization'
 
-import { REQUEST_TIMEOUT_MS, runTransfer, type TransferOptions } from './transfer'
+import type { TransferOptions } from './operationTypes'
+import { REQUEST_TIMEOUT_MS, runWithTimeout } from './timeout'
 
 jest.useFakeTimers()
 
 function startTransfer(options: TransferOptions = {}) {
   const controls = { reportProgress: (_fraction: number) => {}, finish: () => {} }
-  const result = runTransfer(
+  const result = runWithTimeout(
     options,
     createI18n('en'),
     (signal, reportProgress) =>
