@@ -58,6 +58,17 @@ describe('the list', () => {
     expect(screen.getByText('Lease')).toBeOnTheScreen()
   })
 
+  it('mounts only the cards near the viewport, of 1,000 documents', async () => {
+    const documents = Array.from({ length: 1000 }, (_, index) =>
+      buildDocumentSummary({ id: `lease-${index}`, title: 'Lease' }),
+    )
+
+    renderHome(buildDocumentList(documents))
+
+    // The test viewport has room for 20 cards.
+    expect((await screen.findAllByText('Lease')).length).toBeLessThan(30)
+  })
+
   it('opens the details of a document', async () => {
     const { user, getCurrentRoute } = renderHome(buildDocumentList([lease]))
 
