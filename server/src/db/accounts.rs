@@ -6,8 +6,8 @@ use diesel_async::RunQueryDsl;
 use uuid::Uuid;
 
 use super::Connection;
-use super::schema::{account_members, accounts, users};
 use crate::domain::account::{AccountRole, AccountType};
+use crate::schema::{account_members, accounts, users};
 
 #[derive(Queryable, Selectable, Insertable)]
 #[diesel(table_name = accounts)]

@@ -6,8 +6,8 @@ use diesel_async::RunQueryDsl;
 use uuid::Uuid;
 
 use super::Connection;
-use super::schema::{certificates, issued_certificates};
 use crate::domain::certificate::{CertificateState, RENEWAL_PERIOD};
+use crate::schema::{certificates, issued_certificates};
 
 #[derive(Clone, Queryable, Selectable)]
 #[diesel(table_name = certificates)]

@@ -6,7 +6,7 @@ use diesel_async::RunQueryDsl;
 use uuid::Uuid;
 
 use super::Connection;
-use super::schema::contacts;
+use crate::schema::contacts;
 
 /// Returns `false`, and changes nothing, if some user already has `contact`.
 pub async fn insert_contact(

@@ -6,8 +6,8 @@ use diesel::prelude::*;
 use diesel_async::{AsyncConnection, RunQueryDsl};
 
 use super::Connection;
-use super::schema::data_keys;
 use crate::keyring::{KeyBytes, KeyVersion, Keyring, MasterKey};
+use crate::schema::data_keys;
 
 /// Unwraps every data key, after creating the first one in a new database.
 pub async fn load_keyring(

@@ -6,7 +6,7 @@ use uuid::Uuid;
 
 use super::Connection;
 use super::job_queue::{Job, enqueue_job};
-use super::schema::files;
+use crate::schema::files;
 use crate::storage::StoredFile;
 
 /// Records a written file, in the transaction that refers to it.

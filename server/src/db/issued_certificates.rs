@@ -6,8 +6,8 @@ use diesel::prelude::*;
 use diesel_async::RunQueryDsl;
 
 use super::Connection;
-use super::schema::issued_certificates::{self, dsl};
 use crate::domain::certificate::{CertificateProfile, RevocationReason};
+use crate::schema::issued_certificates::{self, dsl};
 
 #[derive(Clone, Queryable, Selectable, Insertable)]
 #[diesel(table_name = issued_certificates)]

@@ -6,8 +6,8 @@ use diesel_async::RunQueryDsl;
 use uuid::Uuid;
 
 use super::Connection;
-use super::schema::{authority_revision, crls, issuers, service_credentials};
 use crate::domain::certificate::CertificateProfile;
+use crate::schema::{authority_revision, crls, issuers, service_credentials};
 
 /// What the operator chose for a CA. Policies are dotted object identifiers.
 #[derive(Clone, Queryable, Selectable, Insertable, AsChangeset)]

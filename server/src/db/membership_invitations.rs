@@ -6,8 +6,8 @@ use diesel_async::RunQueryDsl;
 use uuid::Uuid;
 
 use super::Connection;
-use super::schema::{accounts, membership_invitations as invitations, users};
 use crate::domain::account::AccountRole;
+use crate::schema::{accounts, membership_invitations as invitations, users};
 
 #[derive(Queryable, Selectable, Insertable)]
 #[diesel(table_name = invitations)]

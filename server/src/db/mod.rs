@@ -16,7 +16,6 @@ pub mod membership_invitations;
 mod migrations;
 pub mod otps;
 pub mod rate_limits;
-pub mod schema;
 pub mod sessions;
 pub mod signing_challenges;
 pub mod support_messages;

@@ -5,8 +5,8 @@ use diesel::prelude::*;
 use diesel_async::RunQueryDsl;
 
 use super::Connection;
-use super::schema::otps;
 use crate::domain::otp::OtpPurpose;
+use crate::schema::otps;
 
 #[derive(Queryable, Insertable, AsChangeset)]
 #[diesel(table_name = otps, primary_key(purpose, subject))]

@@ -6,7 +6,7 @@ use diesel::prelude::*;
 use diesel_async::RunQueryDsl;
 
 use super::Connection;
-use super::schema::rate_limits::dsl::{key, rate_limits, request_count, resets_at};
+use crate::schema::rate_limits::dsl::{key, rate_limits, request_count, resets_at};
 
 /// Adds `increment` under `counter_key`. Returns the count in the window, and the window's end.
 pub async fn increment_counter(

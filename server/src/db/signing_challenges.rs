@@ -6,7 +6,7 @@ use diesel_async::RunQueryDsl;
 use uuid::Uuid;
 
 use super::Connection;
-use super::schema::{signing_challenges, signing_grants};
+use crate::schema::{signing_challenges, signing_grants};
 
 #[derive(Queryable, Insertable)]
 #[diesel(table_name = signing_challenges)]

@@ -7,7 +7,7 @@ use diesel_async::RunQueryDsl;
 use uuid::Uuid;
 
 use super::Connection;
-use super::schema::{support_messages as messages, users};
+use crate::schema::{support_messages as messages, users};
 
 #[derive(Queryable, Selectable, Insertable)]
 #[diesel(table_name = messages)]
@@ -58,7 +58,7 @@ pub async fn list_last_messages(
     connection: &mut Connection,
     limit: i64,
 ) -> QueryResult<Vec<AuthoredMessage>> {
-    let newest = diesel::alias!(crate::db::schema::support_messages as newest);
+    let newest = diesel::alias!(crate::schema::support_messages as newest);
     let last_ids = newest
         .distinct_on(newest.field(messages::user_id))
         .order((newest.field(messages::user_id), newest.field(messages::created_at).desc()))

@@ -6,10 +6,10 @@ use diesel_async::RunQueryDsl;
 use uuid::Uuid;
 
 use super::Connection;
-use super::schema::{
+use crate::domain::user::KycStatus;
+use crate::schema::{
     account_members, contacts, membership_invitations, sessions, support_messages, users,
 };
-use crate::domain::user::KycStatus;
 
 /// Leaves only the user's id, which other people's documents refer to.
 pub async fn erase_user(

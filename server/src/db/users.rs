@@ -4,10 +4,10 @@ use diesel_async::RunQueryDsl;
 use uuid::Uuid;
 
 use super::Connection;
-use super::schema::{contacts, users};
 use crate::domain::pin::PinAttempts;
 use crate::domain::user::KycStatus;
 use crate::localization::Locale;
+use crate::schema::{contacts, users};
 
 /// A user without the signature image, which is large and rarely needed.
 #[derive(Clone, Queryable, Selectable)]

@@ -7,8 +7,8 @@ use utoipa_actix_web::AppExt;
 
 use super::error_response::ApiError;
 use super::routes::configure_api;
-use crate::db::documents::DocumentFilter;
 use crate::db::live_events::LiveEvent;
+use crate::domain::workflow::DocumentFilter;
 
 #[derive(OpenApi)]
 #[openapi(

@@ -33,7 +33,7 @@ fn list_declared_columns(source: &str) -> Vec<String> {
 async fn diesel_schema_matches_the_migrated_database() {
     let app = TestApp::start().await;
     let declared: BTreeSet<String> =
-        std::fs::read_dir(concat!(env!("CARGO_MANIFEST_DIR"), "/src/db/schema"))
+        std::fs::read_dir(concat!(env!("CARGO_MANIFEST_DIR"), "/src/schema"))
             .unwrap()
             .flat_map(|entry| {
                 list_declared_columns(&std::fs::read_to_string(entry.unwrap().path()).unwrap())

@@ -17,6 +17,7 @@ mod jobs;
 mod kyc;
 mod live_socket;
 mod message_delivery;
+mod module_order;
 mod organisations;
 mod pdf_process;
 mod pin;

@@ -2,9 +2,10 @@
 
 use std::collections::HashMap;
 
-use absah_server::db::documents::{FieldType, RecipientRole};
 use absah_server::db::job_queue::Job;
-use absah_server::domain::workflow::{DEFAULT_TIME_ZONE, FieldInput, RecipientInput};
+use absah_server::domain::workflow::{
+    DEFAULT_TIME_ZONE, FieldInput, FieldType, RecipientInput, RecipientRole,
+};
 use absah_server::error::{AppError, AppResult};
 use absah_server::localization::Locale;
 use absah_server::services::auth::{Caller, SigningProof, create_signing_challenge};

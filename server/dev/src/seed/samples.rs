@@ -1,6 +1,6 @@
 //! The sample documents: at least one in every state, as the first test login sees them.
 
-use absah_server::db::documents::{RecipientRole, Sequence};
+use absah_server::domain::workflow::{RecipientRole, Sequence};
 
 use super::articles::{Article, CONFIDENTIALITY, LEASE, SERVICES};
 use super::{BUDI, DEWI, SITI, SUKARNI, TestLogin, WAYAN};

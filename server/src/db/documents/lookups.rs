@@ -6,9 +6,9 @@ use diesel::prelude::*;
 use diesel_async::RunQueryDsl;
 use uuid::Uuid;
 
-use super::RunState;
 use crate::db::Connection;
-use crate::db::schema::{account_members, contacts, documents, recipients, users, workflow_runs};
+use crate::domain::workflow::RunState;
+use crate::schema::{account_members, contacts, documents, recipients, users, workflow_runs};
 
 /// A user who has verified a contact.
 #[derive(Queryable)]

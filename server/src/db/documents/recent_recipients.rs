@@ -6,9 +6,9 @@ use diesel::upsert::excluded;
 use diesel_async::RunQueryDsl;
 use uuid::Uuid;
 
-use super::DocumentRow;
 use crate::db::Connection;
-use crate::db::schema::{contacts, recent_recipients, users};
+use crate::domain::workflow::DocumentRow;
+use crate::schema::{contacts, recent_recipients, users};
 
 #[derive(Clone, Debug, Queryable)]
 pub struct RecentRecipientRow {

@@ -6,7 +6,7 @@ use uuid::Uuid;
 
 use crate::db::Connection;
 use crate::db::files::insert_file;
-use crate::db::schema::{files, revisions};
+use crate::schema::{files, revisions};
 use crate::storage::StoredFile;
 
 /// Returns the files that hold the appended bytes, oldest first.

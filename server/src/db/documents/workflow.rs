@@ -7,10 +7,10 @@ use diesel_async::RunQueryDsl;
 use futures_util::try_join;
 use uuid::Uuid;
 
-use super::{DocumentRow, Workflow};
 use crate::db::Connection;
 use crate::db::files::delete_file;
-use crate::db::schema::{documents, fields, files, recipients, workflow_runs};
+use crate::domain::workflow::{DocumentRow, Workflow};
+use crate::schema::{documents, fields, files, recipients, workflow_runs};
 
 /// Loads a document. Only in a repeatable-read transaction are all of its rows from one moment.
 pub async fn find_workflow(

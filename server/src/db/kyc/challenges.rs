@@ -4,8 +4,8 @@ use diesel_async::RunQueryDsl;
 use uuid::Uuid;
 
 use crate::db::Connection;
-use crate::db::schema::kyc_challenges;
 use crate::domain::kyc::KycPurpose;
+use crate::schema::kyc_challenges;
 
 #[derive(Queryable, Insertable)]
 #[diesel(table_name = kyc_challenges)]

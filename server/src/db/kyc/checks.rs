@@ -4,9 +4,9 @@ use diesel_async::RunQueryDsl;
 use uuid::Uuid;
 
 use crate::db::Connection;
-use crate::db::schema::{kyc_checks, users};
 use crate::domain::kyc::{CheckStatus, KycPurpose};
 use crate::domain::user::KycStatus;
+use crate::schema::{kyc_checks, users};
 
 #[derive(Clone, Queryable, Selectable, Insertable, AsChangeset)]
 #[diesel(table_name = kyc_checks, treat_none_as_null = true)]

@@ -3,7 +3,7 @@ use diesel_async::RunQueryDsl;
 use uuid::Uuid;
 
 use crate::db::Connection;
-use crate::db::schema::enrolled_faces::dsl::{encrypted_face, enrolled_faces, user_id};
+use crate::schema::enrolled_faces::dsl::{encrypted_face, enrolled_faces, user_id};
 
 pub async fn replace_enrolled_face(
     connection: &mut Connection,

@@ -4,8 +4,8 @@ use uuid::Uuid;
 
 use crate::db::Connection;
 use crate::db::files::{delete_file, insert_file};
-use crate::db::schema::{files, kyc_images};
 use crate::domain::kyc::KycPrompt;
+use crate::schema::{files, kyc_images};
 use crate::storage::StoredFile;
 
 #[derive(Queryable)]

@@ -4,7 +4,7 @@ use diesel_async::RunQueryDsl;
 use uuid::Uuid;
 
 use crate::db::Connection;
-use crate::db::schema::pin_resets;
+use crate::schema::pin_resets;
 
 /// A reset belongs to the session that started it, and ends with that session.
 #[derive(Clone, Queryable, Insertable, AsChangeset)]

@@ -2,9 +2,11 @@
 
 use chrono::{DateTime, TimeDelta, Utc};
 
-use super::{Actor, DocumentRefusal, IdentityStatus, View};
+use super::{
+    Actor, DocumentRefusal, IdentityStatus, RecipientRole, RecipientRow, RecipientState, RunState,
+    View,
+};
 use crate::clock::count_seconds_until;
-use crate::db::documents::{RecipientRole, RecipientRow, RecipientState, RunState};
 
 /// The shortest time between two reminders that the sender requests.
 const MIN_REMINDER_INTERVAL: TimeDelta = TimeDelta::hours(24);

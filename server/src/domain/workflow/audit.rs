@@ -7,9 +7,7 @@ use chrono::{DateTime, Utc};
 use serde_json::{Value, json};
 use uuid::Uuid;
 
-use crate::db::documents::{
-    AuditAction, AuditEntry, AuditEventRow, AuditEvidence, AuditOriginRow, DocumentRow,
-};
+use super::{AuditAction, AuditEntry, AuditEventRow, AuditEvidence, AuditOriginRow, DocumentRow};
 use crate::random::generate_token;
 
 /// An audit event that is not yet part of the chain.

@@ -5,10 +5,10 @@ use std::collections::{HashMap, HashSet};
 use chrono::{DateTime, SubsecRound, Utc};
 use uuid::Uuid;
 
-use super::{Action, Actor, ContactHolders, DocumentRefusal, Transition, View};
-use crate::db::documents::{
-    AuditAction, DocumentRow, FieldRow, FileLayout, RecipientRole, RecipientRow, RecipientState,
-    RunRow, RunState, Sequence, Workflow,
+use super::{
+    Action, Actor, AuditAction, ContactHolders, DocumentRefusal, DocumentRow, FieldRow, FileLayout,
+    RecipientRole, RecipientRow, RecipientState, RunRow, RunState, Sequence, Transition, View,
+    Workflow,
 };
 use crate::random::generate_token;
 

@@ -5,8 +5,10 @@ use std::collections::HashSet;
 use absah_pades::Placement;
 use uuid::Uuid;
 
-use super::{Action, Actor, DocumentRefusal, Transition, View};
-use crate::db::documents::{FieldRow, FieldType, RecipientRole, RecipientRow, RunRow};
+use super::{
+    Action, Actor, DocumentRefusal, FieldRow, FieldType, RecipientRole, RecipientRow, RunRow,
+    Transition, View,
+};
 
 const MAX_FIELD_COUNT: usize = 500;
 /// On an upload that is already signed, every field costs a signature of its own.

@@ -5,8 +5,7 @@ use std::collections::BTreeSet;
 use unicode_normalization::{UnicodeNormalization, char::is_combining_mark};
 use uuid::Uuid;
 
-use super::View;
-use crate::db::documents::{ListEntryRow, RunState, Workflow};
+use super::{ListEntryRow, RunState, View, Workflow};
 
 /// Returns the rows that make the lists agree with [`View::resolve`] for every viewer.
 pub fn compute_list_entries(workflow: &Workflow) -> Vec<ListEntryRow> {

@@ -4,8 +4,10 @@ use std::collections::HashMap;
 
 use uuid::Uuid;
 
-use super::{Action, Actor, DocumentRefusal, IdentityStatus, NotificationType, Transition, View};
-use crate::db::documents::{AuditAction, DocumentRow, RecipientRow, RecipientState, RunState};
+use super::{
+    Action, Actor, AuditAction, DocumentRefusal, DocumentRow, IdentityStatus, NotificationType,
+    RecipientRow, RecipientState, RunState, Transition, View,
+};
 use crate::random::generate_token;
 
 /// The user who has verified a contact, and the account in which they receive a document: the

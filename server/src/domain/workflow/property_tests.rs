@@ -11,7 +11,6 @@ use proptest::test_runner::{Config, RngSeed, TestRunner};
 use uuid::Uuid;
 
 use super::*;
-use crate::db::documents::*;
 
 const USER_COUNT: usize = 5;
 const ORGANISATION_ID: Uuid = Uuid::from_u128(1000);

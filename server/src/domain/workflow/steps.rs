@@ -4,9 +4,9 @@
 use uuid::Uuid;
 
 use super::fields::check_field_count;
-use super::{Action, Actor, ContactHolders, DocumentRefusal, NotificationType, Transition, View};
-use crate::db::documents::{
-    AuditAction, FieldType, RecipientRole, RecipientRow, RecipientState, RunState, Stamp,
+use super::{
+    Action, Actor, AuditAction, ContactHolders, DocumentRefusal, FieldType, NotificationType,
+    RecipientRole, RecipientRow, RecipientState, RunState, Stamp, Transition, View,
 };
 
 /// In characters, after trimming.

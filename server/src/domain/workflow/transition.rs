@@ -3,9 +3,9 @@
 use chrono::{DateTime, TimeDelta, Utc};
 use uuid::Uuid;
 
-use super::{Action, Actor, AuditRecord, DocumentRefusal, View};
-use crate::db::documents::{
-    AuditAction, AuditEvidence, RecipientRow, RecipientState, RunRow, RunState, Sequence, Workflow,
+use super::{
+    Action, Actor, AuditAction, AuditEvidence, AuditRecord, DocumentRefusal, RecipientRow,
+    RecipientState, RunRow, RunState, Sequence, View, Workflow,
 };
 
 /// When automatic reminders are due, counted from the start of a recipient's turn.

@@ -3,10 +3,9 @@
 use chrono::{DateTime, Utc};
 use uuid::Uuid;
 
-use super::DocumentRefusal;
-use crate::db::documents::{
-    DisplayStatus, DocumentFilter, RecipientRole, RecipientRow, RecipientState, RunRow, RunState,
-    Workflow,
+use super::{
+    DisplayStatus, DocumentFilter, DocumentRefusal, RecipientRole, RecipientRow, RecipientState,
+    RunRow, RunState, Workflow,
 };
 
 /// What a user's identity check and newest certificate permit.

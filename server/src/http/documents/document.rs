@@ -7,11 +7,10 @@ use utoipa::ToSchema;
 use uuid::Uuid;
 
 use super::allowed_actions::AllowedActions;
-use crate::db::documents::{
-    AuditAction, AuditEntry, DisplayStatus, FieldRow, FieldType, RecipientRole, RecipientRow,
-    RecipientState, Sequence,
+use crate::domain::workflow::{
+    Action, AuditAction, AuditEntry, DisplayStatus, FieldRow, FieldType, RecipientRole,
+    RecipientRow, RecipientState, Sequence, View,
 };
-use crate::domain::workflow::{Action, View};
 use crate::error::AppResult;
 use crate::http::profile::SignatureImage;
 use crate::services::AppState;

@@ -12,8 +12,7 @@ use uuid::Uuid;
 
 use super::document::{Document, render_document};
 use super::request::OptionalJson;
-use crate::db::documents::{FieldType, RecipientRole, Sequence};
-use crate::domain::workflow::{FieldInput, RecipientInput};
+use crate::domain::workflow::{FieldInput, FieldType, RecipientInput, RecipientRole, Sequence};
 use crate::error::AppResult;
 use crate::http::State;
 use crate::http::multipart::{FormParts, MultipartLimits, read_form};

@@ -9,7 +9,8 @@ use utoipa_actix_web::service_config::ServiceConfig;
 use uuid::Uuid;
 
 use super::document::DocumentState;
-use crate::db::documents::{DisplayStatus, DocumentFilter, ListCursor, ListEntryRow};
+use crate::db::documents::ListCursor;
+use crate::domain::workflow::{DisplayStatus, DocumentFilter, ListEntryRow};
 use crate::error::{AppResult, CommonRefusal, FieldContext};
 use crate::http::State;
 use crate::services::auth::Caller;

@@ -9,8 +9,9 @@ use serde::Deserialize;
 use utoipa::IntoParams;
 use utoipa_actix_web::service_config::ServiceConfig;
 
-use crate::db::documents::{RecipientRole, RecipientRow, RecipientState, RunState};
-use crate::domain::workflow::{DEFAULT_TIME_ZONE, format_time};
+use crate::domain::workflow::{
+    DEFAULT_TIME_ZONE, RecipientRole, RecipientRow, RecipientState, RunState, format_time,
+};
 use crate::error::{AppError, AppResult};
 use crate::http::State;
 use crate::localization::{Locale, Text};

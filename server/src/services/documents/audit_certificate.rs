@@ -8,8 +8,9 @@ use uuid::Uuid;
 use super::downloads::{build_file_name, get_sent_run};
 use super::notifications::format_sender;
 use super::{Download, Requester, build_status_url, open_document};
-use crate::db::documents::{AuditEntry, DocumentRow, RecipientRow, RunRow};
-use crate::domain::workflow::{DEFAULT_TIME_ZONE, format_time};
+use crate::domain::workflow::{
+    AuditEntry, DEFAULT_TIME_ZONE, DocumentRow, RecipientRow, RunRow, format_time,
+};
 use crate::error::AppResult;
 use crate::localization::{Locale, Text};
 use crate::services::AppState;

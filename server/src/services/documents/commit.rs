@@ -10,14 +10,14 @@ use super::{DocumentDetail, Requester};
 use crate::db::Connection;
 use crate::db::accounts::list_members;
 use crate::db::documents::{
-    AuditAction, RunState, Workflow, delete_unconfirmed_recent_recipient, insert_audit_entries,
-    lock_workflow, replace_list_entries, save_workflow, update_recent_recipient_holder,
-    upsert_recent_recipients,
+    delete_unconfirmed_recent_recipient, insert_audit_entries, lock_workflow, replace_list_entries,
+    save_workflow, update_recent_recipient_holder, upsert_recent_recipients,
 };
 use crate::db::live_events::{LiveEvent, publish_live_event};
 use crate::domain::account::AccountRole;
 use crate::domain::workflow::{
-    DocumentRefusal, RequestOrigin, Transition, append_audit_events, compute_list_entries,
+    AuditAction, DocumentRefusal, RequestOrigin, RunState, Transition, Workflow,
+    append_audit_events, compute_list_entries,
 };
 use crate::error::AppResult;
 use crate::services::AppState;

@@ -4,8 +4,8 @@ use uuid::Uuid;
 
 use super::revisions::read_run_file;
 use super::{DocumentDetail, Requester, open_document};
-use crate::db::documents::{RunRow, list_revision_files};
-use crate::domain::workflow::{Action, DocumentRefusal, View};
+use crate::db::documents::list_revision_files;
+use crate::domain::workflow::{Action, DocumentRefusal, RunRow, View};
 use crate::error::AppResult;
 use crate::localization::{Locale, Text};
 use crate::services::AppState;

@@ -11,12 +11,12 @@ use super::contacts::{find_contact_holders, normalize_recipient_contact};
 use super::reading::read_document;
 use super::{DocumentDetail, Requester};
 use crate::db::Connection;
-use crate::db::documents::{FileLayout, Sequence, find_id_by_draft_id, lock_key};
+use crate::db::documents::{find_id_by_draft_id, lock_key};
 use crate::db::files::insert_file;
 use crate::domain::input::normalize_line;
 use crate::domain::workflow::{
-    Action, BaseFile, DocumentRefusal, FieldInput, RecipientInput, Transition, View,
-    check_recipient_count,
+    Action, BaseFile, DocumentRefusal, FieldInput, FileLayout, RecipientInput, Sequence,
+    Transition, View, check_recipient_count,
 };
 use crate::error::{AppResult, FieldContext};
 use crate::services::AppState;

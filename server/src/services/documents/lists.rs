@@ -6,13 +6,10 @@ use uuid::Uuid;
 
 use crate::db::Connection;
 use crate::db::accounts::{find_role, list_memberships};
-use crate::db::documents::{
-    self as rows, DocumentFilter, ListCursor, ListEntryRow, ListQuery, ListScope,
-    RecentRecipientRow,
-};
+use crate::db::documents::{self as rows, ListCursor, ListQuery, ListScope, RecentRecipientRow};
 use crate::domain::account::AccountRole;
 use crate::domain::input::clean_line;
-use crate::domain::workflow::normalize_search_text;
+use crate::domain::workflow::{DocumentFilter, ListEntryRow, normalize_search_text};
 use crate::error::AppResult;
 use crate::services::AppState;
 use crate::services::auth::AuthRefusal;

@@ -4,10 +4,11 @@ use anyhow::Context;
 
 use crate::db::Connection;
 use crate::db::contacts::list_contacts;
-use crate::db::documents::{DocumentRow, RunRow, Workflow};
 use crate::db::users::get_user;
 use crate::domain::contact::{Channel, get_channel};
-use crate::domain::workflow::{Addressee, DEFAULT_TIME_ZONE, Notification, format_time};
+use crate::domain::workflow::{
+    Addressee, DEFAULT_TIME_ZONE, DocumentRow, Notification, RunRow, Workflow, format_time,
+};
 use crate::error::AppResult;
 use crate::localization::{Locale, Text};
 use crate::messaging::Notice;

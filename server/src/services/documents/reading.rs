@@ -10,10 +10,12 @@ use super::commit::update_document;
 use super::notifications::format_sender;
 use crate::db::Connection;
 use crate::db::documents::{
-    AuditEntry, RecipientRow, RunRow, RunState, Workflow, find_id_by_invitation_token,
-    find_id_by_status_token, find_workflow, list_audit_entries, list_recent_recipients,
+    find_id_by_invitation_token, find_id_by_status_token, find_workflow, list_audit_entries,
+    list_recent_recipients,
 };
-use crate::domain::workflow::{Actor, DocumentRefusal, Transition, View};
+use crate::domain::workflow::{
+    Actor, AuditEntry, DocumentRefusal, RecipientRow, RunRow, RunState, Transition, View, Workflow,
+};
 use crate::error::AppResult;
 use crate::services::AppState;
 

@@ -8,11 +8,11 @@ use chrono::{DateTime, Utc};
 use uuid::Uuid;
 
 use crate::db::Connection;
-use crate::db::documents::{
-    AuditAction, FieldRow, FieldType, RecipientRole, RunRow, Stamp, Workflow, insert_revision,
-    list_revision_files,
+use crate::db::documents::{insert_revision, list_revision_files};
+use crate::domain::workflow::{
+    AuditAction, AuditRecord, FieldRow, FieldType, RecipientRole, RunRow, Stamp, Transition,
+    Workflow,
 };
-use crate::domain::workflow::{AuditRecord, Transition};
 use crate::error::{AppError, AppResult};
 use crate::services::AppState;
 use crate::services::certificates::{

@@ -9,8 +9,9 @@ use uuid::Uuid;
 use super::commit::{begin_transition, commit_and_load_detail};
 use super::reading::{get_workflow, read_document};
 use super::{DocumentDetail, Requester};
-use crate::db::documents::{Stamp, Workflow};
-use crate::domain::workflow::{Action, Actor, DocumentRefusal, View, format_date, format_time};
+use crate::domain::workflow::{
+    Action, Actor, DocumentRefusal, Stamp, View, Workflow, format_date, format_time,
+};
 use crate::error::AppResult;
 use crate::localization::{Locale, Text};
 use crate::services::AppState;

@@ -1,4 +1,4 @@
-//! The rows that make up one document.
+//! The rows of one document: its runs, steps and fields, its audit events and its list entries.
 
 use absah_pades::{ExistingSignature, PageSize, SignatureImage};
 use chrono::{DateTime, Utc};
@@ -9,33 +9,14 @@ use diesel::sql_types::Jsonb;
 use serde::{Deserialize, Serialize};
 use uuid::Uuid;
 
-use super::{FieldType, RecipientRole, RecipientState, RunState, Sequence};
-use crate::db::schema::{documents, fields, recipients, workflow_runs};
-
-/// Stores a serde type in a `jsonb` column.
-macro_rules! impl_jsonb_sql {
-    ($name:ident) => {
-        impl diesel::deserialize::FromSql<Jsonb, diesel::pg::Pg> for $name {
-            fn from_sql(value: diesel::pg::PgValue<'_>) -> diesel::deserialize::Result<Self> {
-                // PostgreSQL's binary form of jsonb is a version byte, then the JSON text.
-                let text = value.as_bytes().strip_prefix(&[1]).ok_or("unknown jsonb version")?;
-                Ok(serde_json::from_slice(text)?)
-            }
-        }
-
-        impl diesel::serialize::ToSql<Jsonb, diesel::pg::Pg> for $name {
-            fn to_sql<'b>(
-                &'b self,
-                output: &mut diesel::serialize::Output<'b, '_, diesel::pg::Pg>,
-            ) -> diesel::serialize::Result {
-                std::io::Write::write_all(output, &[1])?;
-                serde_json::to_writer(output, self)?;
-                Ok(diesel::serialize::IsNull::No)
-            }
-        }
-    };
-}
-pub(super) use impl_jsonb_sql;
+use super::{
+    AuditAction, DisplayStatus, DocumentFilter, FieldType, RecipientRole, RecipientState, RunState,
+    Sequence,
+};
+use crate::jsonb::impl_jsonb_sql;
+use crate::schema::{
+    audit_event_origins, audit_events, documents, fields, list_entries, recipients, workflow_runs,
+};
 
 /// What inspecting an upload found.
 #[derive(Clone, Debug, PartialEq, Serialize, Deserialize, AsExpression, FromSqlRow)]
@@ -185,4 +166,75 @@ impl Workflow {
         let step_ids: Vec<Uuid> = self.list_steps(run_id).map(|step| step.id).collect();
         self.fields.iter().filter(move |field| step_ids.contains(&field.recipient_id))
     }
+}
+
+/// What an event refers to. Hashes are hexadecimal SHA-256.
+#[derive(Clone, Debug, Default, PartialEq, Serialize, Deserialize, AsExpression, FromSqlRow)]
+#[diesel(sql_type = Jsonb)]
+pub struct AuditEvidence {
+    pub recipient_id: Option<Uuid>,
+    pub certificate_serial: Option<String>,
+    /// Of the upload, when the base file is a normalized copy of it.
+    pub uploaded_sha256: Option<String>,
+    pub base_sha256: Option<String>,
+    /// Of the whole PDF, after the revision that the event appended.
+    pub revision_sha256: Option<String>,
+}
+impl_jsonb_sql!(AuditEvidence);
+
+#[derive(Clone, Debug, Queryable, Insertable)]
+#[diesel(table_name = audit_events, treat_none_as_default_value = false)]
+pub struct AuditEventRow {
+    pub id: Uuid,
+    pub document_id: Uuid,
+    pub event_number: i32,
+    pub run_number: i32,
+    pub action: AuditAction,
+    pub actor_id: Option<Uuid>,
+    pub actor_name: Option<String>,
+    pub occurred_at: DateTime<Utc>,
+    pub note: Option<String>,
+    pub evidence: AuditEvidence,
+    pub origin_hash: Option<String>,
+    pub hash: String,
+}
+
+#[derive(Clone, Debug, Queryable, Insertable)]
+#[diesel(table_name = audit_event_origins, treat_none_as_default_value = false)]
+pub struct AuditOriginRow {
+    pub event_id: Uuid,
+    pub actor_id: Uuid,
+    pub salt: String,
+    pub ip_address: Option<String>,
+    pub latitude: Option<f64>,
+    pub longitude: Option<f64>,
+}
+
+#[derive(Clone, Debug, Queryable)]
+pub struct AuditEntry {
+    pub event: AuditEventRow,
+    pub origin: Option<AuditOriginRow>,
+}
+
+/// A document as one viewer's list shows it.
+#[derive(Clone, Debug, PartialEq, Queryable, Insertable)]
+#[diesel(table_name = list_entries, treat_none_as_default_value = false)]
+pub struct ListEntryRow {
+    pub document_id: Uuid,
+    pub entry_index: i32,
+    pub account_id: Uuid,
+    /// `None` in the row for the organisation's owners.
+    pub user_id: Option<Uuid>,
+    /// Users who do not see this row while they are owners, because they see another.
+    pub excluded_owner_ids: Vec<Uuid>,
+    pub filter: DocumentFilter,
+    pub display_status: DisplayStatus,
+    pub title: String,
+    pub sender_name: String,
+    pub is_sender: bool,
+    pub completed_step_count: i32,
+    pub total_step_count: i32,
+    pub deadline: Option<DateTime<Utc>>,
+    pub updated_at: DateTime<Utc>,
+    pub search_text: String,
 }
