@@ -37,7 +37,7 @@ pub async fn lock_account(connection: &mut Connection, id: Uuid) -> QueryResult<
 
 /// Returns the user's accounts in the order of joining, so Personal is first.
 pub async fn list_memberships(
-    connection: &mut Connection,
+    mut connection: &Connection,
     user_id: Uuid,
 ) -> QueryResult<Vec<(Account, AccountRole)>> {
     account_members::table
@@ -45,7 +45,7 @@ pub async fn list_memberships(
         .filter(account_members::user_id.eq(user_id))
         .order(account_members::joined_at)
         .select((Account::as_select(), account_members::role))
-        .load(connection)
+        .load(&mut connection)
         .await
 }
 
@@ -65,7 +65,7 @@ pub async fn find_role(
 
 /// Returns the members in the order of joining.
 pub async fn list_members(
-    connection: &mut Connection,
+    mut connection: &Connection,
     account_id: Uuid,
 ) -> QueryResult<Vec<Member>> {
     account_members::table
@@ -73,7 +73,7 @@ pub async fn list_members(
         .filter(account_members::account_id.eq(account_id))
         .order(account_members::joined_at)
         .select((users::id, users::name, account_members::role))
-        .load(connection)
+        .load(&mut connection)
         .await
 }
 

@@ -90,15 +90,15 @@ pub async fn list_certificates(
 }
 
 pub async fn find_newest_certificate(
-    connection: &mut Connection,
+    mut connection: &Connection,
     user_id: Uuid,
 ) -> QueryResult<Option<CertificateRow>> {
-    select_user_certificates(user_id).first(connection).await.optional()
+    select_user_certificates(user_id).first(&mut connection).await.optional()
 }
 
 /// Holds the user's newest certificate against revocation until the transaction ends.
 pub async fn lock_newest_certificate(
-    connection: &mut Connection,
+    mut connection: &Connection,
     user_id: Uuid,
 ) -> QueryResult<Option<CertificateRow>> {
     // PostgreSQL locks a join's rows in this order. Revocation takes the same one.
@@ -108,7 +108,7 @@ pub async fn lock_newest_certificate(
         .order(certificates::issued_at.desc())
         .select(CertificateRow::as_select())
         .for_share()
-        .first(connection)
+        .first(&mut connection)
         .await
         .optional()
 }

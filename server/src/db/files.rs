@@ -10,14 +10,14 @@ use crate::schema::files;
 use crate::storage::StoredFile;
 
 /// Records a written file, in the transaction that refers to it.
-pub async fn insert_file(connection: &mut Connection, file: &StoredFile) -> QueryResult<()> {
+pub async fn insert_file(mut connection: &Connection, file: &StoredFile) -> QueryResult<()> {
     diesel::insert_into(files::table)
         .values((
             files::id.eq(file.id),
             files::size_bytes.eq(file.size_bytes),
             files::sha256.eq(&file.sha256),
         ))
-        .execute(connection)
+        .execute(&mut connection)
         .await
         .map(drop)
 }
@@ -27,8 +27,8 @@ pub async fn get_file(connection: &mut Connection, id: Uuid) -> QueryResult<Stor
 }
 
 /// Deletes the row, and the content once the transaction commits. Fails while a row refers to it.
-pub async fn delete_file(connection: &mut Connection, id: Uuid) -> QueryResult<()> {
-    diesel::delete(files::table.find(id)).execute(connection).await?;
+pub async fn delete_file(mut connection: &Connection, id: Uuid) -> QueryResult<()> {
+    diesel::delete(files::table.find(id)).execute(&mut connection).await?;
     enqueue_job(connection, &Job::DeleteFile { file_id: id }).await
 }
 

@@ -45,7 +45,7 @@ impl Job {
     }
 }
 
-pub async fn enqueue_job(connection: &mut Connection, job: &Job) -> QueryResult<()> {
+pub async fn enqueue_job(connection: &Connection, job: &Job) -> QueryResult<()> {
     insert_job(connection, job, None).await
 }
 
@@ -59,7 +59,7 @@ pub async fn enqueue_unique_job(
 }
 
 async fn insert_job(
-    connection: &mut Connection,
+    mut connection: &Connection,
     job: &Job,
     idempotency_key: Option<&str>,
 ) -> QueryResult<()> {
@@ -75,7 +75,7 @@ async fn insert_job(
     .bind::<Bytea, _>(payload)
     .bind::<Integer, _>(MAX_ATTEMPT_COUNT)
     .bind::<Nullable<Text>, _>(idempotency_key)
-    .execute(connection)
+    .execute(&mut connection)
     .await
     .map(drop)
 }

@@ -39,7 +39,7 @@ pub struct LiveNotification {
 
 /// Sends `event` to the open sockets of `user_ids` when the transaction commits.
 pub async fn publish_live_event(
-    connection: &mut Connection,
+    mut connection: &Connection,
     user_ids: &[Uuid],
     event: LiveEvent,
 ) -> QueryResult<()> {
@@ -47,7 +47,7 @@ pub async fn publish_live_event(
         let notification = LiveNotification { user_ids: chunk.to_vec(), event: event.clone() };
         let payload = serde_json::to_string(&notification)
             .map_err(|error| diesel::result::Error::SerializationError(error.into()))?;
-        diesel::select(pg_notify(LIVE_CHANNEL, payload)).execute(connection).await?;
+        diesel::select(pg_notify(LIVE_CHANNEL, payload)).execute(&mut connection).await?;
     }
     Ok(())
 }

@@ -200,10 +200,10 @@ pub async fn update_pin_attempts(
 }
 
 pub async fn find_signature_image(
-    connection: &mut Connection,
+    mut connection: &Connection,
     id: Uuid,
 ) -> QueryResult<Option<serde_json::Value>> {
-    users::table.find(id).select(users::signature_image).first(connection).await
+    users::table.find(id).select(users::signature_image).first(&mut connection).await
 }
 
 pub async fn update_signature_image(

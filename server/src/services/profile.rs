@@ -53,7 +53,7 @@ pub async fn load_profile(state: &AppState, session_id: Uuid) -> AppResult<Profi
 }
 
 pub async fn find_signature_image(
-    connection: &mut Connection,
+    connection: &Connection,
     user_id: Uuid,
 ) -> AppResult<Option<SignatureImage>> {
     let value = users::find_signature_image(connection, user_id).await?;

@@ -9,15 +9,15 @@ use crate::domain::workflow::AuditEntry;
 use crate::schema::{audit_event_origins, audit_events};
 
 pub async fn insert_audit_entries(
-    connection: &mut Connection,
+    mut connection: &Connection,
     entries: &[AuditEntry],
 ) -> QueryResult<()> {
     // Single-row inserts reuse a prepared statement; a transition has only a few events.
     for AuditEntry { event, origin } in entries {
-        diesel::insert_into(audit_events::table).values(event).execute(connection).await?;
+        diesel::insert_into(audit_events::table).values(event).execute(&mut connection).await?;
         if let Some(origin) = origin {
             let insert = diesel::insert_into(audit_event_origins::table).values(origin);
-            insert.execute(connection).await?;
+            insert.execute(&mut connection).await?;
         }
     }
     Ok(())
@@ -25,14 +25,14 @@ pub async fn insert_audit_entries(
 
 /// Returns a document's events, oldest first.
 pub async fn list_audit_entries(
-    connection: &mut Connection,
+    mut connection: &Connection,
     document_id: Uuid,
 ) -> QueryResult<Vec<AuditEntry>> {
     audit_events::table
         .left_join(audit_event_origins::table)
         .filter(audit_events::document_id.eq(document_id))
         .order(audit_events::event_number)
-        .load(connection)
+        .load(&mut connection)
         .await
 }
 

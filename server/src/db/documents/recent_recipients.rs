@@ -61,7 +61,7 @@ pub async fn update_recent_recipient_holder(
 
 /// Returns up to `row_limit` contacts, most recently used first, and only `values` when given.
 pub async fn list_recent_recipients(
-    connection: &mut Connection,
+    mut connection: &Connection,
     user_id: Uuid,
     account_id: Uuid,
     values: Option<&[&str]>,
@@ -83,7 +83,7 @@ pub async fn list_recent_recipients(
     }
     rows.order((recent_recipients::used_at.desc(), recent_recipients::contact))
         .limit(row_limit)
-        .load(connection)
+        .load(&mut connection)
         .await
 }
 

@@ -24,7 +24,7 @@ pub async fn list_revision_files(
 }
 
 pub async fn insert_revision(
-    connection: &mut Connection,
+    mut connection: &Connection,
     run_id: Uuid,
     revision_number: i32,
     file: &StoredFile,
@@ -36,7 +36,7 @@ pub async fn insert_revision(
             revisions::revision_number.eq(revision_number),
             revisions::file_id.eq(file.id),
         ))
-        .execute(connection)
+        .execute(&mut connection)
         .await
         .map(drop)
 }

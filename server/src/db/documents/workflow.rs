@@ -58,20 +58,22 @@ async fn load_children(
 /// Writes the rows of `workflow` that differ from `previous`, which is `None` for a new document.
 /// A document without runs is deleted, and so is a base file that no run uses any more.
 pub async fn save_workflow(
-    connection: &mut Connection,
+    mut connection: &Connection,
     previous: Option<&Workflow>,
     workflow: &Workflow,
 ) -> QueryResult<()> {
     let document = documents::table.find(workflow.document.id);
     let previous_runs = previous.map_or(&[][..], |previous| &previous.runs);
     if workflow.runs.is_empty() {
-        diesel::delete(document).execute(connection).await?;
+        diesel::delete(document).execute(&mut connection).await?;
     } else {
         match previous {
-            Some(_) => diesel::update(document).set(&workflow.document).execute(connection).await?,
+            Some(_) => {
+                diesel::update(document).set(&workflow.document).execute(&mut connection).await?
+            }
             None => {
                 let insert = diesel::insert_into(documents::table).values(&workflow.document);
-                insert.execute(connection).await?
+                insert.execute(&mut connection).await?
             }
         };
         save_children(connection, previous, workflow).await?;
@@ -93,7 +95,7 @@ macro_rules! save_rows {
         let deleted_ids: Vec<_> = previous_rows.keys().filter(|id| !ids.contains(id)).collect();
         if !deleted_ids.is_empty() {
             let deleted_rows = $table::table.filter($table::id.eq_any(deleted_ids));
-            diesel::delete(deleted_rows).execute($connection).await?;
+            diesel::delete(deleted_rows).execute(&mut $connection).await?;
         }
         let mut new_rows = Vec::new();
         for row in $rows {
@@ -103,19 +105,19 @@ macro_rules! save_rows {
                 Some(_) => {
                     diesel::update($table::table.find(row.id))
                         .set(row)
-                        .execute($connection)
+                        .execute(&mut $connection)
                         .await?;
                 }
             }
         }
         if !new_rows.is_empty() {
-            diesel::insert_into($table::table).values(new_rows).execute($connection).await?;
+            diesel::insert_into($table::table).values(new_rows).execute(&mut $connection).await?;
         }
     };
 }
 
 async fn save_children(
-    connection: &mut Connection,
+    mut connection: &Connection,
     previous: Option<&Workflow>,
     workflow: &Workflow,
 ) -> QueryResult<()> {
@@ -126,10 +128,11 @@ async fn save_children(
 }
 
 /// Deletes a base file unless a run uses it: a duplicate shares the file of its original.
-async fn delete_unused_base_file(connection: &mut Connection, file_id: Uuid) -> QueryResult<()> {
+async fn delete_unused_base_file(mut connection: &Connection, file_id: Uuid) -> QueryResult<()> {
     // Two documents that release the file at once must not each see the other's reference.
-    files::table.find(file_id).select(files::id).for_update().execute(connection).await?;
+    files::table.find(file_id).select(files::id).for_update().execute(&mut connection).await?;
     let runs = workflow_runs::table.filter(workflow_runs::file_id.eq(file_id));
-    let is_used: bool = diesel::select(diesel::dsl::exists(runs)).get_result(connection).await?;
+    let is_used: bool =
+        diesel::select(diesel::dsl::exists(runs)).get_result(&mut connection).await?;
     if is_used { Ok(()) } else { delete_file(connection, file_id).await }
 }

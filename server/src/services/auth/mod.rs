@@ -10,7 +10,7 @@ mod sign_in;
 mod signing_challenge;
 
 pub use caller::{Caller, Client, resolve_caller};
-pub use otp::{OtpDelivery, OtpRequest, check_otp, consume_otp, send_otp};
+pub use otp::{OtpDelivery, OtpRequest, consume_otp, send_otp};
 pub use pin::{
     change_pin, check_pin, disable_biometrics, enroll_biometrics, hash_new_pin, set_first_pin,
     unlock_session,
@@ -25,6 +25,6 @@ pub use session::{
 };
 pub use sign_in::{SignIn, request_sign_in_otp, verify_sign_in_otp};
 pub use signing_challenge::{
-    MAX_DOCUMENTS_PER_CHALLENGE, SignableRun, SigningProof, check_signing_otp,
-    consume_signing_grant, create_signing_challenge, resend_signing_otp,
+    MAX_DOCUMENTS_PER_CHALLENGE, SignableRun, SigningProof, create_signing_challenge,
+    redeem_signing_otp, resend_signing_otp,
 };

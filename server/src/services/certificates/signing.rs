@@ -13,7 +13,7 @@ use crate::services::AppState;
 /// Holds the user's certificate against revocation until the transaction ends. Refuses with
 /// `identity_not_verified`, `certificate_expired` or `certificate_revoked`.
 pub async fn lock_active_certificate(
-    connection: &mut Connection,
+    connection: &Connection,
     state: &AppState,
     user_id: Uuid,
 ) -> AppResult<CertificateRow> {

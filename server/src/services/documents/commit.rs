@@ -1,11 +1,13 @@
 //! Every change to a document goes through here: lock its row, apply a rule, store the result.
 
+use absah_pki::DocumentSigner;
 use diesel_async::AsyncConnection;
+use futures_util::try_join;
 use uuid::Uuid;
 
 use super::notifications::send_notifications;
 use super::reading::load_detail;
-use super::revisions::append_revisions;
+use super::revisions::{create_revisions, store_revisions};
 use super::{DocumentDetail, Requester};
 use crate::db::Connection;
 use crate::db::accounts::list_members;
@@ -16,7 +18,7 @@ use crate::db::documents::{
 use crate::db::live_events::{LiveEvent, publish_live_event};
 use crate::domain::account::AccountRole;
 use crate::domain::workflow::{
-    AuditAction, DocumentRefusal, RequestOrigin, RunState, Transition, Workflow,
+    AuditAction, AuditEntry, DocumentRefusal, RequestOrigin, RunState, Transition, Workflow,
     append_audit_events, compute_list_entries,
 };
 use crate::error::AppResult;
@@ -75,26 +77,62 @@ pub(super) async fn commit_and_load_detail(
 pub(super) async fn commit_transition(
     connection: &mut Connection,
     state: &AppState,
+    transition: Transition,
+    origin: RequestOrigin,
+) -> AppResult<Workflow> {
+    store_transition(connection, state, transition, origin, None).await
+}
+
+/// As [`commit_transition`], for a transition in which the holder of `signer` signs.
+pub(super) async fn commit_signed_transition(
+    connection: &mut Connection,
+    state: &AppState,
+    transition: Transition,
+    origin: RequestOrigin,
+    signer: DocumentSigner,
+) -> AppResult<Workflow> {
+    store_transition(connection, state, transition, origin, Some(signer)).await
+}
+
+async fn store_transition(
+    connection: &mut Connection,
+    state: &AppState,
     mut transition: Transition,
     origin: RequestOrigin,
+    signer: Option<DocumentSigner>,
 ) -> AppResult<Workflow> {
     if !transition.has_changes() {
         return Ok(transition.workflow);
     }
-    append_revisions(connection, state, &mut transition).await?;
+    let revisions = create_revisions(connection, state, &mut transition, signer).await?;
     update_recent_recipients(connection, &transition).await?;
     let Transition { mut workflow, previous_workflow, now, audit_records, notifications } =
         transition;
     let audit_entries = append_audit_events(&mut workflow.document, audit_records, origin, now);
-    save_workflow(connection, previous_workflow.as_ref(), &workflow).await?;
-    if !workflow.runs.is_empty() {
-        insert_audit_entries(connection, &audit_entries).await?;
-        let list_entries = compute_list_entries(&workflow);
-        replace_list_entries(connection, workflow.document.id, &list_entries).await?;
-    }
+    // The rows are written while the files are synced.
+    try_join!(
+        store_revisions(connection, state, revisions),
+        store_rows(connection, previous_workflow.as_ref(), &workflow, &audit_entries),
+    )?;
     send_notifications(connection, state, &workflow, &notifications).await?;
-    publish_change(connection, previous_workflow.as_ref(), &workflow).await?;
     Ok(workflow)
+}
+
+async fn store_rows(
+    connection: &Connection,
+    previous_workflow: Option<&Workflow>,
+    workflow: &Workflow,
+    audit_entries: &[AuditEntry],
+) -> AppResult<()> {
+    save_workflow(connection, previous_workflow, workflow).await?;
+    if !workflow.runs.is_empty() {
+        let list_entries = compute_list_entries(workflow);
+        try_join!(
+            insert_audit_entries(connection, audit_entries),
+            replace_list_entries(connection, workflow.document.id, &list_entries),
+        )?;
+    }
+    publish_change(connection, previous_workflow, workflow).await
 }
 
 /// Remembers the contacts of a run that is sent, and who opens it under each.
@@ -130,7 +168,7 @@ async fn update_recent_recipients(
 
 /// Tells everyone who can see the change, or could see the document before it, to refetch.
 async fn publish_change(
-    connection: &mut Connection,
+    connection: &Connection,
     previous_workflow: Option<&Workflow>,
     workflow: &Workflow,
 ) -> AppResult<()> {

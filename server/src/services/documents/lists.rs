@@ -14,7 +14,7 @@ use crate::error::AppResult;
 use crate::services::AppState;
 use crate::services::auth::AuthRefusal;
 
-pub const PAGE_SIZE: usize = 30;
+const PAGE_SIZE: u16 = 30;
 const MAX_SEARCH_TERM_COUNT: usize = 10;
 const MAX_RECENT_RECIPIENT_COUNT: i64 = 20;
 
@@ -39,19 +39,19 @@ pub async fn list_documents(
     let words = search_text.split_whitespace().take(MAX_SEARCH_TERM_COUNT);
     let search_terms = words.map(str::to_owned).collect();
     // One extra row tells whether another page follows.
-    let query = ListQuery { filter, search_terms, cursor, row_limit: PAGE_SIZE as i64 + 1 };
+    let query = ListQuery { filter, search_terms, cursor, row_limit: PAGE_SIZE + 1 };
     let mut connection = state.database.get().await?;
     let role = find_role(&mut connection, account_id, user_id).await?;
     let is_account_owner = role.ok_or(AuthRefusal::AccountAccessDenied)? == AccountRole::Owner;
     let scope = ListScope { user_id, account_id, is_account_owner };
-    let mut entries = rows::list_entry_page(&mut connection, scope, &query).await?;
-    let has_next_page = entries.len() > PAGE_SIZE;
-    entries.truncate(PAGE_SIZE);
+    let mut entries = rows::list_entry_page(&connection, scope, &query).await?;
+    let has_next_page = entries.len() > usize::from(PAGE_SIZE);
+    entries.truncate(PAGE_SIZE.into());
     let next_cursor = entries
         .last()
         .filter(|_| has_next_page)
         .map(|entry| ListCursor { updated_at: entry.updated_at, document_id: entry.document_id });
-    let counts = rows::count_entries_by_filter(&mut connection, scope).await?;
+    let counts = rows::count_entries_by_filter(&connection, scope).await?;
     Ok(DocumentPage { entries, next_cursor, filter_counts: counts.into_iter().collect() })
 }
 

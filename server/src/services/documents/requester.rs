@@ -1,5 +1,6 @@
 //! The user behind a request, with what the workflow rules need to know about them.
 
+use futures_util::try_join;
 use uuid::Uuid;
 
 use crate::db::Connection;
@@ -40,12 +41,14 @@ pub(super) async fn load_actor(
     user: &User,
     account_id: Uuid,
 ) -> AppResult<Actor> {
-    let memberships = list_memberships(connection, user.id).await?;
+    let (memberships, certificate) = try_join!(
+        list_memberships(connection, user.id),
+        find_newest_certificate(connection, user.id)
+    )?;
     let (account, role) = memberships
         .iter()
         .find(|(account, _)| account.id == account_id)
         .ok_or(AuthRefusal::AccountAccessDenied)?;
-    let certificate = find_newest_certificate(connection, user.id).await?;
     let certificate_state = certificate
         .filter(|_| user.kyc_status == KycStatus::Verified)
         .map(|certificate| certificate.get_state(state.now()));

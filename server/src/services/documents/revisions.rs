@@ -15,9 +15,7 @@ use crate::domain::workflow::{
 };
 use crate::error::{AppError, AppResult};
 use crate::services::AppState;
-use crate::services::certificates::{
-    load_signer, load_timestamp_authority, lock_active_certificate,
-};
+use crate::services::certificates::load_timestamp_authority;
 use crate::storage::StoredFile;
 
 enum PdfUpdate {
@@ -26,24 +24,37 @@ enum PdfUpdate {
     AddTimestamp(TimestampAuthority),
 }
 
-/// Appends and stores a revision for each audit record of `transition` that needs one, and writes
-/// the hash of the resulting PDF into that record.
-pub(super) async fn append_revisions(
+/// A revision that is not stored yet.
+pub(super) struct NewRevision {
+    run_id: Uuid,
+    revision_number: i32,
+    bytes: Vec<u8>,
+}
+
+/// Creates a revision for each audit record of `transition` that needs one, and writes the hash of
+/// the resulting PDF into that record. A `signed` record needs `signer`.
+pub(super) async fn create_revisions(
     connection: &mut Connection,
     state: &AppState,
     transition: &mut Transition,
-) -> AppResult<()> {
+    signer: Option<DocumentSigner>,
+) -> AppResult<Vec<NewRevision>> {
     let Transition { workflow, audit_records, now, .. } = transition;
     let mut updates = Vec::new();
     let mut updated_records = Vec::new();
     for record in audit_records {
-        if let Some(update) = prepare_update(connection, state, workflow, record).await? {
-            updates.push(update);
-            updated_records.push(record);
-        }
+        updates.push(match record.action {
+            AuditAction::Sent => PdfUpdate::CreateFields(list_signer_fields(workflow)),
+            AuditAction::Signed => prepare_signature(workflow, record, signer.as_ref())?,
+            AuditAction::Completed => {
+                PdfUpdate::AddTimestamp(load_timestamp_authority(connection, state).await?)
+            }
+            _ => continue,
+        });
+        updated_records.push(record);
     }
     if updates.is_empty() {
-        return Ok(());
+        return Ok(Vec::new());
     }
     let run = workflow.get_newest_run();
     let revision_files = list_revision_files(connection, run.id).await?;
@@ -54,11 +65,23 @@ pub(super) async fn append_revisions(
     };
     let revisions = state.cpu_pool.run(apply_updates).await??;
     let mut revision_number = i32::try_from(revision_files.len()).map_err(AppError::internal)?;
+    let mut new_revisions = Vec::new();
     for (revision, record) in revisions.into_iter().zip(updated_records) {
         revision_number += 1;
         record.evidence.revision_sha256 = Some(hex::encode(revision.file_sha256));
-        let stored_file = state.files.write(revision.bytes.into()).await?;
-        insert_revision(connection, run.id, revision_number, &stored_file).await?;
+        new_revisions.push(NewRevision { run_id: run.id, revision_number, bytes: revision.bytes });
+    }
+    Ok(new_revisions)
+}
+
+pub(super) async fn store_revisions(
+    connection: &Connection,
+    state: &AppState,
+    revisions: Vec<NewRevision>,
+) -> AppResult<()> {
+    for NewRevision { run_id, revision_number, bytes } in revisions {
+        let file = state.files.write(bytes.into()).await?;
+        insert_revision(connection, run_id, revision_number, &file).await?;
     }
     Ok(())
 }
@@ -80,34 +103,16 @@ pub fn build_status_url(state: &AppState, run: &RunRow) -> String {
     state.config.build_public_url(&format!("/status/{}", run.status_token))
 }
 
-async fn prepare_update(
-    connection: &mut Connection,
-    state: &AppState,
+fn prepare_signature(
     workflow: &Workflow,
     record: &AuditRecord,
-) -> AppResult<Option<PdfUpdate>> {
-    Ok(match record.action {
-        AuditAction::Sent => Some(PdfUpdate::CreateFields(list_signer_fields(workflow))),
-        AuditAction::Signed => Some(prepare_signature(connection, state, workflow, record).await?),
-        AuditAction::Completed => {
-            Some(PdfUpdate::AddTimestamp(load_timestamp_authority(connection, state).await?))
-        }
-        _ => None,
-    })
-}
-
-async fn prepare_signature(
-    connection: &mut Connection,
-    state: &AppState,
-    workflow: &Workflow,
-    record: &AuditRecord,
-) -> AppResult<PdfUpdate> {
+    signer: Option<&DocumentSigner>,
+) -> anyhow::Result<PdfUpdate> {
     let step = record.evidence.recipient_id.and_then(|step_id| workflow.find_step(step_id));
-    let (step_id, user_id, name, stamp) = step
-        .and_then(|step| Some((step.id, step.user_id?, step.name.clone()?, step.stamp.clone()?)))
+    let (step_id, name, stamp) = step
+        .and_then(|step| Some((step.id, step.name.clone()?, step.stamp.clone()?)))
         .context("a `signed` audit record names no signed step")?;
-    let certificate = lock_active_certificate(connection, state, user_id).await?;
-    let signer = Box::new(load_signer(connection, state, &certificate).await?);
+    let signer = Box::new(signer.context("a `signed` audit record has no signer")?.clone());
     Ok(PdfUpdate::Sign { step_id, name, stamp, signer })
 }
 

@@ -4,22 +4,22 @@ use absah_pades::SignatureImage;
 use chrono::{DateTime, Utc};
 use chrono_tz::Tz;
 use diesel_async::AsyncConnection;
+use futures_util::try_join;
 use uuid::Uuid;
 
-use super::commit::{begin_transition, commit_and_load_detail};
-use super::reading::{get_workflow, read_document};
+use super::commit::{begin_transition, commit_and_load_detail, commit_signed_transition};
+use super::reading::{get_workflow, load_detail};
 use super::{DocumentDetail, Requester};
 use crate::domain::workflow::{
     Action, Actor, DocumentRefusal, Stamp, View, Workflow, format_date, format_time,
 };
-use crate::error::AppResult;
+use crate::error::{AppError, AppResult};
 use crate::localization::{Locale, Text};
 use crate::services::AppState;
 use crate::services::auth::{
-    AuthRefusal, Caller, MAX_DOCUMENTS_PER_CHALLENGE, SignableRun, check_signing_otp,
-    consume_signing_grant,
+    AuthRefusal, Caller, MAX_DOCUMENTS_PER_CHALLENGE, SignableRun, redeem_signing_otp,
 };
-use crate::services::certificates::lock_active_certificate;
+use crate::services::certificates::{load_signer, lock_active_certificate};
 use crate::services::profile::find_signature_image;
 
 pub struct SignatureInput {
@@ -64,40 +64,38 @@ pub async fn sign_document(
     input: &SignatureInput,
 ) -> AppResult<DocumentDetail> {
     let actor = &requester.actor;
-    // What can be refused without the lock is refused first, so it costs no attempt at the OTP.
-    let image = {
-        let connection = &mut *state.database.get().await?;
-        let workflow = get_workflow(connection, document_id).await?;
-        match find_run_to_sign(&workflow, actor, input, state.now())? {
-            Some(_) => {
-                let image = find_signature_image(connection, actor.user_id).await?;
-                Some(image.ok_or(DocumentRefusal::SignatureImageRequired)?)
-            }
-            None => None,
-        }
-    };
-    let Some(image) = image else { return read_document(state, actor, document_id).await };
-    let grant = check_signing_otp(state, caller, document_id, &input.otp).await?;
-
     let mut connection = state.database.get().await?;
+    // An inner error is returned after the commit, which keeps a wrong code counted.
     connection
-        .transaction(async |connection| {
+        .transaction::<AppResult<_>, AppError, _>(async |connection| {
             let mut transition = begin_transition(connection, state, document_id).await?;
-            let now = transition.now;
-            if let Some(run_id) = find_run_to_sign(&transition.workflow, actor, input, now)? {
-                if run_id != grant.run_id {
-                    return Err(DocumentRefusal::DocumentChanged.into());
-                }
-                let certificate = lock_active_certificate(connection, state, actor.user_id).await?;
-                consume_signing_grant(connection, &grant).await?;
-                // A certificate that was renewed a moment ago must not postdate the signature.
-                transition.now = state.now();
-                let stamp = create_stamp(image, transition.now, input.time_zone, requester.locale);
-                transition.sign(actor, &stamp, &certificate.serial)?;
+            // The OTP is checked last, so that no other refusal costs an attempt at it.
+            let run_id = find_run_to_sign(&transition.workflow, actor, input, transition.now)?;
+            let Some(run_id) = run_id else {
+                let detail = commit_and_load_detail(connection, state, requester, transition);
+                return detail.await.map(Ok);
+            };
+            let (image, certificate) = try_join!(
+                find_signature_image(connection, actor.user_id),
+                lock_active_certificate(connection, state, actor.user_id),
+            )?;
+            let image = image.ok_or(DocumentRefusal::SignatureImageRequired)?;
+            match redeem_signing_otp(connection, state, caller, document_id, &input.otp).await? {
+                Ok(granted_run_id) if granted_run_id == run_id => {}
+                Ok(_) => return Err(DocumentRefusal::DocumentChanged.into()),
+                Err(refusal) => return Ok(Err(refusal)),
             }
-            commit_and_load_detail(connection, state, requester, transition).await
+            let signer = load_signer(connection, state, &certificate).await?;
+            // A certificate that was renewed a moment ago must not postdate the signature.
+            transition.now = state.now();
+            let stamp = create_stamp(image, transition.now, input.time_zone, requester.locale);
+            transition.sign(actor, &stamp, &certificate.serial)?;
+            let workflow =
+                commit_signed_transition(connection, state, transition, requester.origin, signer)
+                    .await?;
+            load_detail(connection, state, actor, workflow).await.map(Ok)
         })
-        .await
+        .await?
 }
 
 /// Returns the id of the run that `actor` may sign, or `None` if they have already signed it.

@@ -1,4 +1,5 @@
 use serde_json::{Value, json};
+use uuid::Uuid;
 
 use super::{Parties, create_parties};
 use crate::support::documents::*;
@@ -101,6 +102,23 @@ async fn searches_titles_as_plain_text() {
     for query in ["anh  nguyen", "🏠"] {
         assert_eq!(search_titles(&siti, query).await, json!(["Sewa Nguyễn Thị Ánh 🏠"]), "{query}");
     }
+}
+
+#[tokio::test]
+async fn searches_documents_with_many_recipients_in_order_with_the_others() {
+    let Parties { app: _app, siti, .. } = create_parties().await;
+    let recipients: Vec<_> = (0..50)
+        .map(|index| json!({"contact": format!("{}@sewa.example", Uuid::from_u128(index)), "role": "signer"}))
+        .collect();
+    siti.upload("Sewa lama", &create_blank_pdf(1)).await.expect_ok();
+    let draft = siti.create_draft().await;
+    let body = json!({"sequence": "serial", "recipients": recipients});
+    siti.put(&draft.build_path("/recipients"), body).await.expect_ok();
+    siti.upload("Sewa baru", &create_blank_pdf(1)).await.expect_ok();
+
+    let titles = search_titles(&siti, "sewa").await;
+
+    assert_eq!(titles, json!(["Sewa baru", DOCUMENT_TITLE, "Sewa lama"]));
 }
 
 #[tokio::test]

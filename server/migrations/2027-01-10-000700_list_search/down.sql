@@ -1,0 +1,1 @@
+DROP INDEX list_entries_short_search_index, list_entries_long_search_index;
