@@ -1,4 +1,4 @@
-import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client'
+import { QueryClientProvider } from '@tanstack/react-query'
 import type { ReactElement, ReactNode } from 'react'
 import { I18nextProvider } from 'react-i18next'
 import { useColorScheme } from 'react-native'
@@ -7,7 +7,6 @@ import { KeyboardProvider } from 'react-native-keyboard-controller'
 import { SafeAreaProvider } from 'react-native-safe-area-context'
 import { useStore } from 'zustand'
 
-import { PERSIST_OPTIONS } from '@/api/queryPersister'
 import { type Dependencies, DependenciesContext } from '@/dependencies'
 import { ThemeProvider } from '@/theme'
 import { ToastHost } from '@/ui'
@@ -26,17 +25,14 @@ export function AppProviders({ dependencies, children }: AppProvidersProps): Rea
       <SafeAreaProvider>
         <KeyboardProvider>
           <DependenciesContext value={dependencies}>
-            <PersistQueryClientProvider
-              client={dependencies.queryClient}
-              persistOptions={{ ...PERSIST_OPTIONS, persister: dependencies.queryPersister }}
-            >
+            <QueryClientProvider client={dependencies.queryClient}>
               <I18nextProvider i18n={dependencies.i18n}>
                 <ThemeProvider colorScheme={appearance === 'system' ? systemScheme : appearance}>
                   {children}
                   <ToastHost />
                 </ThemeProvider>
               </I18nextProvider>
-            </PersistQueryClientProvider>
+            </QueryClientProvider>
           </DependenciesContext>
         </KeyboardProvider>
       </SafeAreaProvider>

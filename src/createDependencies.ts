@@ -41,7 +41,7 @@ export function createDependencies({ apiUrl, adapters }: Options): Dependencies 
     offlinePin: createOfflinePin(adapters.pinStorage, adapters.device.createUuid),
     preferenceStore,
     queryClient,
-    queryPersister: createQueryPersister(adapters.cacheStorage),
+    queryPersister: createQueryPersister(queryClient, adapters.cacheStorage),
     sessionStore,
   }
 
@@ -67,7 +67,7 @@ export function createDependencies({ apiUrl, adapters }: Options): Dependencies 
 
 function eraseUserData({ adapters, offlinePin, queryClient, queryPersister }: Dependencies): void {
   queryClient.clear()
-  void queryPersister.removeClient()
+  queryPersister.clear()
   offlinePin.clear()
   void adapters.biometrics.removeSecret()
   adapters.files.removeAll()

@@ -1,11 +1,11 @@
 import type { QueryClient } from '@tanstack/react-query'
-import type { Persister } from '@tanstack/react-query-persist-client'
 import type { i18n } from 'i18next'
 import { createContext, useContext } from 'react'
 import { useStore } from 'zustand'
 
 import type { Adapters } from '@/adapters'
 import type { ApiClient } from '@/api/client'
+import type { QueryPersister } from '@/api/queryPersister'
 import type { ConnectionStore } from '@/store/connectionStore'
 import type { OfflinePin } from '@/store/offlinePin'
 import type { PreferenceState, PreferenceStore } from '@/store/preferenceStore'
@@ -20,7 +20,7 @@ export interface Dependencies {
   offlinePin: OfflinePin
   preferenceStore: PreferenceStore
   queryClient: QueryClient
-  queryPersister: Persister
+  queryPersister: QueryPersister
   sessionStore: SessionStore
 }
 

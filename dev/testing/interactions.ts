@@ -1,4 +1,4 @@
-import { fireEvent, screen, type userEvent } from '@testing-library/react-native'
+import { fireEventAsync, screen, type userEvent } from '@testing-library/react-native'
 
 type User = ReturnType<typeof userEvent.setup>
 
@@ -7,5 +7,5 @@ export async function enterPin(user: User, pin: string) {
 }
 
 export async function enterCode(code: string) {
-  fireEvent.changeText(await screen.findByLabelText('6-digit code'), code)
+  await fireEventAsync.changeText(await screen.findByLabelText('6-digit code'), code)
 }

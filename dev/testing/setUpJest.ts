@@ -1,6 +1,7 @@
 import 'react-native-gesture-handler/jestSetup'
 
-import { configure } from '@testing-library/react-native'
+import { notifyManager } from '@tanstack/react-query'
+import { act, configure } from '@testing-library/react-native'
 
 configure({ asyncUtilTimeout: 15_000 })
 
@@ -27,3 +28,10 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
 })
 
 require('react-native-reanimated').setUpTests()
+
+// React Query updates components in a timer, and FlashList in an animation frame. No test starts
+// either, so they enter `act` here.
+notifyManager.setNotifyFunction((notify) => void act(notify))
+const requestFrame = requestAnimationFrame
+globalThis.requestAnimationFrame = (callback) =>
+  requestFrame((time) => void act(() => callback(time)))
