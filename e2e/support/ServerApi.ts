@@ -104,8 +104,11 @@ export class ServerApi {
     return (await findMatch())!
   }
 
-  async uploadDraft(sender: TestUser, { title = 'Perjanjian Sewa', pageCount = 1 } = {}) {
-    const pdf = await createPdf({ title, pageCount })
+  async uploadDraft(
+    sender: TestUser,
+    { title = 'Perjanjian Sewa', pageCount = 1, imageBytes = 0 } = {},
+  ) {
+    const pdf = await createPdf({ title, pageCount, imageBytes })
     const form = new FormData()
     form.append('title', title)
     form.append('sha256', createHash('sha256').update(pdf).digest('hex'))

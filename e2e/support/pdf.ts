@@ -1,9 +1,30 @@
-import { PDFDocument, StandardFonts } from 'pdf-lib'
+import { randomBytes } from 'node:crypto'
+
+import { drawImage, PDFDocument, type PDFPage, radians, StandardFonts } from 'pdf-lib'
 
 const A4_SIZE: [number, number] = [595, 842]
 
-/** Generates an A4 contract with a heading, clauses and a page number on each page. */
-export async function createPdf({ title = 'Perjanjian Sewa', pageCount = 1 } = {}) {
+/** Draws a square of grey noise, which takes about `byteCount` bytes in the file. */
+function drawNoise(page: PDFPage, byteCount: number) {
+  const side = Math.floor(Math.sqrt(byteCount))
+  const { context } = page.doc
+  const image = context.stream(randomBytes(side * side), {
+    Subtype: 'Image',
+    Width: side,
+    Height: side,
+    ColorSpace: 'DeviceGray',
+    BitsPerComponent: 8,
+  })
+  const name = page.node.newXObject('Noise', context.register(image))
+  const angles = { rotate: radians(0), xSkew: radians(0), ySkew: radians(0) }
+  page.pushOperators(...drawImage(name, { x: 170, y: 100, width: 255, height: 255, ...angles }))
+}
+
+/**
+ * Generates an A4 contract with a heading, clauses and a page number on each page. `imageBytes` is
+ * divided between the pages.
+ */
+export async function createPdf({ title = 'Perjanjian Sewa', pageCount = 1, imageBytes = 0 } = {}) {
   const pdf = await PDFDocument.create()
   const font = await pdf.embedFont(StandardFonts.TimesRoman)
   const boldFont = await pdf.embedFont(StandardFonts.TimesRomanBold)
@@ -24,6 +45,7 @@ export async function createPdf({ title = 'Perjanjian Sewa', pageCount = 1 } = {
       })
       page.drawText(clause, { x: 60, y: y - 20, size: 12, lineHeight: 17, maxWidth: 475, font })
     }
+    if (imageBytes > 0) drawNoise(page, imageBytes / pageCount)
     page.drawText(String(pageNumber), { x: 295, y: 40, size: 11, font })
   }
   return Buffer.from(await pdf.save())

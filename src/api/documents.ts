@@ -63,6 +63,29 @@ export function listDocuments(query: DocumentListQuery): DocumentSummary[] {
   return [...new Map(documents.map((document) => [document.id, document])).values()]
 }
 
+/**
+ * Keeps only the first page of every list. A refetch requests each loaded page in turn, and shows
+ * nothing new until the last has arrived.
+ */
+export function discardLaterPages(queryClient: QueryClient): void {
+  const listQueries = queryClient.getQueryCache().findAll({
+    queryKey: documentKeys.all,
+    predicate: ({ queryKey }) => queryKey[2] === 'list',
+  })
+  for (const query of listQueries) {
+    const data = query.state.data as InfiniteData<DocumentList> | undefined
+    if (!data || data.pages.length === 1) continue
+    // Unlike `setQueryData`, this keeps the time of the data and whether it is stale.
+    query.setState({
+      data: { pages: data.pages.slice(0, 1), pageParams: data.pageParams.slice(0, 1) },
+    })
+    // A running fetch would restore the pages.
+    if (query.state.fetchStatus === 'fetching') {
+      void queryClient.refetchQueries({ queryKey: query.queryKey, exact: true })
+    }
+  }
+}
+
 /** Returns the counts that came with the newest list response of the active account. */
 export function useFilterCounts(): FilterCounts | undefined {
   const accountId = useSession((state) => state.activeAccountId)

@@ -3,7 +3,8 @@ import { buildDocumentList, buildDocumentSummary } from '@dev/testing/documentBu
 import { createRefusal, type FakeRequest, type FakeResponse } from '@dev/testing/FakeApi'
 import { renderScreen } from '@dev/testing/renderScreen'
 import type { TestOptions } from '@dev/testing/testDependencies'
-import { act, screen } from '@testing-library/react-native'
+import { FlashList } from '@shopify/flash-list'
+import { act, screen, waitFor } from '@testing-library/react-native'
 
 import { HomeScreen } from './HomeScreen'
 
@@ -14,6 +15,10 @@ const policy = buildDocumentSummary({
   title: 'Policy',
   displayStatus: 'your_turn_to_review',
 })
+
+function buildLeases(documentCount: number) {
+  return Array.from({ length: documentCount }, (_, index) => ({ ...lease, id: `lease-${index}` }))
+}
 
 function renderHome(list: FakeResponse, options: TestOptions = {}) {
   return renderScreen(HomeScreen, { ...options, routes: { 'GET /documents': list } })
@@ -58,12 +63,25 @@ describe('the list', () => {
     expect(screen.getByText('Lease')).toBeOnTheScreen()
   })
 
-  it('mounts only the cards near the viewport, of 1,000 documents', async () => {
-    const documents = Array.from({ length: 1000 }, (_, index) =>
-      buildDocumentSummary({ id: `lease-${index}`, title: 'Lease' }),
+  it('refetches only the first page once the user has scrolled back to the start', async () => {
+    const { api, dependencies } = renderHome(({ query }: FakeRequest) =>
+      query.cursor === 'page-2'
+        ? buildDocumentList([invoice])
+        : { ...buildDocumentList(buildLeases(50)), nextCursor: 'page-2' },
     )
+    await screen.findAllByText('Lease')
+    await act(async () => screen.UNSAFE_getByType(FlashList).props.onEndReached())
+    await waitFor(() => expect(screen.UNSAFE_getByType(FlashList).props.data).toHaveLength(51))
 
-    renderHome(buildDocumentList(documents))
+    await act(async () => screen.UNSAFE_getByType(FlashList).props.onStartReached())
+    api.requests.length = 0
+    await act(() => dependencies.queryClient.refetchQueries({ type: 'active' }))
+
+    expect(api.findRequests('GET /documents')).toHaveLength(1)
+  })
+
+  it('mounts only the cards near the viewport, of 1,000 documents', async () => {
+    renderHome(buildDocumentList(buildLeases(1000)))
 
     // The test viewport has room for 20 cards.
     expect((await screen.findAllByText('Lease')).length).toBeLessThan(30)

@@ -1,9 +1,7 @@
 import { useNavigation } from '@react-navigation/native'
 import { FileArrowUpIcon } from 'phosphor-react-native/src/icons/FileArrowUp'
-import { ListNumbersIcon } from 'phosphor-react-native/src/icons/ListNumbers'
 import { UserPlusIcon } from 'phosphor-react-native/src/icons/UserPlus'
-import { UsersThreeIcon } from 'phosphor-react-native/src/icons/UsersThree'
-import { type ReactElement, useState } from 'react'
+import { type ReactElement, type ReactNode, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
@@ -13,25 +11,12 @@ import { DocumentLoader } from '@/components/DocumentLoader'
 import { ReturnNoteBanner } from '@/components/ReturnNoteBanner'
 import { useOfflineReason } from '@/components/useOfflineReason'
 import type { ScreenProps } from '@/core/routeTypes'
-import {
-  Button,
-  Card,
-  IconButton,
-  IconTile,
-  Screen,
-  SegmentedControl,
-  Skeleton,
-  SkeletonGroup,
-  Text,
-  TextField,
-} from '@/ui'
+import { Button, IconButton, Screen, Skeleton, SkeletonGroup, TextField } from '@/ui'
 
 import { DeadlineCard } from './components/DeadlineCard'
-import { RecipientRow, useRecipientRowHeight } from './components/RecipientRow'
-import { RecipientSheet } from './components/RecipientSheet'
-import { SortableList } from './components/SortableList'
+import { RecipientList } from './components/RecipientList'
 import { Suggestions } from './components/Suggestions'
-import { useRecipientEditor } from './useRecipientEditor'
+import { type RecipientEditor, useRecipientEditor } from './useRecipientEditor'
 
 export function RecipientsScreen({ route }: ScreenProps<'Recipients'>): ReactElement {
   const { t } = useTranslation('send')
@@ -51,31 +36,47 @@ export function RecipientsScreen({ route }: ScreenProps<'Recipients'>): ReactEle
         </SkeletonGroup>
       }
     >
-      {(document) => <RecipientsForm {...header} document={document} />}
+      {(document) => <DraftRecipients {...header} document={document} />}
     </DocumentLoader>
   )
 }
 
-interface RecipientsFormProps {
+interface DraftRecipientsProps {
   document: Document
   title: string
   subtitle: string
 }
 
-function RecipientsForm({ document, ...header }: RecipientsFormProps): ReactElement {
+/** The list is created outside the form, so that a keystroke there renders none of its rows. */
+function DraftRecipients(props: DraftRecipientsProps): ReactElement {
+  const editor = useRecipientEditor(props.document)
+  return (
+    <RecipientsForm {...props} editor={editor}>
+      <RecipientList editor={editor} />
+    </RecipientsForm>
+  )
+}
+
+interface RecipientsFormProps extends DraftRecipientsProps {
+  editor: RecipientEditor
+  children: ReactNode
+}
+
+function RecipientsForm({
+  document,
+  editor,
+  children,
+  ...header
+}: RecipientsFormProps): ReactElement {
   const { t } = useTranslation('send')
   const navigation = useNavigation()
   const offlineReason = useOfflineReason()
-  const editor = useRecipientEditor(document)
-  const rowHeight = useRecipientRowHeight()
   const [input, setInput] = useState('')
   const [inputError, setInputError] = useState<string | null>(null)
-  const [openContact, setOpenContact] = useState<string | null>(null)
   const [isContinuing, setIsContinuing] = useState(false)
 
   const hasInput = input.trim() !== ''
   const hasSigner = hasInput || editor.entries.some(({ role }) => role === 'signer')
-  const openEntry = editor.entries.find(({ contact }) => contact === openContact)
 
   async function addContact(contact: string): Promise<boolean> {
     setInputError(null)
@@ -120,46 +121,7 @@ function RecipientsForm({ document, ...header }: RecipientsFormProps): ReactElem
       }
     >
       {document.returnNote && <ReturnNoteBanner returnNote={document.returnNote} />}
-      <SegmentedControl
-        label={t('recipients.sequenceLabel')}
-        options={[
-          { value: 'serial', label: t('recipients.sequences.serial'), icon: ListNumbersIcon },
-          { value: 'parallel', label: t('recipients.sequences.parallel'), icon: UsersThreeIcon },
-        ]}
-        value={editor.sequence}
-        onChange={editor.setSequence}
-      />
-      <Text color="muted" className="px-1">
-        {t(`recipients.sequenceHints.${editor.sequence}`)}
-        {editor.sequence === 'serial' &&
-          editor.entries.length > 1 &&
-          ` ${t('recipients.dragHint')}`}
-      </Text>
-      {editor.entries.length === 0 ? (
-        <Card className="flex-row items-center gap-3">
-          <IconTile icon={UsersThreeIcon} />
-          <View className="flex-1 gap-0.5">
-            <Text variant="label">{t('recipients.emptyTitle')}</Text>
-            <Text variant="caption" color="muted">
-              {t('recipients.emptyMessage')}
-            </Text>
-          </View>
-        </Card>
-      ) : (
-        <SortableList
-          items={editor.entries}
-          rowHeight={rowHeight}
-          getKey={(entry) => entry.contact}
-          onMove={editor.moveEntry}
-          renderRow={(entry, index, dragGesture) => (
-            <RecipientRow
-              entry={entry}
-              order={editor.sequence === 'serial' ? { position: index + 1, dragGesture } : null}
-              onOpenOptions={() => setOpenContact(entry.contact)}
-            />
-          )}
-        />
-      )}
+      {children}
       <TextField
         label={t('recipients.contactLabel')}
         placeholder={t('recipients.contactPlaceholder')}
@@ -190,9 +152,6 @@ function RecipientsForm({ document, ...header }: RecipientsFormProps): ReactElem
       <View className="mt-auto pt-2">
         <DeadlineCard document={document} />
       </View>
-      {openEntry && (
-        <RecipientSheet entry={openEntry} editor={editor} onClose={() => setOpenContact(null)} />
-      )}
       <DiscardGuard
         isEnabled={hasInput}
         title={t('recipients.discardTitle')}

@@ -1,15 +1,17 @@
 import { useNavigation } from '@react-navigation/native'
 import { FlashList } from '@shopify/flash-list'
+import { useQueryClient } from '@tanstack/react-query'
 import type { ReactElement, ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { ScrollView } from 'react-native'
 
-import type { DocumentListQuery } from '@/api/documents'
+import { discardLaterPages, type DocumentListQuery } from '@/api/documents'
 import type { DocumentSummary } from '@/api/types'
 import { resumeDraft } from '@/components/document-status/resumeDraft'
 import { QueryErrorState } from '@/components/QueryErrorState'
 import { StaleBanner } from '@/components/StaleBanner'
 import type { RootNavigation } from '@/core/routeTypes'
+import { useIsOnline } from '@/dependencies'
 import { Button, useRefreshControl } from '@/ui'
 
 import type { SigningSelection } from '../useSigningSelection'
@@ -37,6 +39,8 @@ export function DocumentList({
 }: DocumentListProps): ReactElement {
   const { t } = useTranslation('home')
   const navigation = useNavigation<RootNavigation>()
+  const queryClient = useQueryClient()
+  const isOnline = useIsOnline()
   const refreshControl = useRefreshControl(query.refetch)
 
   function renderCard(document: DocumentSummary): ReactElement {
@@ -66,6 +70,11 @@ export function DocumentList({
 
   function loadNextPage(): void {
     if (query.hasNextPage && !query.isFetching) void query.fetchNextPage()
+  }
+
+  // Offline the pages cannot be loaded again, and a selection can hold documents from any of them.
+  function handleStartReached(): void {
+    if (isOnline && !selection?.isActive) discardLaterPages(queryClient)
   }
 
   const banners = (
@@ -101,6 +110,7 @@ export function DocumentList({
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       refreshControl={refreshControl}
+      onStartReached={handleStartReached}
       onEndReached={loadNextPage}
       ListHeaderComponent={banners}
       ListFooterComponent={
