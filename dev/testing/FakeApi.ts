@@ -16,7 +16,7 @@ export interface FakeRequest {
   body: any
 }
 
-export class Refusal {
+class Refusal {
   constructor(
     readonly status: number,
     readonly body: { code: string; message: string; details?: object },

@@ -101,7 +101,6 @@ export function createFakeAdapters(api: FakeApi) {
     haptics: { playSelection: jest.fn(), playSuccess: jest.fn(), playError: jest.fn() },
     links: {
       ...createEventSource<string>(),
-      openUrl: jest.fn().mockResolvedValue(undefined),
       openSettings: jest.fn().mockResolvedValue(undefined),
     },
     location: { getCoordinates: jest.fn().mockResolvedValue(null) },

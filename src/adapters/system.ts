@@ -57,7 +57,6 @@ export interface HapticsAdapter {
 export interface LinksAdapter {
   /** Reports the link that started the app, if any, and each later one. */
   subscribe(listener: (url: string) => void): Unsubscribe
-  openUrl(url: string): Promise<void>
   /** Opens the app's page in the system's settings; null in the browser, which has none. */
   openSettings: (() => Promise<void>) | null
 }

@@ -21,7 +21,7 @@ export interface Biometrics {
   requestSecret(promptMessage: string): Promise<string | null>
 }
 
-export function useBiometricAvailability(): BiometricAvailability | undefined {
+function useBiometricAvailability(): BiometricAvailability | undefined {
   const { biometrics } = useDependencies().adapters
   return useQuery({
     queryKey: ['biometric-availability'],

@@ -2,7 +2,7 @@ import type { AppStateAdapter, Unsubscribe } from '@/adapters/system'
 
 import type { SessionStore } from './sessionStore'
 
-export const APP_LOCK_TIMEOUT_MS = 5 * 60 * 1000
+const APP_LOCK_TIMEOUT_MS = 5 * 60 * 1000
 
 /** Locks the app when it returns to the foreground after `APP_LOCK_TIMEOUT_MS` or more. */
 export function watchAppLock(appState: AppStateAdapter, sessionStore: SessionStore): Unsubscribe {

@@ -1,4 +1,4 @@
-export type { ColorScheme, ColorToken, Tone } from './colors'
+export type { ColorToken, Tone } from './colors'
 export {
   CERTIFICATE_GRADIENTS,
   getRecipientColor,

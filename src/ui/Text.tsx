@@ -24,7 +24,7 @@ const textStyles = tv({
   },
 })
 
-export type TextProps = NativeTextProps & VariantProps<typeof textStyles>
+type TextProps = NativeTextProps & VariantProps<typeof textStyles>
 
 /** Text in a named type style. `title` and `heading` have the heading role; `color` takes a Tone. */
 export function Text({

@@ -61,7 +61,6 @@ export const browserLinks: LinksAdapter = {
     history.replaceState(null, '', '/')
     return () => undefined
   },
-  openUrl: async (url) => void window.open(url, '_blank', 'noopener'),
   openSettings: null,
 }
 

@@ -68,7 +68,6 @@ export const nativeLinks: LinksAdapter = {
     const subscription = Linking.addEventListener('url', ({ url }) => listener(url))
     return () => subscription.remove()
   },
-  openUrl: async (url) => void (await Linking.openURL(url)),
   openSettings: () => Linking.openSettings(),
 }
 
