@@ -107,7 +107,8 @@ const config: ExpoConfig = {
         motionUsagePermission: false,
       },
     ],
-    ['expo-localization', { supportedLocales: Object.keys(PERMISSION_TEXTS) }],
+    // A right-to-left layout swaps `left` and `right`, which would mirror the fields on a page.
+    ['expo-localization', { supportedLocales: Object.keys(PERMISSION_TEXTS), supportsRTL: false }],
     [
       'expo-splash-screen',
       {

@@ -9,6 +9,7 @@ import { type Tone, toneTokens } from '@/theme'
 import { Icon, type IconComponent } from './Icon'
 import { Text } from './Text'
 import { toneBackgroundClasses } from './toneClasses'
+import { useAlertAnnouncement } from './useAlertAnnouncement'
 
 const bannerStyles = tv({
   base: 'flex-row gap-2.5 rounded-2xl px-4 py-3',
@@ -35,6 +36,7 @@ export function Banner({
   onAction,
   className,
 }: BannerProps): ReactElement {
+  useAlertAnnouncement(tone === 'danger' ? message : null)
   return (
     <View className={bannerStyles({ tone, className })}>
       <Icon icon={icon} color={toneTokens[tone].foreground} />

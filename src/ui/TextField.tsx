@@ -8,6 +8,7 @@ import { MAX_FONT_SCALE, useTheme } from '@/theme'
 
 import { Icon, type IconComponent } from './Icon'
 import { Text } from './Text'
+import { useAlertAnnouncement } from './useAlertAnnouncement'
 
 const textFieldStyles = tv({
   slots: {
@@ -63,6 +64,7 @@ export function TextField({
 }: TextFieldProps): ReactElement {
   const { colors, colorScheme } = useTheme()
   const [isFocused, setIsFocused] = useState(false)
+  useAlertAnnouncement(error)
   const styles = textFieldStyles({
     isFocused,
     isInvalid: Boolean(error),

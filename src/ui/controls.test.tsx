@@ -1,7 +1,8 @@
 import { renderComponent } from '@dev/testing/renderScreen'
 import { fireEvent, screen } from '@testing-library/react-native'
+import { AccessibilityInfo, Platform } from 'react-native'
 
-import { Button, SwitchRow, TextField } from '@/ui'
+import { Banner, Button, SwitchRow, Text, TextField } from '@/ui'
 
 describe('Button', () => {
   it('is disabled by a reason, and shows it', () => {
@@ -58,5 +59,36 @@ describe('SwitchRow', () => {
     await user.press(screen.getByRole('switch', { name: 'Biometrics', checked: true }))
 
     expect(onValueChange).toHaveBeenCalledWith(false)
+  })
+})
+
+describe('an error', () => {
+  const message = 'Wrong PIN.'
+
+  it.each([
+    [
+      'Text',
+      <Text key="text" role="alert">
+        {message}
+      </Text>,
+    ],
+    ['Banner', <Banner key="banner" tone="danger" message={message} />],
+    [
+      'TextField',
+      <TextField key="field" label="PIN" value="" error={message} onChangeText={jest.fn()} />,
+    ],
+  ])('in a %s is announced on iOS', (_, element) => {
+    renderComponent(element)
+
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(message)
+  })
+
+  it('in a Text is a live region on Android', () => {
+    const replacement = jest.replaceProperty(Platform, 'OS', 'android')
+
+    renderComponent(<Text aria-live="assertive">{message}</Text>)
+
+    replacement.restore()
+    expect(screen.getByText(message)).toHaveProp('accessibilityLiveRegion', 'assertive')
   })
 })
