@@ -33,6 +33,14 @@ describe('the list', () => {
     expect(await findButton('Lease')).toHaveTextContent(/Budi Santoso.*Your turn to sign2\/3/)
   })
 
+  it('shows the time of the last update of a document', async () => {
+    const updatedAt = new Date(Date.now() - 12 * 60_000).toISOString()
+
+    renderHome(buildDocumentList([{ ...lease, updatedAt }]))
+
+    expect(await findButton('Lease')).toHaveTextContent(/12 min ago/)
+  })
+
   it('shows the count of each filter', async () => {
     renderHome(buildDocumentList([lease], { needAction: 1, waiting: 7 }))
 

@@ -60,3 +60,23 @@ it('explains why biometrics are off when none are enrolled', async () => {
   expect(await screen.findByText(/Add a fingerprint or face/)).toBeOnTheScreen()
   expect(screen.getByRole('switch', { name: 'Biometrics' })).toBeDisabled()
 })
+
+it('turns biometrics off on the server and on the device', async () => {
+  const { adapters, api, user } = renderScreen(ProfileScreen, {
+    me: buildMe({ biometricEnabled: true }),
+    routes: { 'DELETE /me/biometrics': null },
+  })
+
+  await user.press(await screen.findByRole('switch', { name: 'Biometrics', checked: true }))
+
+  await waitFor(() => expect(adapters.biometrics.removeSecret).toHaveBeenCalled())
+  expect(api.findRequests('DELETE /me/biometrics')).toHaveLength(1)
+})
+
+it('opens the signature pad to redraw the signature', async () => {
+  const { getCurrentRoute, user } = renderScreen(ProfileScreen)
+
+  await user.press(await screen.findByRole('button', { name: 'Redraw' }))
+
+  expect(getCurrentRoute().name).toBe('Signature')
+})
