@@ -1,6 +1,6 @@
 //! `POST /verify`.
 
-use absah_pades::{MAX_VERIFY_SIZE_BYTES, SignatureImage, SignatureRequest, sign_fields};
+use absah_pades::{MAX_VERIFY_SIZE_BYTES, SignatureImage, SignatureRequest};
 use absah_pki_testing::TestAuthority;
 use absah_server::services::certificates::{
     RevocationReason, load_signer, lock_active_certificate, revoke_user_certificates,
@@ -11,7 +11,7 @@ use reqwest::multipart::{Form, Part};
 use serde_json::{Value, json};
 
 use crate::support::pdf::PagePdf;
-use crate::support::pdf_signing::{create_request, send_file, sign_as};
+use crate::support::pdf_signing::{create_request, send_file, sign_as, sign_request};
 use crate::support::{TestApp, TestClient, TestResponse, TestUser};
 
 const SIGNER_NAME: &str = "Budi Santoso";
@@ -38,7 +38,7 @@ async fn create_signed_file(app: &TestApp, signer_ids: &[&str]) -> (Vec<u8>, Tes
         ..create_request(signer_ids[0], SIGNER_NAME, &image)
     };
     let mut file = send_file(PagePdf::default().build(), signer_ids);
-    sign_fields(&mut file, &request, &signer).unwrap();
+    sign_request(&mut file, &request, &signer);
     (file, user)
 }
 

@@ -26,6 +26,6 @@ pub use limits::*;
 pub use refusal::Refusal;
 pub use signature_image::{SignatureImage, SignatureImageError};
 pub use signing::{
-    FIELD_NAME_PREFIX, Field, FieldType, Revision, SignatureRequest, Signer, SignerFields,
-    SigningError, add_document_timestamp, create_fields, sign_fields,
+    FIELD_NAME_PREFIX, Field, FieldType, HashedFile, Revision, SignatureRequest, Signer,
+    SignerFields, SigningError, add_document_timestamp, create_fields, sign_fields,
 };

@@ -1,9 +1,8 @@
 //! The PDF side of a transition: sending, signing and completing each append a revision.
 
-use absah_pades::{self as pades, Placement, Revision, SignatureRequest, SignerFields};
+use absah_pades::{self as pades, HashedFile, Placement, Revision, SignatureRequest, SignerFields};
 use absah_pki::{DocumentSigner, TimestampAuthority};
 use anyhow::Context;
-use aws_lc_rs::digest::{SHA256, digest};
 use chrono::{DateTime, Utc};
 use uuid::Uuid;
 
@@ -58,9 +57,10 @@ pub(super) async fn create_revisions(
     }
     let run = workflow.get_newest_run();
     let revision_files = list_revision_files(connection, run.id).await?;
-    let mut file = read_run_file(state, run, &revision_files).await?;
+    let file = read_run_file(state, run, &revision_files).await?;
     let (status_url, now) = (build_status_url(state, run), *now);
     let apply_updates = move || -> anyhow::Result<Vec<Revision>> {
+        let mut file = HashedFile::new(file);
         updates.iter().map(|update| apply_update(&mut file, update, &status_url, now)).collect()
     };
     let revisions = state.cpu_pool.run(apply_updates).await??;
@@ -145,15 +145,14 @@ fn convert_field(field: &FieldRow) -> pades::Field {
 }
 
 fn apply_update(
-    file: &mut Vec<u8>,
+    file: &mut HashedFile,
     update: &PdfUpdate,
     status_url: &str,
     now: DateTime<Utc>,
 ) -> anyhow::Result<Revision> {
     match update {
         PdfUpdate::CreateFields(signers) => {
-            let bytes = pades::create_fields(file, signers).context("cannot create the fields")?;
-            Ok(Revision { bytes, file_sha256: digest(&SHA256, file).as_ref().try_into()? })
+            pades::create_fields(file, signers).context("cannot create the fields")
         }
         PdfUpdate::Sign { step_id, name, stamp, signer } => {
             let stamp = pades::Stamp {

@@ -8,7 +8,7 @@ mod sections;
 use chrono::{DateTime, Utc};
 
 use crate::signing::add_seal;
-use crate::{SignatureImage, Signer, SigningError};
+use crate::{HashedFile, SignatureImage, Signer, SigningError};
 
 /// The content of an audit certificate. Every text is already localized, and may be of any length.
 #[derive(Debug, Clone, Default)]
@@ -61,7 +61,7 @@ pub fn create_audit_certificate(
     seal: &dyn Signer,
 ) -> Result<Vec<u8>, SigningError> {
     let pages = pagination::paginate_rows(certificate, sections::create_row_groups(certificate)?);
-    let mut file = render::render_pages(certificate, pages)?;
+    let mut file = HashedFile::new(render::render_pages(certificate, pages)?);
     add_seal(&mut file, sealed_at, seal)?;
-    Ok(file)
+    Ok(file.into_bytes())
 }

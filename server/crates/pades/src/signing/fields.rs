@@ -4,9 +4,9 @@ use std::collections::{BTreeMap, HashSet};
 
 use lopdf::{Dictionary, Object, ObjectId, dictionary};
 
-use super::SigningError;
 use super::field_name::{format_field_name, is_valid_signer_id, parse_field_name};
 use super::transaction::Transaction;
+use super::{HashedFile, Revision, SigningError};
 use crate::appearance::{Content, ObjectStore, convert_to_array};
 use crate::reader::{FormField, Page, Reader, View};
 use crate::writer::{Update, extend_array, reopen_file};
@@ -39,7 +39,7 @@ pub struct SignerFields {
     pub fields: Vec<Field>,
 }
 
-/// Appends one update to `file` that creates the fields of all `signers`, and returns its bytes.
+/// Appends one update to `file` that creates the fields of all `signers`.
 ///
 /// A signer's first signature box is a signature field. Their other boxes are read-only text
 /// fields that this signature locks. When `file` is already signed, every box is a signature
@@ -49,9 +49,9 @@ pub struct SignerFields {
 /// `Error::InvalidInput` for a malformed or repeated `signer_id`, a signer without a signature
 /// box, or a placement outside the pages; any error of the reader.
 pub fn create_fields(
-    file: &mut Vec<u8>,
+    file: &mut HashedFile,
     signers: &[SignerFields],
-) -> std::result::Result<Vec<u8>, SigningError> {
+) -> std::result::Result<Revision, SigningError> {
     let transaction = Transaction::begin(file);
     let update = build_update(&Reader::open(transaction.file)?, signers)?;
     let ids = update.append_to(transaction.file);

@@ -7,7 +7,7 @@ use super::fields::{create_signature_field, register_widgets};
 use super::security_store::SecurityStoreUpdate;
 use super::signature_value::{SignaturePlaceholder, create_cades_entries};
 use super::transaction::Transaction;
-use super::{Revision, Signer, SigningError};
+use super::{HashedFile, Revision, Signer, SigningError};
 use crate::appearance::ObjectStore;
 use crate::reader::{Reader, View};
 use crate::writer::Update;
@@ -19,7 +19,7 @@ use crate::writer::Update;
 /// # Errors
 /// Any error of `timestamper` or the reader.
 pub fn add_document_timestamp(
-    file: &mut Vec<u8>,
+    file: &mut HashedFile,
     now: DateTime<Utc>,
     timestamper: &dyn Signer,
 ) -> Result<Revision, SigningError> {
@@ -29,7 +29,7 @@ pub fn add_document_timestamp(
 
 /// Appends `seal`'s validation data, then its signature at `now`, which covers every byte.
 pub fn add_seal(
-    file: &mut Vec<u8>,
+    file: &mut HashedFile,
     now: DateTime<Utc>,
     seal: &dyn Signer,
 ) -> Result<Revision, SigningError> {
@@ -37,7 +37,7 @@ pub fn add_seal(
 }
 
 fn add_invisible_signature(
-    file: &mut Vec<u8>,
+    file: &mut HashedFile,
     base_name: &str,
     entries: Dictionary,
     now: DateTime<Utc>,
@@ -60,7 +60,7 @@ fn add_invisible_signature(
     register_widgets(&mut update, view, &[(page_id, field_id)])?;
     drop(reader);
     placeholder.sign(update, &mut transaction, now)?;
-    Ok(transaction.commit_with_digest())
+    Ok(transaction.commit())
 }
 
 fn find_unused_name(view: View, base_name: &str) -> crate::Result<String> {

@@ -5,6 +5,7 @@
 
 mod field_name;
 mod fields;
+mod hashed_file;
 mod invisible_signature;
 mod security_store;
 mod sign;
@@ -14,6 +15,7 @@ mod transaction;
 
 pub use self::field_name::FIELD_NAME_PREFIX;
 pub use self::fields::{Field, FieldType, SignerFields, create_fields};
+pub use self::hashed_file::HashedFile;
 pub use self::invisible_signature::{add_document_timestamp, add_seal};
 pub use self::sign::{SignatureRequest, sign_fields};
 pub use self::signer::Signer;

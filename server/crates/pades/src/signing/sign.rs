@@ -7,7 +7,7 @@ use super::field_name::parse_field_name;
 use super::security_store::SecurityStoreUpdate;
 use super::signature_value::{SignaturePlaceholder, create_cades_entries};
 use super::transaction::Transaction;
-use super::{FieldType, Revision, Signer, SigningError};
+use super::{FieldType, HashedFile, Revision, Signer, SigningError};
 use crate::appearance::{ObjectStore, Stamp, StampPainter};
 use crate::geometry::Rotation;
 use crate::reader::{Reader, View};
@@ -46,7 +46,7 @@ impl EmptyField {
 /// `NoEmptyField` when the signer is unknown or has already signed; any error of `signer` or the
 /// reader.
 pub fn sign_fields(
-    file: &mut Vec<u8>,
+    file: &mut HashedFile,
     request: &SignatureRequest,
     signer: &dyn Signer,
 ) -> std::result::Result<Revision, SigningError> {
@@ -85,7 +85,7 @@ pub fn sign_fields(
     let store_update = SecurityStoreUpdate::build(&reader, validation_data)?;
     drop(reader);
     store_update.append_to(&mut transaction)?;
-    Ok(transaction.commit_with_digest())
+    Ok(transaction.commit())
 }
 
 /// Reads only the top level of the form, and no field's value: parsing the earlier signatures

@@ -1,6 +1,8 @@
 use std::ops::Range;
 
-use aws_lc_rs::digest::{Context, SHA256};
+use aws_lc_rs::digest::Context;
+
+use super::hashed_file::{HashedFile, finish_digest};
 
 /// What one call appended to a file.
 #[derive(Debug, Clone, PartialEq, Eq)]
@@ -11,23 +13,25 @@ pub struct Revision {
     pub file_sha256: [u8; 32],
 }
 
-/// A file that is being extended. It hashes the earlier bytes once, however many digests are
-/// taken, and removes what was appended unless it is committed.
+/// A file that is being extended. It removes what was appended unless it is committed.
 pub struct Transaction<'a> {
     pub file: &'a mut Vec<u8>,
     committed_length: usize,
+    /// The hash state after the first `committed_length` bytes.
+    committed_context: &'a mut Context,
+    hashed_length: usize,
     /// The hash state after the first `hashed_length` bytes.
     context: Context,
-    hashed_length: usize,
 }
 
 impl<'a> Transaction<'a> {
-    pub fn begin(file: &'a mut Vec<u8>) -> Self {
+    pub fn begin(HashedFile { bytes, context }: &'a mut HashedFile) -> Self {
         Self {
-            committed_length: file.len(),
-            file,
-            context: Context::new(&SHA256),
-            hashed_length: 0,
+            committed_length: bytes.len(),
+            hashed_length: bytes.len(),
+            file: bytes,
+            context: context.clone(),
+            committed_context: context,
         }
     }
 
@@ -38,20 +42,17 @@ impl<'a> Transaction<'a> {
         self.hashed_length = gap.start;
         let mut context = self.context.clone();
         context.update(&self.file[gap.end..]);
-        context.finish().as_ref().try_into().expect("a SHA-256 digest has 32 bytes")
+        finish_digest(context)
     }
 
     /// Keeps the appended bytes, and returns a copy of them.
-    pub fn commit(mut self) -> Vec<u8> {
+    pub fn commit(mut self) -> Revision {
+        let length = self.file.len();
+        let file_sha256 = self.compute_digest(length..length);
         let bytes = self.file[self.committed_length..].to_vec();
-        self.committed_length = self.file.len();
-        bytes
-    }
-
-    /// Like `commit`, with the digest of the resulting file.
-    pub fn commit_with_digest(mut self) -> Revision {
-        let file_sha256 = self.compute_digest(self.file.len()..self.file.len());
-        Revision { bytes: self.commit(), file_sha256 }
+        self.committed_length = length;
+        self.committed_context.clone_from(&self.context);
+        Revision { bytes, file_sha256 }
     }
 }
 

@@ -1,6 +1,6 @@
 use absah_pades::reader::Reader;
 use absah_pades::validation::{Validation, Verdict, validate};
-use absah_pades::{FieldType, SignerFields, create_fields};
+use absah_pades::{FieldType, HashedFile, SignerFields, add_document_timestamp, create_fields};
 use absah_pki_testing::TestAuthority;
 use aws_lc_rs::digest::{SHA256, digest};
 use chrono::{DateTime, Months, Utc};
@@ -8,7 +8,8 @@ use lopdf::Object;
 
 use crate::support::pdf::{PagePdf, build_pdf};
 use crate::support::signing::{
-    complete_file, create_field, create_signer_fields, get_signing_time, send_file, sign_as,
+    add_fields, complete_file, create_field, create_signer_fields, get_signing_time, send_file,
+    sign_as,
 };
 
 fn send_blank_page(signer_ids: &[&str]) -> Vec<u8> {
@@ -42,8 +43,7 @@ fn first_signature_box_is_the_only_signature_field() {
     let fields = [FieldType::Date, FieldType::Signature, FieldType::Signature]
         .map(|field_type| create_field(field_type, 0.1));
 
-    create_fields(&mut file, &[SignerFields { signer_id: "a".into(), fields: fields.into() }])
-        .unwrap();
+    add_fields(&mut file, &[SignerFields { signer_id: "a".into(), fields: fields.into() }]);
 
     assert_eq!(
         describe_fields(&file, "Absah_"),
@@ -83,7 +83,7 @@ fn widgets_stay_on_one_page_when_pages_share_an_annotation_array() {
     let pages = "<</Type/Pages/Count 2/Kids[3 0 R 4 0 R]>>";
     let mut file = build_pdf(&["<</Type/Catalog/Pages 2 0 R>>", pages, page, page, "[]"]);
 
-    create_fields(&mut file, &[create_signer_fields("a")]).unwrap();
+    add_fields(&mut file, &[create_signer_fields("a")]);
 
     let reader = Reader::open(&file).unwrap();
     let view = reader.latest_view();
@@ -103,12 +103,18 @@ fn revision_holds_exactly_the_appended_bytes() {
 }
 
 #[test]
-fn revision_reports_the_digest_of_the_whole_file() {
-    let mut file = send_blank_page(&["a"]);
+fn each_revision_reports_the_digest_of_the_whole_file() {
+    let mut file = HashedFile::new(PagePdf::default().build());
+    let authority = TestAuthority::get_shared().timestamp_authority();
 
-    let revision = sign_as(&mut file, "a", "Budi");
+    let first = create_fields(&mut file, &[create_signer_fields("a")]).unwrap();
+    let second = add_document_timestamp(&mut file, get_signing_time(), authority).unwrap();
 
-    assert_eq!(revision.file_sha256, digest(&SHA256, &file).as_ref());
+    let bytes = file.as_bytes();
+    let first_length = bytes.len() - second.bytes.len();
+    assert_eq!(first.file_sha256, digest(&SHA256, &bytes[..first_length]).as_ref());
+    assert_eq!(second.file_sha256, digest(&SHA256, bytes).as_ref());
+    assert_eq!(file.get_sha256(), second.file_sha256);
 }
 
 #[test]
@@ -140,7 +146,7 @@ fn countersigned_file_is_valid() {
     sign_as(&mut file, "a", "Budi");
     complete_file(&mut file, get_signing_time());
     let fields = vec![create_field(FieldType::Signature, 0.5), create_field(FieldType::Date, 0.6)];
-    create_fields(&mut file, &[SignerFields { signer_id: "b".into(), fields }]).unwrap();
+    add_fields(&mut file, &[SignerFields { signer_id: "b".into(), fields }]);
 
     sign_as(&mut file, "b", "Siti");
     complete_file(&mut file, get_signing_time());
@@ -188,7 +194,7 @@ fn further_boxes_share_the_drawing_of_the_first() {
     let measure_revision = |box_count| {
         let mut file = PagePdf::default().build();
         let fields = vec![create_field(FieldType::Signature, 0.1); box_count];
-        create_fields(&mut file, &[SignerFields { signer_id: "a".into(), fields }]).unwrap();
+        add_fields(&mut file, &[SignerFields { signer_id: "a".into(), fields }]);
         sign_as(&mut file, "a", "Budi Santoso").bytes.len()
     };
 

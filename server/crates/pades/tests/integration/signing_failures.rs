@@ -1,6 +1,6 @@
 use absah_pades::{
-    Error, Field, FieldType, Placement, SignatureImage, Signer, SignerFields, SigningError,
-    create_fields, sign_fields,
+    Error, Field, FieldType, HashedFile, Placement, SignatureImage, Signer, SignerFields,
+    SigningError, create_fields, sign_fields,
 };
 use absah_pki::{DocumentSigner, PkiError, ValidationData};
 use chrono::{DateTime, Months, Utc};
@@ -44,11 +44,13 @@ impl Signer for FaultySigner {
 }
 
 /// Returns the error of signing `file`, after checking that the attempt left it unchanged.
-fn expect_signing_error(mut file: Vec<u8>, signer_id: &str, signer: &dyn Signer) -> SigningError {
-    let original_file = file.clone();
+fn expect_signing_error(bytes: Vec<u8>, signer_id: &str, signer: &dyn Signer) -> SigningError {
+    let mut file = HashedFile::new(bytes.clone());
+    let sha256 = file.get_sha256();
     let image = SignatureImage::from_text("Budi").unwrap();
     let result = sign_fields(&mut file, &create_request(signer_id, "Budi", &image), signer);
-    assert!(file == original_file, "a failed signature changed the file");
+    assert!(file.as_bytes() == bytes, "a failed signature changed the file");
+    assert_eq!(file.get_sha256(), sha256);
     result.unwrap_err()
 }
 
@@ -58,7 +60,7 @@ fn sign_with_fault(fault: Fault) -> SigningError {
 }
 
 fn assert_invalid_signers(signers: &[SignerFields]) {
-    let result = create_fields(&mut PagePdf::default().build(), signers);
+    let result = create_fields(&mut HashedFile::new(PagePdf::default().build()), signers);
     assert!(matches!(result, Err(SigningError::Pdf(Error::InvalidInput(_)))), "{signers:?}");
 }
 

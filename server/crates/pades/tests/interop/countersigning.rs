@@ -4,13 +4,11 @@ use std::path::{Path, PathBuf};
 use std::sync::LazyLock;
 
 use absah_pades::validation::{ModificationLevel, validate};
-use absah_pades::{
-    FIELD_NAME_PREFIX, Field, FieldType, Placement, SignerFields, create_fields, inspect_upload,
-};
+use absah_pades::{FIELD_NAME_PREFIX, Field, FieldType, Placement, SignerFields, inspect_upload};
 use absah_pki_testing::TestAuthority;
 
 use crate::corpus::{CorpusFile, read_corpus};
-use crate::support::signing::{complete_file, get_signing_time, sign_as};
+use crate::support::signing::{add_fields, complete_file, get_signing_time, sign_as};
 use crate::tools::{
     PyhankoResult, count_qpdf_warnings, count_valid_pdfsig_signatures, validate_with_pyhanko,
     write_output_file,
@@ -39,7 +37,7 @@ fn countersign_upload(upload: CorpusFile) -> CountersignedFile {
             placement: Placement { page_number: 1, x, y: 0.93, width: 0.4, height: 0.06 },
         })
         .to_vec();
-    create_fields(&mut bytes, &[SignerFields { signer_id: "a".into(), fields }]).unwrap();
+    add_fields(&mut bytes, &[SignerFields { signer_id: "a".into(), fields }]);
     sign_as(&mut bytes, "a", "Budi Santoso");
     complete_file(&mut bytes, get_signing_time());
     let path = write_output_file(&format!("countersigned/{}", upload.name), &bytes);

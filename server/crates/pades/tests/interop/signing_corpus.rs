@@ -6,8 +6,7 @@ use std::sync::LazyLock;
 
 use absah_pades::validation::{Verdict, validate};
 use absah_pades::{
-    Field, FieldType, PageSize, Placement, SignatureImage, SignerFields, create_fields,
-    inspect_upload, sign_fields,
+    Field, FieldType, PageSize, Placement, SignatureImage, SignerFields, inspect_upload,
 };
 use absah_pki_testing::TestAuthority;
 use chrono::{DateTime, TimeDelta, Utc};
@@ -15,7 +14,9 @@ use chrono::{DateTime, TimeDelta, Utc};
 use crate::corpus::read_corpus;
 use crate::rendering::{PageImage, Position, VISIBLE_DIFFERENCE, compute_bounds, is_inside};
 use crate::support::pdf::PagePdf;
-use crate::support::signing::{complete_file, create_request, get_signing_time, issue_signer};
+use crate::support::signing::{
+    add_fields, complete_file, create_request, get_signing_time, issue_signer, sign_request,
+};
 use crate::tools::{
     collect_syntax_errors, count_qpdf_warnings, count_valid_pdfsig_signatures, extract_text,
     validate_with_pyhanko, write_output_file,
@@ -110,12 +111,12 @@ fn sign_upload(name: String, upload: Vec<u8>) -> SignedFile {
         signer_id: format!("signer-{index}"),
         fields: create_probe_fields(index, &inspection.pages),
     });
-    create_fields(&mut file, &signers).unwrap();
+    add_fields(&mut file, &signers);
     let image = create_probe_image();
     for ((signer, signer_name), hour_count) in signers.iter().zip(SIGNER_NAMES).zip(0..) {
         let mut request = create_request(&signer.signer_id, signer_name, &image);
         request.signed_at += TimeDelta::hours(30 * hour_count);
-        sign_fields(&mut file, &request, &issue_signer(signer_name)).unwrap();
+        sign_request(&mut file, &request, &issue_signer(signer_name));
     }
     complete_file(&mut file, get_completion_time());
     let signed_path = write_output_file(&format!("signed/{name}"), &file);

@@ -1,10 +1,12 @@
 use std::path::PathBuf;
 
-use absah_pades::{FieldType, SignatureImage, SignerFields, create_fields, sign_fields};
+use absah_pades::{FieldType, SignatureImage, SignerFields};
 
 use crate::rendering::{PageImage, VISIBLE_DIFFERENCE, compute_bounds, is_inside};
 use crate::support::pdf::PagePdf;
-use crate::support::signing::{STATUS_URL, create_field, create_request, issue_signer};
+use crate::support::signing::{
+    STATUS_URL, add_fields, create_field, create_request, issue_signer, sign_request,
+};
 use crate::tools::{extract_text, write_output_file};
 
 const LONG_NAME: &str = "Raden Mas Haryo Bagus Wicaksono Suryaningrat Kusumawardhana Adipratama";
@@ -22,9 +24,9 @@ const NAMES: [&str; 7] = [
 fn sign_blank_page(file_name: &str, name: &str) -> PathBuf {
     let mut file = PagePdf { content: "", ..PagePdf::default() }.build();
     let fields = vec![create_field(FieldType::Signature, 0.1)];
-    create_fields(&mut file, &[SignerFields { signer_id: "a".into(), fields }]).unwrap();
+    add_fields(&mut file, &[SignerFields { signer_id: "a".into(), fields }]);
     let image = SignatureImage::from_text(name).unwrap();
-    sign_fields(&mut file, &create_request("a", name, &image), &issue_signer(name)).unwrap();
+    sign_request(&mut file, &create_request("a", name, &image), &issue_signer(name));
     write_output_file(&format!("stamp/{file_name}.pdf"), &file)
 }
 

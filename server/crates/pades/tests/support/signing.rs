@@ -1,8 +1,8 @@
 //! Signing with the shared test authority.
 
 use absah_pades::{
-    Field, FieldType, Placement, Revision, SignatureImage, SignatureRequest, SignerFields, Stamp,
-    add_document_timestamp, create_fields, sign_fields,
+    Field, FieldType, HashedFile, Placement, Revision, SignatureImage, SignatureRequest, Signer,
+    SignerFields, Stamp, add_document_timestamp, create_fields, sign_fields,
 };
 use absah_pki::DocumentSigner;
 use absah_pki_testing::TestAuthority;
@@ -53,19 +53,40 @@ pub fn create_request<'a>(
     SignatureRequest { signer_id, signed_at: get_signing_time(), stamp }
 }
 
+/// Runs `update` on `file`, which tests keep as plain bytes.
+pub fn update_file<T>(file: &mut Vec<u8>, update: impl FnOnce(&mut HashedFile) -> T) -> T {
+    let mut hashed_file = HashedFile::new(std::mem::take(file));
+    let result = update(&mut hashed_file);
+    *file = hashed_file.into_bytes();
+    result
+}
+
+pub fn add_fields(file: &mut Vec<u8>, signers: &[SignerFields]) {
+    update_file(file, |file| create_fields(file, signers)).unwrap();
+}
+
+pub fn sign_request(
+    file: &mut Vec<u8>,
+    request: &SignatureRequest,
+    signer: &dyn Signer,
+) -> Revision {
+    update_file(file, |file| sign_fields(file, request, signer)).unwrap()
+}
+
 /// Signs the fields of `signer_id` as `name`, with a typed signature.
 pub fn sign_as(file: &mut Vec<u8>, signer_id: &str, name: &str) -> Revision {
     let image = SignatureImage::from_text(name).unwrap();
-    sign_fields(file, &create_request(signer_id, name, &image), &issue_signer(name)).unwrap()
+    sign_request(file, &create_request(signer_id, name, &image), &issue_signer(name))
 }
 
 pub fn complete_file(file: &mut Vec<u8>, now: DateTime<Utc>) -> Revision {
-    add_document_timestamp(file, now, TestAuthority::get_shared().timestamp_authority()).unwrap()
+    let authority = TestAuthority::get_shared().timestamp_authority();
+    update_file(file, |file| add_document_timestamp(file, now, authority)).unwrap()
 }
 
 /// Returns `file` with `create_signer_fields` for each of `signer_ids`.
 pub fn send_file(mut file: Vec<u8>, signer_ids: &[&str]) -> Vec<u8> {
     let signers: Vec<_> = signer_ids.iter().map(|id| create_signer_fields(id)).collect();
-    create_fields(&mut file, &signers).unwrap();
+    add_fields(&mut file, &signers);
     file
 }
