@@ -1,6 +1,6 @@
 error-not_a_pdf = This file is not a PDF. Save or export it as a PDF, then try again.
 error-too_many_pages = This PDF has more than { $maxPageCount } pages. Split it into shorter documents.
-error-too_many_signatures = This PDF has more than { $maxSignatureCount } signatures, which is more than can be checked.
+error-too_many_signatures = This PDF has more than { $maxSignatureCount } signatures, which is the most that Absah accepts.
 error-pdf_too_complex = This PDF is too complex to process. If it is not signed yet, open it, choose Print, then Save as PDF, and use that copy.
 error-pdf_password_protected = This PDF is protected by a password. Use a copy that has no password.
 error-pdf_restricted = This PDF opens without a password, but its author encrypted it to restrict changes. To sign it, open it, choose Print, then Save as PDF, and use that copy.

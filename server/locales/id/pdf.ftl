@@ -1,6 +1,6 @@
 error-not_a_pdf = File ini bukan PDF. Simpan atau ekspor sebagai PDF, lalu coba lagi.
 error-too_many_pages = PDF ini berisi lebih dari { $maxPageCount } halaman. Bagi menjadi beberapa dokumen yang lebih pendek.
-error-too_many_signatures = PDF ini berisi lebih dari { $maxSignatureCount } tanda tangan, melebihi jumlah yang dapat diperiksa.
+error-too_many_signatures = PDF ini berisi lebih dari { $maxSignatureCount } tanda tangan, melebihi batas yang diterima Absah.
 error-pdf_too_complex = PDF ini terlalu rumit untuk diproses. Jika belum ditandatangani, buka file, pilih Cetak, lalu Simpan sebagai PDF, dan gunakan salinan itu.
 error-pdf_password_protected = PDF ini dilindungi kata sandi. Gunakan salinan tanpa kata sandi.
 error-pdf_restricted = PDF ini dapat dibuka tanpa kata sandi, tetapi dienkripsi pembuatnya untuk membatasi perubahan. Untuk menandatanganinya, buka file, pilih Cetak, lalu Simpan sebagai PDF, dan gunakan salinan itu.

@@ -1,4 +1,4 @@
-use absah_pades::{MAX_SIGNATURE_COUNT, Refusal};
+use absah_pades::Refusal;
 
 use crate::error::{AppError, CommonRefusal, define_refusals};
 
@@ -28,8 +28,8 @@ pub(super) fn convert_refusal(refusal: Refusal) -> AppError {
         }
         Refusal::NotPdf => PdfRefusal::NotAPdf,
         Refusal::TooManyPages { max_page_count } => PdfRefusal::TooManyPages { max_page_count },
-        Refusal::TooManySignatures => {
-            PdfRefusal::TooManySignatures { max_signature_count: MAX_SIGNATURE_COUNT }
+        Refusal::TooManySignatures { max_signature_count } => {
+            PdfRefusal::TooManySignatures { max_signature_count }
         }
         Refusal::TooComplex => PdfRefusal::PdfTooComplex,
         Refusal::PasswordProtected => PdfRefusal::PdfPasswordProtected,

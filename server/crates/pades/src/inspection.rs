@@ -6,14 +6,17 @@ use serde::{Deserialize, Serialize};
 
 use crate::normalize::{is_normalization_needed, normalize_pdf};
 use crate::reader::{Page, Reader};
-use crate::validation::{FieldSignature, Validation, Verdict, check_analyzable, validate_file};
+use crate::signing::check_extendable;
+use crate::validation::{
+    FieldSignature, Validation, Verdict, check_analyzable_when_signed, validate_file,
+};
 use crate::{
-    Error, Limit, MAX_NORMALIZED_SIZE_BYTES, MAX_UPLOAD_PAGE_COUNT, MAX_UPLOAD_SIZE_BYTES,
-    Placement, Refusal, Result,
+    Error, Limit, MAX_NORMALIZED_SIZE_BYTES, MAX_UPLOAD_PAGE_COUNT, MAX_UPLOAD_SIGNATURE_COUNT,
+    MAX_UPLOAD_SIZE_BYTES, Placement, Refusal, Result, UPLOAD_LIMITS,
 };
 
-/// Bounds the size of the result: one signature may have any number of widgets.
-const MAX_EXISTING_SIGNATURE_COUNT: usize = 1_000;
+/// Bounds the size of the result: a signed file may have any number of filled widgets.
+const MAX_FILLED_WIDGET_COUNT: usize = 5_000;
 
 /// The size of a page as displayed, in points.
 #[derive(Clone, Copy, Debug, PartialEq, Serialize, Deserialize)]
@@ -33,6 +36,8 @@ pub struct ExistingSignature {
 pub struct InspectedUpload {
     pub pages: Vec<PageSize>,
     pub existing_signatures: Vec<ExistingSignature>,
+    /// The visible widgets of a signed file's fields that have a value, signatures included.
+    pub filled_placements: Vec<Placement>,
     /// The file holds a signature or a document timestamp, visible or not.
     pub is_signed: bool,
     /// The base file, when it is not the upload itself. Too large to serialize with the rest.
@@ -47,7 +52,7 @@ pub fn inspect_upload(bytes: &[u8]) -> std::result::Result<InspectedUpload, Refu
     if bytes.len() > MAX_UPLOAD_SIZE_BYTES {
         return Err(Refusal::FileTooLarge { max_size_bytes: MAX_UPLOAD_SIZE_BYTES });
     }
-    let refuse = |error| Refusal::from_error(&error, bytes, MAX_UPLOAD_PAGE_COUNT);
+    let refuse = |error| Refusal::from_error(&error, bytes, UPLOAD_LIMITS);
     let reader = Reader::open(bytes);
     // Trust and time do not decide whether a file can be countersigned.
     let (validation, signatures) =
@@ -88,8 +93,12 @@ fn inspect_signed_file(
     let view = reader.latest_view();
     let pages = view.list_pages()?;
     let page_sizes = list_page_sizes(&pages)?;
-    check_analyzable(view)?;
+    check_signed_file(reader, signatures.len())?;
     let fields = view.list_fields()?;
+    let filled_placements = view.list_filled_placements(&pages, &fields)?;
+    if filled_placements.len() > MAX_FILLED_WIDGET_COUNT {
+        return Err(Error::LimitExceeded(Limit::FilledWidgetCount));
+    }
     let mut existing_signatures = Vec::new();
     for (signature, result) in signatures.iter().zip(&validation.signatures) {
         let signer_name = result.signer.as_ref().and_then(|signer| signer.name.clone());
@@ -102,23 +111,47 @@ fn inspect_signed_file(
             }));
         }
     }
-    existing_signatures.truncate(MAX_EXISTING_SIGNATURE_COUNT);
     Ok(InspectedUpload {
         pages: page_sizes,
         existing_signatures,
+        filled_placements,
         is_signed: true,
         normalized_bytes: None,
     })
 }
 
+/// Refuses what normalization would correct in an unsigned file.
+fn check_signed_file(reader: &Reader, signature_count: usize) -> Result<()> {
+    if signature_count > MAX_UPLOAD_SIGNATURE_COUNT {
+        Err(Error::LimitExceeded(Limit::SignatureCount))
+    } else if reader.is_near_limits() {
+        Err(Error::LimitExceeded(Limit::ObjectCount))
+    } else if reader.latest_view().has_reference_to_unused_number()? {
+        Err(Error::malformed("a reference names an object number that signing would use"))
+    } else {
+        check_signable(reader)
+    }
+}
+
+/// Checks that the strict reader can read all that signing and the validation of its result will.
+fn check_signable(reader: &Reader) -> Result<()> {
+    check_extendable(reader)?;
+    check_analyzable_when_signed(reader.latest_view())
+}
+
 fn inspect_unsigned_file(bytes: &[u8], reader: Result<Reader>) -> Result<InspectedUpload> {
-    let inspection = reader.and_then(|reader| {
-        let pages = check_unsigned_file(&reader)?;
-        Ok((pages, is_normalization_needed(&reader)?))
+    let unchanged_pages = reader.and_then(|reader| {
+        // Normalizing a file with too many pages would be wasted work.
+        list_page_sizes(&reader.latest_view().list_pages()?)?;
+        if is_normalization_needed(&reader)? {
+            Ok(None)
+        } else {
+            check_unsigned_file(&reader).map(Some)
+        }
     });
-    let (pages, normalized_bytes) = match inspection {
-        Ok((pages, false)) => (pages, None),
-        Ok((_, true)) | Err(Error::Malformed(_)) => {
+    let (pages, normalized_bytes) = match unchanged_pages {
+        Ok(Some(pages)) => (pages, None),
+        Ok(None) | Err(Error::Malformed(_)) => {
             let normalized_bytes = normalize_pdf(bytes)?;
             if normalized_bytes.len() > MAX_NORMALIZED_SIZE_BYTES {
                 return Err(Error::LimitExceeded(Limit::DecompressedBytes));
@@ -131,16 +164,17 @@ fn inspect_unsigned_file(bytes: &[u8], reader: Result<Reader>) -> Result<Inspect
     Ok(InspectedUpload {
         pages,
         existing_signatures: Vec::new(),
+        filled_placements: Vec::new(),
         is_signed: false,
         normalized_bytes,
     })
 }
 
-/// Checks that the strict reader can read all that signing and validation will, and lists pages.
+/// Checks a file that is to be the base file, and lists its pages.
 fn check_unsigned_file(reader: &Reader) -> Result<Vec<PageSize>> {
     let page_sizes = list_page_sizes(&reader.latest_view().list_pages()?)?;
     reader.check_objects()?;
-    check_analyzable(reader.latest_view())?;
+    check_signable(reader)?;
     Ok(page_sizes)
 }
 

@@ -8,6 +8,7 @@ pub mod geometry;
 mod inspection;
 mod limits;
 pub mod normalize;
+mod overlay;
 pub mod reader;
 mod refusal;
 mod signature_image;
@@ -23,6 +24,7 @@ pub use error::{Error, Result};
 pub use geometry::Placement;
 pub use inspection::{ExistingSignature, InspectedUpload, PageSize, inspect_upload};
 pub use limits::*;
+pub use overlay::{Overlay, find_overlay};
 pub use refusal::Refusal;
 pub use signature_image::{SignatureImage, SignatureImageError};
 pub use signing::{

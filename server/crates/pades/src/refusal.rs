@@ -1,7 +1,7 @@
 use lopdf::{Document, LoadOptions};
 use serde::{Deserialize, Serialize};
 
-use crate::{Error, Limit, MAX_DECOMPRESSED_BYTES};
+use crate::{Error, FileLimits, Limit, MAX_DECOMPRESSED_BYTES};
 
 /// Why a file is not accepted for upload or for validation.
 #[derive(Clone, Copy, Debug, PartialEq, Eq, Serialize, Deserialize, thiserror::Error)]
@@ -12,8 +12,8 @@ pub enum Refusal {
     FileTooLarge { max_size_bytes: usize },
     #[error("file exceeds {max_page_count} pages")]
     TooManyPages { max_page_count: usize },
-    #[error("file exceeds MAX_SIGNATURE_COUNT")]
-    TooManySignatures,
+    #[error("file exceeds {max_signature_count} signatures")]
+    TooManySignatures { max_signature_count: usize },
     #[error("file exceeds a limit on nesting, object count, decompression, time or memory")]
     TooComplex,
     #[error("file is encrypted with a user password")]
@@ -32,14 +32,17 @@ pub enum Refusal {
 }
 
 impl Refusal {
-    /// Classifies the `error` that reading `bytes` caused. `max_page_count` is the caller's limit.
-    pub(crate) fn from_error(error: &Error, bytes: &[u8], max_page_count: usize) -> Self {
+    /// Classifies the `error` that reading `bytes` caused. `limits` are the caller's.
+    pub(crate) fn from_error(error: &Error, bytes: &[u8], limits: FileLimits) -> Self {
+        let FileLimits { max_page_count, max_signature_count } = limits;
         match error {
             Error::NotPdf => Self::NotPdf,
             Error::Encrypted if opens_without_password(bytes) => Self::Restricted,
             Error::Encrypted => Self::PasswordProtected,
             Error::LimitExceeded(Limit::PageCount) => Self::TooManyPages { max_page_count },
-            Error::LimitExceeded(Limit::SignatureCount) => Self::TooManySignatures,
+            Error::LimitExceeded(Limit::SignatureCount) => {
+                Self::TooManySignatures { max_signature_count }
+            }
             Error::LimitExceeded(_) => Self::TooComplex,
             Error::Malformed(_) | Error::InvalidInput(_) => Self::Damaged,
         }

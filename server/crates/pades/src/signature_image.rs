@@ -26,7 +26,9 @@ pub enum SignatureImageError {
     TooManyPoints,
     #[error("a stroke coordinate is not finite, or the extent of the strokes overflows")]
     InvalidCoordinate,
-    #[error("text has more than {MAX_CHARACTER_COUNT} characters")]
+    #[error(
+        "text has more than {MAX_CHARACTER_COUNT} characters or {MAX_POINT_COUNT} outline points"
+    )]
     TextTooLong,
     #[error("no font has a glyph for {0:?}")]
     UnsupportedCharacter(char),
@@ -91,7 +93,12 @@ impl SignatureImage {
         if let Some(character) = find_unsupported_character(&text, Typeface::Script) {
             return Err(SignatureImageError::UnsupportedCharacter(character));
         }
-        Self::crop_path(TextLine::shape(&text, Typeface::Script).create_outline(), None)
+        let path = TextLine::shape(&text, Typeface::Script).create_outline();
+        // A symbol of the fallback font can have the points of many letters.
+        if path.segments.len() > MAX_POINT_COUNT {
+            return Err(SignatureImageError::TextTooLong);
+        }
+        Self::crop_path(path, None)
     }
 
     fn crop_path(mut path: Path, stroke_width: Option<u32>) -> Result<Self, SignatureImageError> {
@@ -200,6 +207,13 @@ mod tests {
     }
 
     #[test]
+    fn accepts_letters_up_to_the_character_limit() {
+        let text = "RadenAjengKartiniAdhiningrat".chars().cycle().take(MAX_CHARACTER_COUNT);
+
+        assert!(SignatureImage::from_text(&text.collect::<String>()).is_ok());
+    }
+
+    #[test]
     fn collapses_whitespace_in_typed_text() {
         assert_eq!(
             SignatureImage::from_text(" Budi\u{a0}\n Santoso "),
@@ -212,6 +226,7 @@ mod tests {
         let cases = [
             (" \u{200e} ".to_owned(), SignatureImageError::Empty),
             ("a".repeat(MAX_CHARACTER_COUNT + 1), SignatureImageError::TextTooLong),
+            ("❁".repeat(MAX_CHARACTER_COUNT), SignatureImageError::TextTooLong),
             ("Budi 陈".to_owned(), SignatureImageError::UnsupportedCharacter('陈')),
         ];
         for (text, expected_error) in cases {

@@ -11,7 +11,7 @@ use absah_pki::{
 use chrono::{DateTime, Months, TimeZone, Utc};
 
 /// Under the enterprise number that RFC 5612 reserves for documentation.
-const TEST_POLICY: Oid = Oid::new_unwrap("1.3.6.1.4.1.32473.1");
+pub const TEST_POLICY: Oid = Oid::new_unwrap("1.3.6.1.4.1.32473.1");
 const SERVICE_LIFETIME: Months = Months::new(20 * 12);
 
 /// The fastest sizes to generate.

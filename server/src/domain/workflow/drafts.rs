@@ -12,7 +12,8 @@ use super::{
 };
 use crate::random::generate_token;
 
-const MAX_RECIPIENT_COUNT: usize = 50;
+/// Every recipient may be a signer.
+const MAX_RECIPIENT_COUNT: usize = absah_pades::MAX_ADDED_SIGNATURE_COUNT;
 
 /// A stored PDF that passed inspection.
 #[derive(Clone, Debug)]

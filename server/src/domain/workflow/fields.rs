@@ -2,7 +2,7 @@
 
 use std::collections::HashSet;
 
-use absah_pades::Placement;
+use absah_pades::{MAX_ADDED_SIGNATURE_COUNT, Overlay, Placement, find_overlay};
 use uuid::Uuid;
 
 use super::{
@@ -12,7 +12,7 @@ use super::{
 
 const MAX_FIELD_COUNT: usize = 500;
 /// On an upload that is already signed, every field costs a signature of its own.
-const MAX_SIGNED_UPLOAD_FIELD_COUNT: usize = 50;
+const MAX_SIGNED_UPLOAD_FIELD_COUNT: usize = MAX_ADDED_SIGNATURE_COUNT;
 /// The smallest width and height of a field, as a fraction of the page.
 const MIN_FIELD_SIZE: f64 = 0.01;
 
@@ -64,6 +64,23 @@ pub(super) fn check_field_count(run: &RunRow, field_count: usize) -> Result<(), 
     let limit =
         if run.file_layout.is_signed { MAX_SIGNED_UPLOAD_FIELD_COUNT } else { MAX_FIELD_COUNT };
     if field_count > limit { Err(DocumentRefusal::TooManyFields { limit }) } else { Ok(()) }
+}
+
+/// Refuses a field that would make a signed upload verify as modified. A draft may hold one, so
+/// that the edits around it can be saved.
+pub(super) fn check_overlay(run: &RunRow, field: &FieldRow) -> Result<(), DocumentRefusal> {
+    if !run.file_layout.is_signed {
+        return Ok(());
+    }
+    let placement = field.get_placement();
+    let page_number = placement.page_number;
+    match find_overlay(&placement, &run.file_layout.filled_placements) {
+        Some(Overlay::TooLarge) => Err(DocumentRefusal::FieldTooLarge { page_number }),
+        Some(Overlay::CoversFilledField) => {
+            Err(DocumentRefusal::FieldCoversSignedContent { page_number })
+        }
+        None => Ok(()),
+    }
 }
 
 fn check_field(view: &View, input: &FieldInput) -> Result<(), DocumentRefusal> {

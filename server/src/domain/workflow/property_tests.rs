@@ -257,6 +257,7 @@ fn run_commands(commands: &[Command]) -> Vec<RunState> {
     let layout = FileLayout {
         pages: vec![PageSize { width: 595.0, height: 842.0 }],
         existing_signatures: Vec::new(),
+        filled_placements: Vec::new(),
         is_signed: false,
         uploaded_sha256: None,
     };

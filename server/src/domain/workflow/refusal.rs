@@ -24,6 +24,8 @@ define_refusals! {
         FieldWithoutSigner => Invalid,
         FieldOutsidePage => Invalid,
         FieldTooSmall => Invalid,
+        FieldTooLarge { page_number: u32 } => Invalid,
+        FieldCoversSignedContent { page_number: u32 } => Invalid,
         SignerRequired => Invalid,
         SignatureFieldRequired { recipient_id: Uuid, contact: String } => Invalid,
         SignatureImageRequired => Invalid,

@@ -1,6 +1,6 @@
 //! The rows of one document: its runs, steps and fields, its audit events and its list entries.
 
-use absah_pades::{ExistingSignature, PageSize, SignatureImage};
+use absah_pades::{ExistingSignature, PageSize, Placement, SignatureImage};
 use chrono::{DateTime, Utc};
 use diesel::deserialize::FromSqlRow;
 use diesel::expression::AsExpression;
@@ -24,6 +24,9 @@ use crate::schema::{
 pub struct FileLayout {
     pub pages: Vec<PageSize>,
     pub existing_signatures: Vec<ExistingSignature>,
+    /// Where a signed upload shows field values and signatures.
+    #[serde(default)]
+    pub filled_placements: Vec<Placement>,
     pub is_signed: bool,
     /// The hash of the upload, when the base file is a normalized copy of it.
     pub uploaded_sha256: Option<String>,
@@ -237,4 +240,11 @@ pub struct ListEntryRow {
     pub deadline: Option<DateTime<Utc>>,
     pub updated_at: DateTime<Utc>,
     pub search_text: String,
+}
+
+impl FieldRow {
+    pub fn get_placement(&self) -> Placement {
+        let Self { x, y, width, height, .. } = *self;
+        Placement { page_number: self.page_number.cast_unsigned(), x, y, width, height }
+    }
 }

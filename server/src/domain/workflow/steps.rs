@@ -3,7 +3,7 @@
 
 use uuid::Uuid;
 
-use super::fields::check_field_count;
+use super::fields::{check_field_count, check_overlay};
 use super::{
     Action, Actor, AuditAction, ContactHolders, DocumentRefusal, FieldType, NotificationType,
     RecipientRole, RecipientRow, RecipientState, RunState, Stamp, Transition, View,
@@ -207,7 +207,8 @@ impl Transition {
     }
 }
 
-/// Checks that the draft has a signer, and that every signer has a signature field.
+/// Checks that the draft has a signer, that every signer has a signature field, and that the fields
+/// suit the file.
 fn check_draft(view: &View) -> Result<(), DocumentRefusal> {
     let signers: Vec<_> =
         view.list_steps().filter(|step| step.role == RecipientRole::Signer).collect();
@@ -223,5 +224,7 @@ fn check_draft(view: &View) -> Result<(), DocumentRefusal> {
             });
         }
     }
-    check_field_count(view.run, view.workflow.list_run_fields(view.run.id).count())
+    let list_fields = || view.workflow.list_run_fields(view.run.id);
+    check_field_count(view.run, list_fields().count())?;
+    list_fields().try_for_each(|field| check_overlay(view.run, field))
 }

@@ -213,6 +213,7 @@ async fn store_upload(state: &AppState, upload: Upload) -> AppResult<(StoredFile
     let layout = FileLayout {
         pages: inspection.pages,
         existing_signatures: inspection.existing_signatures,
+        filled_placements: inspection.filled_placements,
         is_signed: inspection.is_signed,
         uploaded_sha256: inspection.normalized_bytes.is_some().then_some(uploaded_sha256),
     };

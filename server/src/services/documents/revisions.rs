@@ -1,6 +1,6 @@
 //! The PDF side of a transition: sending, signing and completing each append a revision.
 
-use absah_pades::{self as pades, HashedFile, Placement, Revision, SignatureRequest, SignerFields};
+use absah_pades::{self as pades, HashedFile, Revision, SignatureRequest, SignerFields};
 use absah_pki::{DocumentSigner, TimestampAuthority};
 use anyhow::Context;
 use chrono::{DateTime, Utc};
@@ -128,19 +128,12 @@ fn list_signer_fields(workflow: &Workflow) -> Vec<SignerFields> {
 }
 
 fn convert_field(field: &FieldRow) -> pades::Field {
-    let FieldRow { x, y, width, height, .. } = *field;
     pades::Field {
         field_type: match field.field_type {
             FieldType::Signature => pades::FieldType::Signature,
             FieldType::Date => pades::FieldType::Date,
         },
-        placement: Placement {
-            page_number: field.page_number.cast_unsigned(),
-            x,
-            y,
-            width,
-            height,
-        },
+        placement: field.get_placement(),
     }
 }
 

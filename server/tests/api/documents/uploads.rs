@@ -156,7 +156,7 @@ async fn countersigning_keeps_a_signed_upload_as_a_valid_prefix() {
     let signed_pdf = siti.download(&original, "signed-file").await;
     let draft = TestDocument(siti.upload("Countersign", &signed_pdf).await.expect_ok());
     let document = siti.prepare_draft(&draft, "serial", &[as_signer(&wayan)]).await;
-    // On page 1, the field would cover the first signature, which Verify reports as a change.
+    // On page 1, the field would cover the first signature, which sending refuses.
     siti.set_fields(&document, &[create_field(&document.0["recipients"][0], 2)]).await.expect_ok();
     siti.post_action(&document, "send", json!({})).await.expect_ok();
 
@@ -172,14 +172,44 @@ async fn countersigning_keeps_a_signed_upload_as_a_valid_prefix() {
     );
 }
 
-#[tokio::test]
-async fn allows_only_50_fields_on_a_signed_upload() {
+/// Uploads a file that is signed on page 1, and places a signer's field over that signature.
+async fn prepare_signed_upload() -> (TestApp, TestUser, TestDocument) {
     let Parties { app, siti, budi, .. } = create_parties().await;
     let original = siti.send_document("serial", &[as_signer(&budi)]).await;
     app.sign(&budi, &original).await;
     let signed_pdf = siti.download(&original, "signed-file").await;
     let draft = TestDocument(siti.upload("Countersign", &signed_pdf).await.expect_ok());
     let draft = siti.prepare_draft(&draft, "serial", &[as_signer(&budi)]).await;
+    (app, siti, draft)
+}
+
+#[tokio::test]
+async fn refuses_to_send_a_field_over_an_earlier_signature() {
+    let (_app, siti, draft) = prepare_signed_upload().await;
+
+    let response = siti.post_action(&draft, "send", json!({})).await;
+
+    let refusal = response.expect_refusal(422, "field_covers_signed_content");
+    assert_eq!(refusal["details"]["pageNumber"], 1);
+}
+
+#[tokio::test]
+async fn refuses_to_send_a_field_over_a_quarter_of_a_signed_page() {
+    let (_app, siti, draft) = prepare_signed_upload().await;
+    let mut field = create_field(&draft.0["recipients"][0], 2);
+    for (key, value) in [("x", 0.0), ("y", 0.0), ("w", 0.6), ("h", 0.5)] {
+        field[key] = json!(value);
+    }
+    siti.set_fields(&draft, &[field]).await.expect_ok();
+
+    let response = siti.post_action(&draft, "send", json!({})).await;
+
+    assert_eq!(response.expect_refusal(422, "field_too_large")["details"]["pageNumber"], 2);
+}
+
+#[tokio::test]
+async fn allows_only_50_fields_on_a_signed_upload() {
+    let (_app, siti, draft) = prepare_signed_upload().await;
 
     let response =
         siti.set_fields(&draft, &vec![create_field(&draft.0["recipients"][0], 1); 51]).await;

@@ -5,13 +5,6 @@ mod stamp;
 mod stamp_layout;
 mod text_form;
 
-use lopdf::{Object, ObjectId};
-
 pub use self::content::{Content, convert_to_array};
 pub use self::stamp::{Stamp, StampPainter};
 pub use self::text_form::TextForms;
-
-/// A destination for new indirect objects.
-pub trait ObjectStore {
-    fn add_object(&mut self, object: Object) -> ObjectId;
-}

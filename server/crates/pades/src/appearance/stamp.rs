@@ -3,18 +3,22 @@
 use lopdf::ObjectId;
 
 use super::stamp_layout::{Area, MIN_CAPTION_FONT_SIZE, StampLayout, compute_date_font_size};
-use super::{Content, ObjectStore, TextForms};
+use super::{Content, TextForms};
 use crate::drawing::color;
 use crate::drawing::fonts::Typeface;
 use crate::drawing::qr_code::QrCode;
 use crate::drawing::text::{CAP_HEIGHT, TextLine};
 use crate::geometry::IDENTITY_MATRIX;
+use crate::writer::{ObjectStore, compress_stream};
 use crate::{Result, SignatureImage};
 
 /// The distance between caption baselines, in ems.
 const LINE_HEIGHT: f64 = 1.25;
 /// The distance from the bottom of a caption line to its baseline, in ems.
 const BASELINE_HEIGHT: f64 = 0.25;
+/// Several times a usual image. Compressing a larger one keeps a file within the size that can be
+/// verified, whatever its signers draw.
+const MAX_UNCOMPRESSED_IMAGE_SIZE_BYTES: usize = 128 * 1024;
 
 /// The content of one signer's boxes. The texts are already localized.
 #[derive(Debug, Clone, Copy)]
@@ -142,7 +146,11 @@ impl<'a> StampPainter<'a> {
                 content.append(&[], "f");
             }
             let bounding_box = [0.0, 0.0, image.width().into(), image.height().into()];
-            store.add_object(content.into_form(bounding_box, IDENTITY_MATRIX).into())
+            let mut form = content.into_form(bounding_box, IDENTITY_MATRIX);
+            if form.content.len() > MAX_UNCOMPRESSED_IMAGE_SIZE_BYTES {
+                compress_stream(&mut form);
+            }
+            store.add_object(form.into())
         })
     }
 

@@ -5,9 +5,10 @@ use std::sync::{Mutex, PoisonError};
 
 use lopdf::{Dictionary, Object, ObjectId, Stream, dictionary};
 
-use super::{Content, ObjectStore, convert_to_array};
+use super::{Content, convert_to_array};
 use crate::drawing::fonts::{OUTLINE_UNITS_PER_EM, Typeface};
 use crate::drawing::text::{TextLine, iterate_printable_characters};
+use crate::writer::ObjectStore;
 
 /// The advance of the blank font's only glyph, in ems.
 const BLANK_GLYPH_WIDTH: f64 = 0.5;

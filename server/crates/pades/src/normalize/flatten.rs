@@ -7,8 +7,9 @@ use super::markup_appearance::paint_markup;
 use super::node::Node;
 use super::text_block::Canvas;
 use super::widget_appearance::{is_appearance_outdated, paint_widget};
-use crate::appearance::{Content, ObjectStore, TextForms};
+use crate::appearance::{Content, TextForms};
 use crate::geometry::{IDENTITY_MATRIX, Rotation, has_area, normalize_rectangle};
+use crate::writer::{ObjectStore, compress_stream};
 use crate::{MAX_DECOMPRESSED_BYTES, Result};
 
 /// The annotation flags Hidden and NoView (ISO 32000-2 §12.5.3).
@@ -26,7 +27,7 @@ struct PendingObjects {
 impl ObjectStore for PendingObjects {
     fn add_object(&mut self, mut object: Object) -> ObjectId {
         if let Object::Stream(stream) = &mut object {
-            stream.compress().expect("writing to a Vec does not fail");
+            compress_stream(stream);
         }
         self.max_id += 1;
         self.objects.push(((self.max_id, 0), object));

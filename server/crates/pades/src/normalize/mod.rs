@@ -10,8 +10,8 @@ mod widget_appearance;
 
 use lopdf::Object;
 
+use crate::Result;
 use crate::reader::{Reader, View, XrefKind};
-use crate::{MAX_OBJECT_COUNT, MAX_XREF_SECTION_COUNT, Result};
 
 /// The catalog entries for the form, XFA, usage rights, and validation data that no signature uses.
 const REMOVED_CATALOG_KEYS: [&str; 4] = ["AcroForm", "NeedsRendering", "Perms", "DSS"];
@@ -22,7 +22,8 @@ pub fn is_normalization_needed(reader: &Reader) -> Result<bool> {
     let is_hybrid =
         reader.revisions().iter().any(|revision| revision.xref_kind == XrefKind::Hybrid);
     Ok(is_hybrid
-        || is_near_reader_limits(reader)
+        || reader.is_near_limits()
+        || view.has_reference_to_unused_number()?
         || view.get_catalog()?.has(b"Perms")
         || view.get_catalog()?.has(b"DSS")
         || has_active_form(view)?
@@ -47,12 +48,6 @@ pub fn normalize_pdf(bytes: &[u8]) -> Result<Vec<u8>> {
         catalog.remove(key.as_bytes());
     }
     repair::save_document(document)
-}
-
-/// Signing adds sections and object numbers, and the result must still be readable.
-fn is_near_reader_limits(reader: &Reader) -> bool {
-    reader.revisions().len() > MAX_XREF_SECTION_COUNT / 2
-        || reader.next_object_number() as usize > MAX_OBJECT_COUNT / 2
 }
 
 /// `/NeedAppearances` counts even without fields: viewers would redraw the signers' text fields.

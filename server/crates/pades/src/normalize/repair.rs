@@ -7,6 +7,7 @@ use lopdf::{Document, LoadOptions, Object, ObjectId};
 
 use super::node::Node;
 use crate::reader::scan_object_headers;
+use crate::writer::compress_stream;
 use crate::{Error, MAX_DECOMPRESSED_BYTES, Result};
 
 /// Loads `bytes`, and rebuilds the cross-reference data when that recovers missing objects.
@@ -56,7 +57,7 @@ pub fn save_document(mut document: Document) -> Result<Vec<u8>> {
     remove_dangling_references(&mut document);
     document.prune_objects();
     document.renumber_objects();
-    compress_ambiguous_streams(&mut document)?;
+    compress_ambiguous_streams(&mut document);
     document.reference_table.cross_reference_type = XrefType::CrossReferenceTable;
     let mut bytes = Vec::new();
     document.save_to(&mut bytes).map_err(lopdf::Error::from)?;
@@ -64,13 +65,12 @@ pub fn save_document(mut document: Document) -> Result<Vec<u8>> {
 }
 
 /// A repairing viewer would take object syntax in a stream, such as an attached PDF, for objects.
-fn compress_ambiguous_streams(document: &mut Document) -> Result<()> {
+fn compress_ambiguous_streams(document: &mut Document) {
     for stream in document.objects.values_mut().filter_map(|object| object.as_stream_mut().ok()) {
         if scan_object_headers(&stream.content, 0).next().is_some() {
-            stream.compress()?;
+            compress_stream(stream);
         }
     }
-    Ok(())
 }
 
 fn is_signed_field(node: Node) -> bool {

@@ -4,9 +4,10 @@ use lopdf::Object;
 use lopdf::content::Content as ParsedContent;
 
 use super::node::Node;
-use crate::appearance::{Content, ObjectStore, TextForms};
+use crate::appearance::{Content, TextForms};
 use crate::drawing::fonts::Typeface;
 use crate::drawing::text::{CAP_HEIGHT, find_unsupported_character, wrap_text};
+use crate::writer::ObjectStore;
 use crate::{Error, Result};
 
 /// The size of multi-line text whose `/DA` asks for automatic sizing.

@@ -50,6 +50,17 @@ impl Default for Budget {
 }
 
 impl Budget {
+    /// Runs `work` once, then charges what `count` further runs would consume.
+    pub fn charge_repeatedly(&self, count: usize, work: impl FnOnce() -> Result<()>) -> Result<()> {
+        let quotas =
+            [&self.values, &self.scanned_bytes, &self.comparisons, &self.decompressed_bytes];
+        let amounts = quotas.map(|quota| quota.remaining.get());
+        work()?;
+        std::iter::zip(quotas, amounts).try_for_each(|(quota, amount)| {
+            quota.consume((amount - quota.remaining.get()).saturating_mul(count))
+        })
+    }
+
     /// Applies the filters of `stream`, whose `/Filter` and `/DecodeParms` must be direct objects.
     pub fn decode_stream(&self, stream: &Stream) -> Result<Vec<u8>> {
         self.scanned_bytes.consume(stream.content.len())?;

@@ -7,6 +7,9 @@ use lopdf::{Dictionary, Object, ObjectId};
 use super::View;
 use crate::{Error, Limit, MAX_NESTING_DEPTH, Result};
 
+/// The field flag ReadOnly (ISO 32000-2 §12.7.4.1).
+pub(crate) const READ_ONLY_FLAG: i64 = 1;
+
 /// A terminal field with its inherited attributes.
 #[derive(Clone, Debug)]
 pub struct FormField<'r> {

@@ -9,6 +9,7 @@ mod lexer;
 mod object_stream;
 mod pages;
 mod parser;
+mod references;
 mod revision;
 mod scan;
 mod text;
@@ -17,11 +18,13 @@ mod view;
 mod xref;
 
 use std::cell::{Cell, OnceCell};
+use std::collections::HashSet;
 
 use lopdf::{Object, ObjectId};
 
 use self::budget::Budget;
 pub use self::fields::FormField;
+pub(crate) use self::fields::READ_ONLY_FLAG;
 use self::lexer::Lexer;
 pub(crate) use self::lexer::{is_whitespace, parse_hex_string};
 use self::object_stream::ObjectStream;
@@ -32,7 +35,7 @@ pub(crate) use self::text::{decode_text, parse_date};
 pub use self::view::{View, get_entry};
 use self::xref::Location;
 pub use self::xref::XrefKind;
-use crate::{Error, Result};
+use crate::{Error, MAX_OBJECT_COUNT, MAX_XREF_SECTION_COUNT, Result};
 
 const HEADER: &[u8] = b"%PDF-";
 /// Viewers accept a header anywhere in this many leading bytes.
@@ -53,6 +56,7 @@ pub struct Reader<'a> {
     revisions: Vec<Revision>,
     /// Sorted by object number, then by ascending precedence.
     definitions: Vec<Definition>,
+    object_stream_numbers: OnceCell<HashSet<u32>>,
     pub(crate) budget: Budget,
     is_decoding_object_stream: Cell<bool>,
 }
@@ -82,11 +86,23 @@ impl<'a> Reader<'a> {
             }));
         }
         definitions.sort_by_key(|definition| definition.number);
-        Ok(Self { bytes, revisions, definitions, budget, is_decoding_object_stream: false.into() })
+        Ok(Self {
+            bytes,
+            revisions,
+            definitions,
+            object_stream_numbers: OnceCell::new(),
+            budget,
+            is_decoding_object_stream: false.into(),
+        })
     }
 
     pub fn bytes(&self) -> &'a [u8] {
         self.bytes
+    }
+
+    /// Returns the three bytes after `%PDF-`, such as `1.7`.
+    pub(crate) fn get_header_version(&self) -> &'a [u8] {
+        self.bytes[HEADER.len()..].get(..3).unwrap_or_default()
     }
 
     /// All revisions, oldest first.
@@ -114,6 +130,12 @@ impl<'a> Reader<'a> {
         self.definitions.last().map_or(size, |highest| size.max(highest.number + 1))
     }
 
+    /// Returns whether the sections and objects that signing adds could take the file over a limit.
+    pub(crate) fn is_near_limits(&self) -> bool {
+        self.revisions.len() > MAX_XREF_SECTION_COUNT / 2
+            || self.definitions.len().max(self.next_object_number() as usize) > MAX_OBJECT_COUNT / 2
+    }
+
     /// Checks that every entry in use leads to a well-formed object, and that the file holds no
     /// other object or trailer, which a viewer that repairs files could show instead.
     pub fn check_objects(&self) -> Result<()> {
@@ -124,6 +146,19 @@ impl<'a> Reader<'a> {
     pub(crate) fn is_redefined_after(&self, number: u32, revision_index: usize) -> bool {
         self.find_definition(number, self.revisions.len() - 1)
             .is_some_and(|definition| definition.revision_index > revision_index)
+    }
+
+    /// Returns whether any revision has a member of an object stream with `number`.
+    fn is_object_stream_number(&self, number: u32) -> bool {
+        let list_numbers = || {
+            let numbers =
+                self.definitions.iter().filter_map(|definition| match definition.location {
+                    Location::Compressed { stream_number, .. } => Some(stream_number),
+                    _ => None,
+                });
+            numbers.collect()
+        };
+        self.object_stream_numbers.get_or_init(list_numbers).contains(&number)
     }
 
     /// Finds the entry that defines object `number` as of `revision_index`.

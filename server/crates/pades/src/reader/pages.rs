@@ -4,7 +4,7 @@ use std::collections::HashSet;
 
 use lopdf::{Dictionary, Object, ObjectId};
 
-use super::View;
+use super::{FormField, View};
 use crate::geometry::PageGeometry;
 use crate::{Error, Limit, MAX_NESTING_DEPTH, MAX_VERIFY_PAGE_COUNT, Placement, Result};
 
@@ -81,6 +81,17 @@ impl<'r> View<'r> {
             }
         }
         Ok(placements)
+    }
+
+    /// Lists the visible part of each widget of the `fields` that have a value.
+    pub(crate) fn list_filled_placements(
+        self,
+        pages: &[Page<'r>],
+        fields: &[FormField],
+    ) -> Result<Vec<Placement>> {
+        let filled_fields = fields.iter().filter(|field| !field.value.is_null());
+        let widget_ids: HashSet<_> = filled_fields.flat_map(|field| &field.widget_ids).collect();
+        self.list_widget_placements(pages, |id| widget_ids.contains(&id))
     }
 }
 

@@ -11,7 +11,7 @@ use super::{Definition, Reader, Revision};
 use crate::{Error, Result};
 
 /// One update, and the revision that it was appended to. The original file updates an empty one.
-struct Update<'r> {
+struct UpdateCheck<'r> {
     reader: &'r Reader<'r>,
     index: usize,
     revision: &'r Revision,
@@ -25,7 +25,7 @@ impl Reader<'_> {
     /// `Malformed` when a viewer that repairs files, or that resolves conflicting entries
     /// differently, could display objects other than those that `view_at` returns.
     pub(crate) fn check_update(&self, revision_index: usize) -> Result<()> {
-        let update = Update {
+        let update = UpdateCheck {
             reader: self,
             index: revision_index,
             revision: &self.revisions[revision_index],
@@ -42,7 +42,7 @@ impl Reader<'_> {
     }
 }
 
-impl<'r> Update<'r> {
+impl<'r> UpdateCheck<'r> {
     fn get_location(&self, number: u32, revision_index: usize) -> Location {
         let definition = self.reader.find_definition(number, revision_index);
         definition.map_or(Location::Free, |definition| definition.location)
@@ -111,6 +111,7 @@ impl<'r> Update<'r> {
             .iter()
             .map(|definition| definition.number)
             .filter(|&number| self.get_previous_location(number) != Location::Free)
+            .filter(|&number| self.reader.is_object_stream_number(number))
             .collect();
         if replaced_numbers.is_empty() {
             return Ok(());

@@ -4,18 +4,17 @@ use std::collections::{BTreeMap, HashSet};
 
 use lopdf::{Dictionary, Object, ObjectId, dictionary};
 
+use super::extension::declare_extension;
 use super::field_name::{format_field_name, is_valid_signer_id, parse_field_name};
 use super::transaction::Transaction;
 use super::{HashedFile, Revision, SigningError};
-use crate::appearance::{Content, ObjectStore, convert_to_array};
-use crate::reader::{FormField, Page, Reader, View};
-use crate::writer::{Update, extend_array, reopen_file};
+use crate::appearance::{Content, convert_to_array};
+use crate::reader::{FormField, Page, READ_ONLY_FLAG, Reader, View};
+use crate::writer::{ObjectStore, Update, extend_array, reopen_file};
 use crate::{Error, Placement, Result};
 
 /// The annotation flags Print and Locked (ISO 32000-2 §12.5.3).
 const WIDGET_FLAGS: i64 = 4 | 128;
-/// The field flag ReadOnly (§12.7.4.1).
-const READ_ONLY_FLAG: i64 = 1;
 /// The signature flags SignaturesExist and AppendOnly (§12.7.3).
 const SIGNATURE_FLAGS: i64 = 1 | 2;
 
@@ -99,7 +98,12 @@ fn build_update(reader: &Reader, signers: &[SignerFields]) -> Result<Update> {
             widgets.push((page.id, update.add_object(dictionary.into())));
         }
     }
-    register_widgets(&mut update, view, &widgets)?;
+    let mut form = view.get_form()?.cloned().unwrap_or_default();
+    if !is_signed {
+        // A base file without a signature has no field, so nothing uses an earlier `/DR`.
+        form.set("DR", create_default_resources());
+    }
+    register_widgets(&mut update, view, form, &widgets)?;
     Ok(update)
 }
 
@@ -163,10 +167,18 @@ fn convert_to_text_field(field: &mut Dictionary) {
     field.set("DA", Object::string_literal("/Helv 0 Tf 0 g"));
 }
 
-/// Lists each of `widgets`, a pair of page id and field id, on its page and in the form.
+/// The font that the text fields' `/DA` names must be among the form's resources (§12.7.4.3).
+fn create_default_resources() -> Dictionary {
+    let font = dictionary! { "Type" => "Font", "Subtype" => "Type1", "BaseFont" => "Helvetica" };
+    dictionary! { "Font" => dictionary! { "Helv" => font } }
+}
+
+/// Lists each of `widgets`, a pair of page id and field id, on its page and in `form`, and stores
+/// `form` as the file's.
 pub(super) fn register_widgets(
     update: &mut Update,
     view: View,
+    mut form: Dictionary,
     widgets: &[(ObjectId, ObjectId)],
 ) -> Result<()> {
     let mut ids_by_page: BTreeMap<ObjectId, Vec<ObjectId>> = BTreeMap::new();
@@ -179,8 +191,8 @@ pub(super) fn register_widgets(
         update.put_object(page_id, page);
     }
     let field_ids: Vec<ObjectId> = widgets.iter().map(|&(_, field_id)| field_id).collect();
-    let mut form = view.get_form()?.cloned().unwrap_or_default();
     extend_array(view, &mut form, "Fields", &field_ids)?;
     form.set("SigFlags", SIGNATURE_FLAGS);
-    update.put_catalog_entry(view, "AcroForm", form)
+    update.put_catalog_dictionary(view, "AcroForm", form)?;
+    declare_extension(update, view)
 }

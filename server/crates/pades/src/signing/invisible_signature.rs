@@ -8,9 +8,8 @@ use super::security_store::SecurityStoreUpdate;
 use super::signature_value::{SignaturePlaceholder, create_cades_entries};
 use super::transaction::Transaction;
 use super::{HashedFile, Revision, Signer, SigningError};
-use crate::appearance::ObjectStore;
 use crate::reader::{Reader, View};
-use crate::writer::Update;
+use crate::writer::{ObjectStore, Update};
 
 /// Raises a completed `file` to PAdES level B-LTA: appends `timestamper`'s validation data, then a
 /// document timestamp at `now` that covers every byte. The signers' certificates need not be valid
@@ -57,7 +56,8 @@ fn add_invisible_signature(
     let mut field = create_signature_field(&find_unused_name(view, base_name)?, page_id, [0.0; 4]);
     field.set("V", placeholder.id);
     let field_id = update.add_object(field.into());
-    register_widgets(&mut update, view, &[(page_id, field_id)])?;
+    let form = view.get_form()?.cloned().unwrap_or_default();
+    register_widgets(&mut update, view, form, &[(page_id, field_id)])?;
     drop(reader);
     placeholder.sign(update, &mut transaction, now)?;
     Ok(transaction.commit())

@@ -3,6 +3,7 @@
 //! Every function extends `file` in place, so a large file is never copied, and leaves it
 //! unchanged on failure.
 
+mod extension;
 mod field_name;
 mod fields;
 mod hashed_file;
@@ -13,6 +14,8 @@ mod signature_value;
 mod signer;
 mod transaction;
 
+use absah_pki::ValidationData;
+
 pub use self::field_name::FIELD_NAME_PREFIX;
 pub use self::fields::{Field, FieldType, SignerFields, create_fields};
 pub use self::hashed_file::HashedFile;
@@ -20,6 +23,8 @@ pub use self::invisible_signature::{add_document_timestamp, add_seal};
 pub use self::sign::{SignatureRequest, sign_fields};
 pub use self::signer::Signer;
 pub use self::transaction::Revision;
+use crate::reader::Reader;
+use crate::writer::Update;
 
 #[derive(Debug, thiserror::Error)]
 pub enum SigningError {
@@ -39,4 +44,10 @@ impl From<lopdf::Error> for SigningError {
     fn from(error: lopdf::Error) -> Self {
         Self::Pdf(error.into())
     }
+}
+
+/// Checks that the entries which signing reads, and modification analysis ignores, are well formed.
+pub(crate) fn check_extendable(reader: &Reader) -> crate::Result<()> {
+    extension::declare_extension(&mut Update::new(reader)?, reader.latest_view())?;
+    security_store::SecurityStoreUpdate::build(reader, ValidationData::default()).map(drop)
 }

@@ -5,9 +5,8 @@ use lopdf::{Dictionary, Object, Stream, dictionary};
 
 use super::transaction::Transaction;
 use crate::Result;
-use crate::appearance::ObjectStore;
 use crate::reader::{Reader, View};
-use crate::writer::{Update, extend_array, reopen_file};
+use crate::writer::{ObjectStore, Update, extend_array, reopen_file};
 
 /// An update that adds validation data to a file's store, or nothing when the store has it all.
 pub struct SecurityStoreUpdate(Option<Update>);
@@ -31,7 +30,7 @@ impl SecurityStoreUpdate {
                 is_changed = true;
             }
         }
-        update.put_catalog_entry(view, "DSS", store)?;
+        update.put_catalog_dictionary(view, "DSS", store)?;
         Ok(Self(is_changed.then_some(update)))
     }
 

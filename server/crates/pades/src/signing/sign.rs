@@ -8,10 +8,10 @@ use super::security_store::SecurityStoreUpdate;
 use super::signature_value::{SignaturePlaceholder, create_cades_entries};
 use super::transaction::Transaction;
 use super::{FieldType, HashedFile, Revision, Signer, SigningError};
-use crate::appearance::{ObjectStore, Stamp, StampPainter};
+use crate::appearance::{Stamp, StampPainter};
 use crate::geometry::Rotation;
 use crate::reader::{Reader, View};
-use crate::writer::Update;
+use crate::writer::{ObjectStore, Update};
 use crate::{Error, Result};
 
 #[derive(Debug, Clone, Copy)]

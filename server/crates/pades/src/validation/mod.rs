@@ -14,14 +14,14 @@ use absah_pki::{TrustStore, ValidationData};
 use chrono::{DateTime, Utc};
 
 use self::integrity::{read_validation_data, verify_signatures};
-pub(crate) use self::modification::check_analyzable;
+pub(crate) use self::modification::check_analyzable_when_signed;
 pub use self::report::*;
 pub(crate) use self::signature::FieldSignature;
 use self::signature::{SignatureDictionary, find_signatures, scan_signatures};
 pub use self::verdict::*;
 use crate::reader::{Reader, View, has_encrypt_key};
 use crate::signing::FIELD_NAME_PREFIX;
-use crate::{Error, MAX_VERIFY_PAGE_COUNT, MAX_VERIFY_SIZE_BYTES, Refusal, Result};
+use crate::{Error, MAX_VERIFY_SIZE_BYTES, Refusal, Result, VERIFY_LIMITS};
 
 /// Validates every signature and document timestamp in `bytes`, as of `now`.
 ///
@@ -38,7 +38,7 @@ pub fn validate(
     }
     match validate_file(bytes, &Reader::open(bytes), trust_store, now) {
         Ok((validation, _)) => Ok(validation),
-        Err(error) => Err(Refusal::from_error(&error, bytes, MAX_VERIFY_PAGE_COUNT)),
+        Err(error) => Err(Refusal::from_error(&error, bytes, VERIFY_LIMITS)),
     }
 }
 

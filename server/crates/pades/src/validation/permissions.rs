@@ -106,10 +106,11 @@ fn read_access_level<'r>(
     view: View<'r>,
     parameters: &'r Dictionary,
 ) -> Result<Option<AccessLevel>> {
-    Ok(match view.get_integer(parameters, b"P")? {
-        Some(1) => Some(AccessLevel::NoChanges),
-        Some(2) => Some(AccessLevel::FormFilling),
-        Some(3) => Some(AccessLevel::Annotating),
+    // In a field lock, `/P` is a number rather than an integer (ISO 32000-2 Table 236).
+    Ok(match view.get_number(parameters, b"P")? {
+        Some(1.0) => Some(AccessLevel::NoChanges),
+        Some(2.0) => Some(AccessLevel::FormFilling),
+        Some(3.0) => Some(AccessLevel::Annotating),
         _ => None,
     })
 }

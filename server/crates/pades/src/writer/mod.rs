@@ -4,15 +4,19 @@
 mod tests;
 mod xref;
 
-use lopdf::{Dictionary, Object, ObjectId, StringFormat};
+use lopdf::{Dictionary, Object, ObjectId, Stream, StringFormat};
 
-use crate::appearance::ObjectStore;
-use crate::reader::{Reader, View, XrefKind};
+use crate::reader::{Reader, View, XrefKind, get_entry};
 use crate::{Error, Result};
 
 /// Trailer entries that describe one cross-reference section, not the document.
 const SECTION_KEYS: [&str; 10] =
     ["Prev", "XRefStm", "Size", "Type", "W", "Index", "Length", "Filter", "DecodeParms", "DL"];
+
+/// A destination for new indirect objects.
+pub trait ObjectStore {
+    fn add_object(&mut self, object: Object) -> ObjectId;
+}
 
 /// New and replaced objects that will be appended to one file.
 pub struct Update {
@@ -24,6 +28,8 @@ pub struct Update {
     next_object_number: u32,
     xref_kind: XrefKind,
     trailer: Dictionary,
+    /// The changed catalog, which is written last.
+    catalog: Option<(ObjectId, Dictionary)>,
 }
 
 impl Update {
@@ -44,6 +50,7 @@ impl Update {
             next_object_number: reader.next_object_number(),
             xref_kind: revision.xref_kind,
             trailer,
+            catalog: None,
         })
     }
 
@@ -72,27 +79,42 @@ impl Update {
         body_offset
     }
 
-    /// Replaces the dictionary under `key` of the catalog. An indirect one is rewritten alone, so
-    /// that the update holds no unchanged object.
-    pub fn put_catalog_entry(&mut self, view: View, key: &str, value: Dictionary) -> Result<()> {
-        let catalog = view.get_catalog()?;
-        let entry = match catalog.get(key.as_bytes()) {
-            Ok(&Object::Reference(id)) if view.get_object(id)?.as_dict().is_ok() => {
+    /// Sets the entry `key` of the catalog. An indirect dictionary is rewritten alone, so that the
+    /// update holds no unchanged object.
+    pub fn set_catalog_entry(&mut self, view: View, key: &str, value: Object) -> Result<()> {
+        let (catalog_id, catalog) = (view.get_catalog_id()?, view.get_catalog()?);
+        match *get_entry(catalog, key.as_bytes()) {
+            Object::Reference(id) if view.get_object(id)?.as_dict().is_ok() => {
                 self.put_object(id, value);
-                return Ok(());
             }
-            Ok(Object::Dictionary(_)) => Object::Dictionary(value),
-            _ => Object::Reference(self.add_object(value.into())),
-        };
-        let mut catalog = catalog.clone();
-        catalog.set(key, entry);
-        self.put_object(view.get_catalog_id()?, catalog);
+            _ => {
+                self.catalog.get_or_insert_with(|| (catalog_id, catalog.clone())).1.set(key, value)
+            }
+        }
         Ok(())
+    }
+
+    /// Like `set_catalog_entry`. A new dictionary is indirect, so that later updates can replace it
+    /// without the catalog.
+    pub fn put_catalog_dictionary(
+        &mut self,
+        view: View,
+        key: &str,
+        value: Dictionary,
+    ) -> Result<()> {
+        let value = match view.get(view.get_catalog()?, key.as_bytes())? {
+            Object::Dictionary(_) => value.into(),
+            _ => self.add_object(value.into()).into(),
+        };
+        self.set_catalog_entry(view, key, value)
     }
 
     /// Appends the objects and their cross-reference section to `file`, which must be the file that
     /// the update was started from. Returns the ids that were written.
     pub fn append_to(mut self, file: &mut Vec<u8>) -> Vec<ObjectId> {
+        if let Some((id, catalog)) = self.catalog.take() {
+            self.put_object(id, catalog);
+        }
         let ids = self.entries.iter().map(|&(id, _)| id).collect();
         let xref_offset = self.get_end_offset();
         // Acrobat reports damage when an update's kind of section differs from the file's.
@@ -151,6 +173,11 @@ pub fn extend_array(
 
 pub fn serialize_object(bytes: &mut Vec<u8>, object: &Object) {
     lopdf::Writer::write_object(bytes, object).expect("writing to a Vec does not fail");
+}
+
+/// Deflates `stream` if it has no filter, and if that makes it smaller.
+pub fn compress_stream(stream: &mut Stream) {
+    stream.compress().expect("writing to a Vec does not fail");
 }
 
 /// Keeps the permanent half of `/ID`, and replaces the half that names the revision (§14.4).

@@ -1,5 +1,5 @@
 use lopdf::xref::XrefType;
-use lopdf::{Document, Stream, dictionary};
+use lopdf::{Document, dictionary};
 use proptest::prelude::*;
 use proptest::test_runner::RngSeed;
 
@@ -70,7 +70,7 @@ fn rewrites_indirect_catalog_entry_without_the_catalog() {
     let mut put_entry = || {
         let reader = Reader::open(&file).unwrap();
         let mut update = Update::new(&reader).unwrap();
-        update.put_catalog_entry(reader.latest_view(), "DSS", Dictionary::new()).unwrap();
+        update.put_catalog_dictionary(reader.latest_view(), "DSS", Dictionary::new()).unwrap();
         drop(reader);
         update.append_to(&mut file)
     };

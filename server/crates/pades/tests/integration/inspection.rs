@@ -223,5 +223,8 @@ fn validation_refuses_too_many_signatures() {
 
     let file = format!("%PDF-1.7\n{}", signature.repeat(MAX_SIGNATURE_COUNT + 1));
 
-    assert_eq!(get_validation_refusal(file.as_bytes()), Refusal::TooManySignatures);
+    assert_eq!(
+        get_validation_refusal(file.as_bytes()),
+        Refusal::TooManySignatures { max_signature_count: MAX_SIGNATURE_COUNT }
+    );
 }

@@ -12,4 +12,5 @@ mod reader;
 mod reader_properties;
 mod signing;
 mod signing_failures;
+mod signing_limits;
 mod validation;

@@ -4,7 +4,7 @@ use absah_pades::{FieldType, HashedFile, SignerFields, add_document_timestamp, c
 use absah_pki_testing::TestAuthority;
 use aws_lc_rs::digest::{SHA256, digest};
 use chrono::{DateTime, Months, Utc};
-use lopdf::Object;
+use lopdf::{Dictionary, Object};
 
 use crate::support::pdf::{PagePdf, build_pdf};
 use crate::support::signing::{
@@ -35,6 +35,48 @@ fn count_store_items(file: &[u8], key: &str) -> usize {
     let view = reader.latest_view();
     let store = view.get_dictionary(view.get_catalog().unwrap(), b"DSS").unwrap().unwrap();
     view.get_array(store, key.as_bytes()).unwrap().len()
+}
+
+/// Sends a page whose header has `version`, and returns the resulting catalog.
+fn send_and_read_catalog(version: &str, catalog_entries: &str) -> Dictionary {
+    let mut file = PagePdf { catalog_entries, ..PagePdf::default() }.build();
+    file["%PDF-".len()..][..3].copy_from_slice(version.as_bytes());
+    let file = send_file(file, &["a"]);
+    Reader::open(&file).unwrap().latest_view().get_catalog().unwrap().clone()
+}
+
+#[test]
+fn older_file_is_raised_to_the_base_version_of_the_extension() {
+    let catalog = send_and_read_catalog("1.4", "");
+
+    assert_eq!(catalog.get(b"Version").unwrap(), &Object::from("1.7"));
+}
+
+#[test]
+fn extension_is_declared_beside_the_files_own() {
+    let catalog = send_and_read_catalog("1.7", "/Extensions<</ADBE<</ExtensionLevel 3>>>>");
+
+    let extensions = catalog.get(b"Extensions").unwrap().as_dict().unwrap();
+    assert!(extensions.has(b"ADBE") && extensions.has(b"ESIC"), "{extensions:?}");
+}
+
+#[test]
+fn pdf_2_needs_no_extension() {
+    for (version, catalog_entries) in [("2.0", ""), ("1.4", "/Version/2.0")] {
+        assert!(!send_and_read_catalog(version, catalog_entries).has(b"Extensions"), "{version}");
+    }
+}
+
+#[test]
+fn form_has_the_font_that_its_text_fields_name() {
+    let file = send_blank_page(&["a"]);
+
+    let reader = Reader::open(&file).unwrap();
+    let view = reader.latest_view();
+    let appearance = view.get_text(view.list_fields().unwrap()[1].dictionary, b"DA").unwrap();
+    let resources = view.get_dictionary(view.get_form().unwrap().unwrap(), b"DR").unwrap();
+    let fonts = view.get_dictionary(resources.unwrap(), b"Font").unwrap().unwrap();
+    assert!(appearance.unwrap().starts_with("/Helv ") && fonts.has(b"Helv"));
 }
 
 #[test]

@@ -1,7 +1,9 @@
 use absah_pades::AuditCertificate;
 
 use crate::support::audit::{SAMPLE_SHA256, create_sample_certificate, seal_certificate};
-use crate::tools::{count_qpdf_warnings, extract_text, validate_with_pyhanko, write_output_file};
+use crate::tools::{
+    PyhankoMode, count_qpdf_warnings, extract_text, validate_with_pyhanko, write_output_file,
+};
 
 fn extract_certificate_text(name: &str, certificate: &AuditCertificate) -> String {
     extract_text(&write_output_file(&format!("audit/{name}.pdf"), &seal_certificate(certificate)))
@@ -12,7 +14,7 @@ fn outside_validators_accept_the_sealed_file() {
     let path =
         write_output_file("audit/sealed.pdf", &seal_certificate(&create_sample_certificate(5)));
 
-    let results = validate_with_pyhanko(&[&path], "signing-time");
+    let results = validate_with_pyhanko(&[&path], PyhankoMode::SigningTime);
 
     assert!(matches!(&results[0][..], [result] if result.is_passed()), "{results:#?}");
     assert_eq!(count_qpdf_warnings(&path), 0);

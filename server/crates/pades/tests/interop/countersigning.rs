@@ -10,8 +10,8 @@ use absah_pki_testing::TestAuthority;
 use crate::corpus::{CorpusFile, read_corpus};
 use crate::support::signing::{add_fields, complete_file, get_signing_time, sign_as};
 use crate::tools::{
-    PyhankoResult, count_qpdf_warnings, count_valid_pdfsig_signatures, validate_with_pyhanko,
-    write_output_file,
+    PyhankoMode, PyhankoResult, count_qpdf_warnings, count_valid_pdfsig_signatures,
+    validate_with_pyhanko, write_output_file,
 };
 
 struct CountersignedFile {
@@ -45,7 +45,7 @@ fn countersign_upload(upload: CorpusFile) -> CountersignedFile {
 }
 
 fn run_pyhanko(get_path: fn(&CountersignedFile) -> &Path) -> Vec<Vec<PyhankoResult>> {
-    validate_with_pyhanko(&FILES.iter().map(get_path).collect::<Vec<_>>(), "signing-time")
+    validate_with_pyhanko(&FILES.iter().map(get_path).collect::<Vec<_>>(), PyhankoMode::SigningTime)
 }
 
 static PYHANKO_RESULTS: LazyLock<Vec<Vec<PyhankoResult>>> =

@@ -9,6 +9,8 @@ mod audit_certificate;
 mod corpus;
 mod countersigning;
 mod flattening;
+mod long_term;
+mod mutations;
 mod reference_files;
 mod rendering;
 mod signing_corpus;

@@ -18,8 +18,8 @@ use crate::support::signing::{
     add_fields, complete_file, create_request, get_signing_time, issue_signer, sign_request,
 };
 use crate::tools::{
-    collect_syntax_errors, count_qpdf_warnings, count_valid_pdfsig_signatures, extract_text,
-    validate_with_pyhanko, write_output_file,
+    PyhankoMode, collect_syntax_errors, count_qpdf_warnings, count_valid_pdfsig_signatures,
+    extract_text, validate_with_pyhanko, write_output_file,
 };
 
 const SIGNER_NAMES: [&str; 3] = ["Budi Santoso", "Siti Nur’aini", "Nguyễn Thị Ánh"];
@@ -139,7 +139,7 @@ fn compare_pages(paths: [&Path; 2], page_number: u32, min_difference: u8) -> Vec
     first.find_differences(&second, min_difference)
 }
 
-fn assert_pyhanko_passes(mode: &str) {
+fn assert_pyhanko_passes(mode: PyhankoMode) {
     let paths: Vec<&Path> = SIGNED_FILES.iter().map(|file| &*file.signed_path).collect();
 
     let results = validate_with_pyhanko(&paths, mode);
@@ -152,14 +152,16 @@ fn assert_pyhanko_passes(mode: &str) {
 
 #[test]
 fn pyhanko_passes_every_signature_with_revocation_data_required() {
-    assert_pyhanko_passes("signing-time");
+    assert_pyhanko_passes(PyhankoMode::SigningTime);
 }
 
 #[test]
 fn pyhanko_passes_every_signature_after_the_signer_certificates_expire() {
-    assert!(issue_signer("Budi").certificate().not_after() < Utc::now());
+    let now = Utc::now();
+    let authority = TestAuthority::get_shared().timestamp_authority();
+    assert!(issue_signer("Budi").certificate().not_after() < now);
 
-    assert_pyhanko_passes("long-term");
+    assert_pyhanko_passes(PyhankoMode::LongTerm(authority.collect_validation_data(now).unwrap()));
 }
 
 #[test]

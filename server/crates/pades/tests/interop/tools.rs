@@ -4,6 +4,7 @@ use std::fs;
 use std::path::{Path, PathBuf};
 use std::process::{Command, Output};
 
+use absah_pki::ValidationData;
 use absah_pki_testing::TestAuthority;
 use serde::Deserialize;
 
@@ -72,14 +73,33 @@ impl PyhankoResult {
     }
 }
 
-/// Returns, for each of `paths`, the results of its signatures in `mode`, which
-/// `validate_with_pyhanko.py` describes.
-pub fn validate_with_pyhanko(paths: &[&Path], mode: &str) -> Vec<Vec<PyhankoResult>> {
+/// `validate_with_pyhanko.py` describes the modes.
+pub enum PyhankoMode {
+    SigningTime,
+    /// With the revocation data that a validator would fetch now.
+    LongTerm(ValidationData),
+}
+
+/// Returns, for each of `paths`, the results of its signatures.
+pub fn validate_with_pyhanko(paths: &[&Path], mode: PyhankoMode) -> Vec<Vec<PyhankoResult>> {
+    let (mode, current_data) = match mode {
+        PyhankoMode::SigningTime => ("signing-time", ValidationData::default()),
+        PyhankoMode::LongTerm(current_data) => ("long-term", current_data),
+    };
+    let format_options = |name: &str, items: &[Vec<u8>]| -> Vec<String> {
+        items.iter().map(|item| format!("--{name}={}", hex::encode(item))).collect()
+    };
     let root_file = tempfile::NamedTempFile::new().unwrap();
     fs::write(&root_file, TestAuthority::get_shared().root_certificate().to_pem()).unwrap();
     let script = concat!(env!("CARGO_MANIFEST_DIR"), "/tests/interop/validate_with_pyhanko.py");
     let output = read_output(
-        Command::new("python3").arg(script).arg(mode).arg(root_file.path()).args(paths),
+        Command::new("python3")
+            .arg(script)
+            .args(format_options("ocsp-response", &current_data.ocsp_responses))
+            .args(format_options("crl", &current_data.crls))
+            .arg(mode)
+            .arg(root_file.path())
+            .args(paths),
     );
     let results = serde_json::Deserializer::from_slice(&output).into_iter();
     let results: Vec<_> = results.map(Result::unwrap).collect();

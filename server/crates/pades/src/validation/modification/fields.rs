@@ -9,7 +9,7 @@ use super::widgets::{
     AddedField, has_visible_widget, is_overlay, is_plain_signature_field, paints_anything,
 };
 use crate::Result;
-use crate::reader::{FormField, View};
+use crate::reader::{FormField, READ_ONLY_FLAG, View};
 use crate::validation::report::ModificationLevel;
 
 /// Form entries that viewers use when they generate an appearance.
@@ -22,7 +22,6 @@ const FREE_FIELD_KEYS: &[&[u8]] = &[b"Ff"];
 const VALUE_KEYS: &[&[u8]] = &[b"V", b"RV", b"I", b"AP", b"AS", b"MK", b"DA", b"DR", b"F", b"M"];
 /// Entries that signing a field may also add.
 const SIGNING_KEYS: &[&[u8]] = &[b"Lock", b"P", b"Type", b"StructParent"];
-const READ_ONLY_FLAG: i64 = 1;
 
 impl<'r> UpdateAnalysis<'r, '_> {
     /// Returns the widgets of the fields that the update adds.
@@ -136,6 +135,7 @@ impl<'r> UpdateAnalysis<'r, '_> {
             let added_fields = signer.field_ids.iter().filter_map(|id| self.added_fields.get(id));
             !is_overlay(&added_fields.collect::<Vec<_>>())
         } else if field.value.is_null() {
+            self.has_visible_empty_field |= has_visible_widget(view, field)?;
             !paints_anything(view, field)?
         } else {
             !has_visible_widget(view, field)?

@@ -15,7 +15,7 @@ use self::update::{AnalysisError, AnalysisState, Snapshot, UpdateAnalysis, requi
 use super::report::ModificationLevel;
 use super::signature::{FieldSignature, is_update_signed};
 use crate::reader::{Reader, View};
-use crate::{Error, Result};
+use crate::{Error, MAX_ADDED_UPDATE_COUNT, Result};
 
 /// Bounds the size of a report.
 const MAX_REPORTED_FIELD_COUNT: usize = 100;
@@ -98,7 +98,7 @@ pub(crate) fn analyze_updates(reader: &Reader, signatures: &[FieldSignature]) ->
                 history.add_disallowed(index, changes, &description);
             }
             Err(AnalysisError::Read(Error::Malformed(description))) => {
-                match check_analyzable(reader.view_at(first_index)) {
+                match check_analyzable(reader.view_at(first_index), &mut AnalysisState::default()) {
                     Ok(()) => history.add_disallowed(index, changes, &description),
                     Err(Error::Malformed(damage)) => {
                         history.is_damaged_when_signed = true;
@@ -140,14 +140,24 @@ fn analyze_update<'r>(
 }
 
 /// Checks that all that analysis would read of `view`, were an update to follow it, is well formed.
-pub(crate) fn check_analyzable(view: View) -> Result<()> {
+fn check_analyzable(view: View, state: &mut AnalysisState) -> Result<()> {
     let snapshot = Snapshot::read(view)?;
-    let (mut state, mut changes) = Default::default();
-    match UpdateAnalysis::new(&snapshot, &snapshot, &[], &mut state, &mut changes).run() {
+    match UpdateAnalysis::new(&snapshot, &snapshot, &[], state, &mut Changes::default()).run() {
         Ok(()) => Ok(()),
         Err(AnalysisError::Read(error)) => Err(error),
         Err(AnalysisError::Disallowed(description)) => Err(Error::Malformed(description)),
     }
+}
+
+/// Like `check_analyzable`, and checks that the reader's budget lasts for every update that signing
+/// can append to `view`.
+pub(crate) fn check_analyzable_when_signed(view: View) -> Result<()> {
+    // Validation reads each update's fields twice: for its signatures, and for its changes.
+    const PASS_COUNT: usize = 2 * MAX_ADDED_UPDATE_COUNT;
+    let mut state = AnalysisState::default();
+    // Only the first pass parses and compares everything.
+    check_analyzable(view, &mut state)?;
+    view.reader().budget.charge_repeatedly(PASS_COUNT, || check_analyzable(view, &mut state))
 }
 
 /// A signed last revision ends where its signature does, and any other with one end-of-line marker.

@@ -83,6 +83,8 @@ pub(super) struct UpdateAnalysis<'r, 'a> {
     pub added_fields: &'a mut HashMap<ObjectId, AddedField>,
     pub comparer: Comparer<'r, 'a>,
     pub changes: &'a mut Changes,
+    /// The update adds an empty signature field that takes up room on a page.
+    pub has_visible_empty_field: bool,
 }
 
 impl<'r, 'a> UpdateAnalysis<'r, 'a> {
@@ -95,7 +97,16 @@ impl<'r, 'a> UpdateAnalysis<'r, 'a> {
     ) -> Self {
         let AnalysisState { permissions, added_fields, stable_pairs } = state;
         let comparer = Comparer::new(old.view, new.view, &old.node_ids, stable_pairs);
-        Self { old, new, signatures, permissions, added_fields, comparer, changes }
+        Self {
+            old,
+            new,
+            signatures,
+            permissions,
+            added_fields,
+            comparer,
+            changes,
+            has_visible_empty_field: false,
+        }
     }
 
     /// Records the explained changes, and fails at the first that is not explained.
@@ -143,7 +154,9 @@ impl<'r, 'a> UpdateAnalysis<'r, 'a> {
         let required_level = match self.changes.level {
             ModificationLevel::Annotations => AccessLevel::Annotating,
             ModificationLevel::FormValues => AccessLevel::FormFilling,
-            _ if self.list_signers().next().is_some() => AccessLevel::FormFilling,
+            _ if self.has_visible_empty_field || self.list_signers().next().is_some() => {
+                AccessLevel::FormFilling
+            }
             _ => AccessLevel::NoChanges,
         };
         require(self.permissions.allows(required_level), || {

@@ -1,18 +1,12 @@
 //! What the widgets of a signature field can put on a page.
 
-use std::collections::{HashMap, HashSet};
-
 use lopdf::{Dictionary, Object, ObjectId};
 
 use super::update::Snapshot;
 use crate::geometry::has_area;
+use crate::overlay::{covers_filled_field, exceeds_stamp_area};
 use crate::reader::{FormField, View, get_entry, is_whitespace};
 use crate::{Placement, Result};
-
-/// The widgets of one signature are not a stamp when they take more of a page than this.
-const MAX_STAMP_PAGE_FRACTION: f64 = 0.25;
-/// A widget that covers more of a filled field than this hides it.
-const MAX_COVERED_FIELD_FRACTION: f64 = 0.5;
 
 /// Returns whether every viewer treats `field` as a signature field without actions. Some viewers
 /// inherit through `/Parent` or from the widget, and would draw another field's value.
@@ -101,38 +95,15 @@ impl AddedField {
         if placements.is_empty() {
             return Ok(Self { placements, covers_filled_field: false });
         }
-        let filled_widget_ids: HashSet<_> = (old.fields.iter())
-            .filter(|field| !field.value.is_null())
-            .flat_map(|field| &field.widget_ids)
-            .collect();
-        let filled_placements =
-            old.view.list_widget_placements(&old.pages, |id| filled_widget_ids.contains(&id))?;
+        let filled_placements = old.view.list_filled_placements(&old.pages, &old.fields)?;
         old.view.reader().budget.comparisons.consume(placements.len() * filled_placements.len())?;
-        let covers_filled_field = placements.iter().any(|placement| {
-            (filled_placements.iter())
-                .any(|filled| get_covered_fraction(filled, placement) > MAX_COVERED_FIELD_FRACTION)
-        });
+        let covers_filled_field = covers_filled_field(&placements, &filled_placements);
         Ok(Self { placements, covers_filled_field })
     }
 }
 
 /// Returns whether the `fields` of one signature hide a value, or are too large for a stamp.
 pub(super) fn is_overlay(fields: &[&AddedField]) -> bool {
-    let mut areas_by_page: HashMap<u32, f64> = HashMap::new();
-    for placement in fields.iter().flat_map(|field| &field.placements) {
-        *areas_by_page.entry(placement.page_number).or_default() +=
-            placement.width * placement.height;
-    }
     fields.iter().any(|field| field.covers_filled_field)
-        || areas_by_page.into_values().any(|area| area > MAX_STAMP_PAGE_FRACTION)
-}
-
-/// Returns the fraction of the area of `lower` that `upper` covers.
-fn get_covered_fraction(lower: &Placement, upper: &Placement) -> f64 {
-    if lower.page_number != upper.page_number {
-        return 0.0;
-    }
-    let width = (lower.x + lower.width).min(upper.x + upper.width) - lower.x.max(upper.x);
-    let height = (lower.y + lower.height).min(upper.y + upper.height) - lower.y.max(upper.y);
-    width.max(0.0) * height.max(0.0) / (lower.width * lower.height)
+        || exceeds_stamp_area(fields.iter().flat_map(|field| &field.placements))
 }

@@ -181,3 +181,20 @@ fn doc_mdp_level_1_allows_a_timestamp_but_no_signature() {
     assert_eq!(get_verdict(&add_timestamp(INVISIBLE).append_to(&file)), Verdict::Valid);
     assert_eq!(get_verdict(&add_second_signature(INVISIBLE).append_to(&file)), Verdict::Tampered);
 }
+
+#[test]
+fn doc_mdp_level_1_allows_no_visible_empty_signature_field() {
+    let file = sign_form(create_form_revision(), &format_doc_mdp(1));
+
+    let update = add_field(&format_widget("Sig", "Next", "/Rect [300 80 420 160]"));
+
+    assert_eq!(get_verdict(&update.append_to(&file)), Verdict::Tampered);
+}
+
+#[test]
+fn access_level_of_a_field_lock_may_be_a_real_number() {
+    let file = sign_form(create_form_revision(), &format_field_mdp("/Action /All /P 1.0"));
+
+    assert_eq!(get_verdict(&file), Verdict::Valid);
+    assert_eq!(get_verdict(&add_second_signature(INVISIBLE).append_to(&file)), Verdict::Tampered);
+}
