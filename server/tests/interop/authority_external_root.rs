@@ -20,6 +20,13 @@ keyUsage = critical, keyCertSign, cRLSign
 subjectKeyIdentifier = hash
 authorityKeyIdentifier = keyid
 crlDistributionPoints = URI:http://root.example/root.crl
+[explicit_policy]
+basicConstraints = critical, CA:TRUE, pathlen:0
+keyUsage = critical, keyCertSign, cRLSign
+subjectKeyIdentifier = hash
+crlDistributionPoints = URI:http://root.example/root.crl
+certificatePolicies = 1.3.6.1.4.1.32473.1
+policyConstraints = critical, requireExplicitPolicy:0
 [end_entity]
 basicConstraints = critical, CA:FALSE
 ";
@@ -28,10 +35,12 @@ const CRL_COMMAND: &str = "openssl ca -config openssl.cnf -gencrl -out external.
 
 /// Exports a request, and has a new ECDSA root sign it with the extensions of `section`.
 async fn certify_request(app: &TestApp, section: &str) {
-    app.write_file(
-        "request.pem",
-        app.run_ca_command(&format!("export-csr {CA_SETTINGS}")).await.unwrap(),
-    );
+    certify_request_with_settings(app, section, CA_SETTINGS).await;
+}
+
+async fn certify_request_with_settings(app: &TestApp, section: &str, settings: &str) {
+    let request = app.run_ca_command(&format!("export-csr {settings}")).await.unwrap();
+    app.write_file("request.pem", request);
     app.write_file("openssl.cnf", OPENSSL_CONFIG);
     app.write_file("index.txt", "");
     app.write_file("crlnumber", "01");
@@ -84,6 +93,33 @@ async fn refuses_a_certificate_that_is_not_for_a_ca() {
     let message = app.run_ca_command(IMPORT_COMMAND).await.unwrap_err();
 
     assert!(message.contains("basicConstraints must match the profile"), "{message}");
+}
+
+#[tokio::test]
+async fn issues_the_policy_that_the_root_requires_once() {
+    let app = TestApp::start().await;
+    let policy = "--certificate-policy 1.3.6.1.4.1.32473.1";
+    let settings = format!("{CA_SETTINGS} {policy} {policy}");
+    certify_request_with_settings(&app, "explicit_policy", &settings).await;
+
+    app.run_ca_command(IMPORT_COMMAND).await.unwrap();
+
+    let user = app.create_user("Budi").await;
+    assert_valid(&app.state, &sign_digest(&app.state, &user).await.unwrap()).await;
+    app.write_file("signer.pem", app.get_certificate(&user).await.to_pem());
+    let policies =
+        run_tool(&app, "openssl x509 -in signer.pem -noout -ext certificatePolicies").await;
+    assert_eq!(policies.unwrap().matches("Policy: ").count(), 1);
+}
+
+#[tokio::test]
+async fn refuses_a_certificate_that_requires_a_policy_which_is_not_configured() {
+    let app = TestApp::start().await;
+    certify_request(&app, "explicit_policy").await;
+
+    let message = app.run_ca_command(IMPORT_COMMAND).await.unwrap_err();
+
+    assert!(message.contains("name and policy constraints"), "{message}");
 }
 
 #[tokio::test]

@@ -40,7 +40,7 @@ impl TestAuthority {
         let start = Utc.with_ymd_and_hms(2020, 1, 1, 0, 0, 0).single().expect("valid date");
         let policy = IssuancePolicy {
             repository_url: "http://absah.example.com/pki".into(),
-            certificate_policies: vec![TEST_POLICY],
+            certificate_policies: [TEST_POLICY].into(),
             lifetimes: Lifetimes {
                 issuing_ca: SERVICE_LIFETIME,
                 timestamp_authority: SERVICE_LIFETIME,

@@ -44,7 +44,7 @@ impl Hierarchy {
             parse_policy(&rows.first().context(NO_AUTHORITY_MESSAGE)?.settings.timestamp_policy)?;
         let credentials = list_service_credentials(connection).await?;
         let compromised_serials = list_compromised_service_serials(connection).await?;
-        let mut trust_store = TrustStore { anchors: Vec::new(), compromised_serials };
+        let mut trust_store = TrustStore { compromised_serials, ..TrustStore::default() };
 
         let mut issuers = Vec::new();
         for row in &rows {
@@ -56,7 +56,7 @@ impl Hierarchy {
                     .find_entry(certificate.serial())?
                     .is_some_and(|entry| entry.reason == RevocationReason::KeyCompromise)
                 {
-                    trust_store.compromised_serials.push(certificate.serial_hex());
+                    trust_store.compromised_authorities.push(certificate.clone());
                 }
                 authority_crls.push(crl.der().to_vec());
             }

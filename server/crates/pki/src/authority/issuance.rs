@@ -1,5 +1,6 @@
 //! Building, checking and signing certificates.
 
+use std::slice;
 use std::sync::Arc;
 
 use chrono::{DateTime, TimeDelta, Utc};
@@ -10,8 +11,9 @@ use crate::asn1::{
     encode_time, encode_u64, oid, tag,
 };
 use crate::keys::encode_signature_algorithm;
+use crate::validation::satisfies_constraints;
 use crate::x509::extensions::{encode_authority_key_extension, encode_extension};
-use crate::x509::{PublicKey, encode_signed_object, sign_object};
+use crate::x509::{PublicKey, SignedObject, encode_signed_object, sign_object};
 use crate::{Certificate, Credential, Name, PkiError, SerialNumber, SigningKey};
 
 /// `notBefore` precedes issuance by this much, for verifiers whose clock is behind.
@@ -62,7 +64,7 @@ impl CertificateAuthority {
     }
 
     /// Builds a certificate for the DER `public_key_info`, valid from `now`, and checks it against
-    /// `profile`.
+    /// `profile` and against the constraints of the CAs above it.
     pub fn prepare_certificate(
         &self,
         profile: Profile,
@@ -72,17 +74,30 @@ impl CertificateAuthority {
     ) -> Result<UnsignedCertificate, PkiError> {
         self.credential.check_validity(now)?;
         let issuer = Some(self.credential.certificate());
-        build_certificate(&self.policy, issuer, profile, subject, public_key_info, now)
+        let unsigned =
+            build_certificate(&self.policy, issuer, profile, subject, public_key_info, now)?;
+        if !satisfies_constraints(&[slice::from_ref(&unsigned.0), self.credential.chain()].concat())
+        {
+            return Err(PkiError::ProfileViolation(format!(
+                "{profile:?}: the CAs above it must allow it by their basic, name and policy constraints"
+            )));
+        }
+        Ok(unsigned)
     }
 
     /// Signs a certificate from [`Self::prepare_certificate`].
     pub fn sign_certificate(&self, unsigned: UnsignedCertificate) -> Result<Certificate, PkiError> {
         let certificate = unsigned.sign(self.credential.key())?;
-        // A faulty RSA-CRT signature reveals the private key, so it must never be published.
-        if !certificate.is_issued_by(self.credential.certificate()) {
-            return Err(PkiError::Crypto("verification of a new certificate"));
-        }
+        self.check_signature(certificate.signed_object())?;
         Ok(certificate)
+    }
+
+    /// A faulty RSA-CRT signature reveals the private key, so it must never be published.
+    pub(crate) fn check_signature(&self, object: &SignedObject) -> Result<(), PkiError> {
+        if !object.is_signed_by(self.credential.certificate()) {
+            return Err(PkiError::Crypto("verification of a new signature"));
+        }
+        Ok(())
     }
 }
 

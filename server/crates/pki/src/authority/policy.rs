@@ -1,5 +1,7 @@
 //! What an operator configures about the certificates that a CA issues.
 
+use std::collections::BTreeSet;
+
 use chrono::Months;
 
 use super::Profile;
@@ -12,7 +14,8 @@ pub struct IssuancePolicy {
     /// The URL, without a trailing slash, under which `ocsp`, `certificates/<key id>.cer` and
     /// `crls/<key id>.crl` are served. The key id is the issuer's, in lower-case hexadecimal.
     pub repository_url: String,
-    pub certificate_policies: Vec<Oid>,
+    /// A set, because a certificate may name a policy only once (RFC 5280 §4.2.1.4).
+    pub certificate_policies: BTreeSet<Oid>,
     pub lifetimes: Lifetimes,
 }
 

@@ -84,7 +84,7 @@ impl Profile {
             ),
             (
                 !extensions.has_unprocessed_extension,
-                "no extension may be malformed, or critical and unknown",
+                "no extension may be repeated, malformed, or critical and unknown",
             ),
         ];
         match rules.into_iter().find(|(is_satisfied, _)| !is_satisfied) {

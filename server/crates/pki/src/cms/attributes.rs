@@ -24,11 +24,11 @@ impl SignedAttributes {
     pub fn parse(element: Element) -> Result<Self, ParseError> {
         let signed_bytes = [&[tag::SET], &element.encoding[1..]].concat();
         let mut attributes = Self { signed_bytes, ..Self::default() };
-        let mut message_digests = Vec::new();
+        let (mut content_types, mut message_digests) = (Vec::new(), Vec::new());
         for attribute in element.children() {
             let (attribute_type, mut values) = parse_attribute(attribute?)?;
             match attribute_type {
-                Some(oid::CONTENT_TYPE) => attributes.content_type = values.read_oid()?,
+                Some(oid::CONTENT_TYPE) => content_types.extend(values),
                 Some(oid::MESSAGE_DIGEST) => message_digests.extend(values),
                 Some(oid::SIGNING_TIME) => attributes.signing_time = values.read_time().ok(),
                 Some(oid::SIGNING_CERTIFICATE) => {
@@ -41,12 +41,19 @@ impl SignedAttributes {
                 _ => {}
             }
         }
-        // RFC 5652 §11.2. With two, each verifier could pick a different document.
-        let [Ok(message_digest)] = message_digests[..] else {
-            return Err(ParseError::Malformed("expected exactly 1 message-digest value".into()));
+        // RFC 5652 §11.1 and §11.2. With two, each verifier could pick a different document.
+        let ([Ok(content_type)], [Ok(message_digest)]) = (&content_types[..], &message_digests[..])
+        else {
+            let message = "expected exactly 1 content-type value and 1 message-digest value";
+            return Err(ParseError::Malformed(message.into()));
         };
+        attributes.content_type = content_type.to_oid();
         attributes.message_digest = message_digest.to_octet_string()?.into_owned();
         Ok(attributes)
+    }
+
+    pub fn has_signing_certificate(&self) -> bool {
+        !self.certificate_digests.is_empty()
     }
 
     /// Whether `certificate` is the one that the signer committed to, if they named one.
@@ -56,7 +63,7 @@ impl SignedAttributes {
         })
     }
 
-    /// Reads the first `ESSCertID` or `ESSCertIDv2`, which names the signer (RFC 5035 §5.4).
+    /// Reads the first `ESSCertID` or `ESSCertIDv2`, which names the signer (RFC 5035 §3, §5).
     fn read_certificate_digest(
         &mut self,
         mut values: Reader,

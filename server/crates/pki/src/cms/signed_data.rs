@@ -57,6 +57,10 @@ impl SignedData {
         let signer_id = SignerId::parse(signer_info.read_any()?)?;
         let digest_algorithm = DigestAlgorithm::parse(signer_info.read(tag::SEQUENCE)?)?;
         let signed_attributes = signer_info.read_optional(tag::context(0))?;
+        // RFC 5652 §5.3. Otherwise content of one type could be presented as another.
+        if signed_attributes.is_none() && content_type != Some(oid::DATA) {
+            return Err(ParseError::Malformed("the content type is not signed".into()));
+        }
         let signature_algorithm = signer_info.read(tag::SEQUENCE)?;
         let signature = signer_info.read_any()?.to_octet_string()?.into_owned();
         let token = signer_info.read_optional(tag::context(1))?.and_then(find_signature_timestamp);
@@ -120,9 +124,7 @@ impl SignedData {
     pub fn verify_digest(&self, signer: &Certificate, content_digest: &[u8]) -> Integrity {
         if let Some(attributes) = &self.signed_attributes
             && (attributes.message_digest != content_digest
-                || attributes
-                    .content_type
-                    .is_some_and(|signed_type| Some(signed_type) != self.content_type)
+                || attributes.content_type != self.content_type
                 || !attributes.allows_certificate(signer))
         {
             return Integrity::Broken;
@@ -143,10 +145,9 @@ impl SignedData {
         })
     }
 
-    /// Whether the signature covers the content type, without which content of one type could be
-    /// presented as another.
-    pub(super) fn has_signed_content_type(&self) -> bool {
-        self.signed_attributes.as_ref().is_some_and(|attributes| attributes.content_type.is_some())
+    /// Whether the signature covers the digest of the signer's certificate.
+    pub fn has_signing_certificate(&self) -> bool {
+        self.signed_attributes.as_ref().is_some_and(SignedAttributes::has_signing_certificate)
     }
 }
 

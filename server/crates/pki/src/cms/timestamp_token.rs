@@ -29,8 +29,7 @@ pub struct TimestampToken {
 impl TimestampToken {
     pub fn parse(bytes: &[u8]) -> Result<Self, ParseError> {
         let signed_data = SignedData::parse(bytes)?;
-        let is_token = signed_data.content_type == Some(oid::TST_INFO)
-            && signed_data.has_signed_content_type();
+        let is_token = signed_data.content_type == Some(oid::TST_INFO);
         let Some(info) = signed_data.content.as_ref().filter(|_| is_token) else {
             return Err(ParseError::Malformed("the signed content is not a TSTInfo".into()));
         };

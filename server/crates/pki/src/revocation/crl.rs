@@ -5,8 +5,8 @@ use chrono::{DateTime, Utc};
 use super::{RevocationReason, RevocationStatus, StatusStatement};
 use crate::asn1::{DecodeError, Element, Reader, oid, tag};
 use crate::pem::decode_pem_or_der;
-use crate::x509::SignedObject;
 use crate::x509::extensions::{Extension, GeneralName, key_usage};
+use crate::x509::{SignatureAlgorithm, SignedObject};
 use crate::{Certificate, Name, PkiError, SerialNumber};
 
 #[derive(Debug, Clone, PartialEq, Eq)]
@@ -34,7 +34,8 @@ struct Scope {
     distribution_points: Vec<GeneralName>,
     has_only_end_entities: bool,
     has_only_authorities: bool,
-    /// A delta, indirect or reason-partitioned CRL, or one with an unknown critical extension.
+    /// A delta, indirect or reason-partitioned CRL, or one with an unknown critical extension
+    /// in itself or in any entry (RFC 5280 §5.2, §5.3).
     is_unsupported: bool,
 }
 
@@ -57,13 +58,14 @@ impl Crl {
         let signed_object = SignedObject::read(&mut element.children())?;
         let mut fields = signed_object.read_content()?;
         let _version = fields.read_optional(tag::INTEGER)?;
-        let _signature_algorithm = fields.read(tag::SEQUENCE)?;
+        let algorithm = SignatureAlgorithm::parse(fields.read(tag::SEQUENCE)?, None).ok();
         let issuer = Name::parse(fields.read(tag::SEQUENCE)?)?;
         let (this_update, next_update) = (fields.read_time()?, fields.read_optional_time()?);
         let entries = fields.read_optional(tag::SEQUENCE)?;
         let encoded_entries = entries.map_or(Vec::new(), |entries| entries.content.into());
 
         let (mut number, mut scope) = (None, Scope::default());
+        scope.is_unsupported = check_entry_extensions(&encoded_entries).is_err();
         for extension in Extension::parse_list(fields.read_explicit(0)?)? {
             match extension.oid {
                 Some(oid::CRL_NUMBER) => {
@@ -78,7 +80,7 @@ impl Crl {
         let der = element.encoding.into();
         Ok(Self {
             der,
-            signed_object,
+            signed_object: signed_object.with_signed_algorithm(algorithm),
             issuer,
             this_update,
             next_update,
@@ -129,11 +131,13 @@ impl Crl {
         let (scope, extensions) = (&self.scope, certificate.extensions());
         let is_other_type =
             if extensions.is_ca { scope.has_only_end_entities } else { scope.has_only_authorities };
+        // RFC 5280 §6.3.3: the name of its issuer is a distribution point of every certificate.
+        let names_certificate = |name: &GeneralName| {
+            extensions.crl_distribution_points.contains(name)
+                || matches!(name, GeneralName::Directory(name) if name == certificate.issuer())
+        };
         let is_named_partition = scope.distribution_points.is_empty()
-            || scope
-                .distribution_points
-                .iter()
-                .any(|name| extensions.crl_distribution_points.contains(name));
+            || scope.distribution_points.iter().any(names_certificate);
         self.issuer == *certificate.issuer()
             && !scope.is_unsupported
             && !is_other_type
@@ -176,6 +180,14 @@ impl Scope {
         self.is_unsupported |= fields.next().is_some();
         Ok(())
     }
+}
+
+fn check_entry_extensions(encoded_entries: &[u8]) -> Result<(), DecodeError> {
+    Reader::new(encoded_entries).try_for_each(|entry| {
+        let mut fields = entry?.children();
+        let (_serial, _revoked_at) = (fields.read_any()?, fields.read_any()?);
+        Extension::check_critical(fields.read_optional(tag::SEQUENCE)?, &[oid::CRL_REASON])
+    })
 }
 
 fn parse_entry(entry: Element) -> Result<CrlEntry, DecodeError> {

@@ -43,7 +43,9 @@ impl CertificateAuthority {
             &entries.unwrap_or_default(),
             &encode_explicit(0, &extensions),
         ]);
-        Crl::from_der(&sign_object(self.credential().key(), &content)?)
+        let crl = Crl::from_der(&sign_object(self.credential().key(), &content)?)?;
+        self.check_signature(crl.signed_object())?;
+        Ok(crl)
     }
 }
 

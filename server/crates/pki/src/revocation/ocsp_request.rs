@@ -5,8 +5,8 @@ use crate::x509::extensions::Extension;
 use crate::{Certificate, DigestAlgorithm, PkiError, SerialNumber};
 
 const MAX_CERTIFICATE_COUNT: usize = 20;
-/// The 128 bytes of RFC 9654 §2.1, and the header of the OCTET STRING around them.
-const MAX_ENCODED_NONCE_SIZE: usize = 131;
+/// RFC 9654 §2.1.
+const MAX_NONCE_SIZE: usize = 128;
 
 /// `CertID`: a certificate named by its issuer and serial.
 #[derive(Debug, Clone)]
@@ -61,7 +61,7 @@ impl CertificateId {
         })
     }
 
-    pub(super) fn encoding(&self) -> &[u8] {
+    pub(crate) fn encoding(&self) -> &[u8] {
         &self.encoding
     }
 }
@@ -88,21 +88,37 @@ impl OcspRequest {
         let _requestor_name = fields.read_explicit(1)?;
         let certificate_ids = fields
             .read_sequence()?
-            .map(|request| CertificateId::parse(request?.children().read(tag::SEQUENCE)?))
+            .map(|request| parse_single_request(request?))
             .collect::<Result<Vec<_>, _>>()?;
         if !(1..=MAX_CERTIFICATE_COUNT).contains(&certificate_ids.len()) {
             return Err(DecodeError::InvalidValue("number of certificates").into());
         }
 
-        let mut nonce = None;
-        for extension in Extension::parse_list(fields.read_explicit(2)?)? {
-            let is_nonce = extension.oid == Some(oid::OCSP_NONCE);
-            if is_nonce && (1..=MAX_ENCODED_NONCE_SIZE).contains(&extension.value.len()) {
-                nonce = Some(extension.value.into());
-            } else if is_nonce || extension.is_critical {
-                return Err(DecodeError::InvalidValue("request extension").into());
-            }
+        let extensions = fields.read_explicit(2)?;
+        Extension::check_critical(extensions, &[oid::OCSP_NONCE])?;
+        let nonce = Extension::parse_list(extensions)?
+            .into_iter()
+            .find(|extension| extension.oid == Some(oid::OCSP_NONCE))
+            .map(|extension| extension.value);
+        if nonce.is_some_and(|nonce| !(1..=MAX_NONCE_SIZE).contains(&measure_nonce(nonce))) {
+            return Err(DecodeError::InvalidValue("nonce length").into());
         }
-        Ok(Self { certificate_ids, nonce })
+        Ok(Self { certificate_ids, nonce: nonce.map(Into::into) })
+    }
+}
+
+fn parse_single_request(request: Element) -> Result<CertificateId, DecodeError> {
+    let mut fields = request.children();
+    let id = CertificateId::parse(fields.read(tag::SEQUENCE)?)?;
+    Extension::check_critical(fields.read_explicit(0)?, &[])?;
+    Ok(id)
+}
+
+/// Returns the length of the nonce in an extension's `value`. Clients that follow RFC 2560, which
+/// gave the nonce no type, send it without an OCTET STRING around it.
+fn measure_nonce(value: &[u8]) -> usize {
+    match Element::parse(value, tag::OCTET_STRING) {
+        Ok(nonce) if nonce.encoding == value => nonce.content.len(),
+        _ => value.len(),
     }
 }

@@ -6,6 +6,7 @@ use super::ocsp_responder::STATUS_SUCCESSFUL;
 use super::{CertificateId, RevocationReason, RevocationStatus, StatusStatement};
 use crate::asn1::{DecodeError, Element, oid, tag};
 use crate::x509::SignedObject;
+use crate::x509::extensions::Extension;
 use crate::{Certificate, DigestAlgorithm, Name};
 
 /// A successful basic response. Nothing in it has been verified.
@@ -23,7 +24,7 @@ enum ResponderId {
 }
 
 impl OcspResponse {
-    /// Reads an `OCSPResponse`.
+    /// Reads an `OCSPResponse`. Fails on a critical extension that is not understood (§4.1.2).
     pub fn parse(element: Element) -> Result<Self, DecodeError> {
         let mut fields = element.children();
         let is_successful = fields.read(tag::ENUMERATED)?.content == [STATUS_SUCCESSFUL];
@@ -52,6 +53,7 @@ impl OcspResponse {
             .read_sequence()?
             .map(|response| parse_single_response(response?))
             .collect::<Result<_, _>>()?;
+        Extension::check_critical(fields.read_explicit(1)?, &[oid::OCSP_NONCE])?;
         Ok(Self { signed_object, produced_at, certificates, responder_id, statements })
     }
 
@@ -95,5 +97,6 @@ fn parse_single_response(
     };
     let this_update = fields.read_time()?;
     let next_update = fields.read_explicit(0)?.map(Element::to_time).transpose()?;
+    Extension::check_critical(fields.read_explicit(1)?, &[])?;
     Ok((id, StatusStatement { status, this_update, next_update }))
 }

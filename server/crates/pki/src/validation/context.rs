@@ -11,11 +11,16 @@ use crate::revocation::OcspResponse;
 use crate::x509::SignedObject;
 use crate::{Certificate, Crl, ValidationData};
 
+/// A compromised key can backdate what it signs, so no path through one is trusted at any time
+/// (RFC 3161 §4).
 #[derive(Debug, Clone, Default, Serialize, Deserialize)]
 pub struct TrustStore {
     pub anchors: Vec<Certificate>,
-    /// The hexadecimal serials of CA and service certificates whose key is compromised. Such a key
-    /// can backdate what it signs, so no path through it is trusted at any time (RFC 3161 §4).
+    /// CAs whose key is compromised. They are matched by key: an external root chose their serials,
+    /// which other issuers may use too.
+    pub compromised_authorities: Vec<Certificate>,
+    /// The hexadecimal serials, random and so unique, of service certificates whose key is
+    /// compromised.
     pub compromised_serials: Vec<String>,
 }
 
@@ -80,8 +85,13 @@ impl ValidationContext {
     }
 
     pub(super) fn is_compromised(&self, certificate: &Certificate) -> bool {
-        let serials = &self.trust_store.compromised_serials;
-        !serials.is_empty() && serials.contains(&certificate.serial_hex())
+        let TrustStore { compromised_authorities, compromised_serials, .. } = &self.trust_store;
+        let has_same_key = |other: &Certificate| {
+            other.public_key().key_bytes == certificate.public_key().key_bytes
+        };
+        compromised_authorities.iter().any(has_same_key)
+            || !compromised_serials.is_empty()
+                && compromised_serials.contains(&certificate.serial_hex())
     }
 }
 

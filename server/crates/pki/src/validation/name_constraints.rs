@@ -24,10 +24,12 @@ pub fn satisfies_name_constraints(certificate: &Certificate, authority: &Certifi
 
 fn list_names(certificate: &Certificate) -> Vec<GeneralName> {
     let subject = certificate.subject();
-    let email = subject.find_attribute(oid::EMAIL_ADDRESS);
     let mut names = certificate.extensions().alternative_names.clone();
-    names.push(GeneralName::Directory(subject.clone()));
-    names.extend(email.map(|email| GeneralName::Email(email.to_ascii_lowercase())));
+    if !subject.is_empty() {
+        names.push(GeneralName::Directory(subject.clone()));
+    }
+    let addresses = subject.list_attributes(oid::EMAIL_ADDRESS);
+    names.extend(addresses.map(|address| GeneralName::Email(address.to_ascii_lowercase())));
     names
 }
 

@@ -3,10 +3,11 @@
 use chrono::{DateTime, Utc};
 
 use super::ValidationContext;
-use super::name_constraints::satisfies_name_constraints;
+use super::constraints::allows_subordinates;
+use super::policy_constraints::satisfies_policy_constraints;
 use crate::Certificate;
 use crate::asn1::oid::{self, Oid};
-use crate::x509::extensions::key_usage::{CERTIFICATE_SIGNING, DIGITAL_SIGNATURE, NON_REPUDIATION};
+use crate::x509::extensions::key_usage::{DIGITAL_SIGNATURE, NON_REPUDIATION};
 
 const MAX_PATH_LENGTH: usize = 8;
 /// Bounds the search among certificates that sign each other, which is exponential.
@@ -83,7 +84,11 @@ fn allows_purpose(certificate: &Certificate, purpose: KeyPurpose) -> bool {
     let is_for_documents =
         |usage: &Option<Oid>| usage.is_none_or(|oid| !NON_DOCUMENT_PURPOSES.contains(&oid));
     let has_purpose = match purpose {
-        KeyPurpose::Timestamping => extensions.has_extended_key_usage(oid::TIME_STAMPING),
+        // RFC 3161 §2.3: the key is reserved for timestamps, by a critical extension.
+        KeyPurpose::Timestamping => {
+            extensions.is_extended_key_usage_critical
+                && extensions.extended_key_usages.as_deref() == Some(&[Some(oid::TIME_STAMPING)])
+        }
         KeyPurpose::DocumentSigning => extensions
             .extended_key_usages
             .as_ref()
@@ -109,7 +114,7 @@ impl PathSearch<'_> {
             return false;
         }
         if self.is_anchor(&last) {
-            return true;
+            return satisfies_policy_constraints(&self.certificates[..self.certificates.len() - 1]);
         }
         if last.extensions().has_unprocessed_extension || self.certificates.len() == MAX_PATH_LENGTH
         {
@@ -120,7 +125,8 @@ impl PathSearch<'_> {
                 return false;
             }
             self.remaining_candidate_count -= 1;
-            if self.allows_path(&issuer) && self.context.is_signed_by(last.signed_object(), &issuer)
+            if allows_subordinates(&issuer, &self.certificates, self.is_anchor(&issuer))
+                && self.context.is_signed_by(last.signed_object(), &issuer)
             {
                 self.certificates.push(issuer);
                 if self.extend_to_anchor() {
@@ -142,23 +148,6 @@ impl PathSearch<'_> {
             (has_other_key, !candidate.is_valid_at(self.time))
         });
         candidates
-    }
-
-    /// Whether the constraints of `issuer` allow the path below it.
-    fn allows_path(&self, issuer: &Certificate) -> bool {
-        let extensions = issuer.extensions();
-        // A version 1 root has no extensions, and is a CA because the operator installed it.
-        let is_ca = extensions.is_ca || self.is_anchor(issuer) && extensions.key_usage.is_none();
-        let intermediates =
-            self.certificates[1..].iter().filter(|certificate| !certificate.is_self_issued());
-        is_ca
-            && extensions.allows_key_usage(CERTIFICATE_SIGNING)
-            && extensions
-                .max_path_length
-                .is_none_or(|limit| intermediates.clone().count() as u64 <= limit)
-            && intermediates
-                .chain(&self.certificates[..1])
-                .all(|certificate| satisfies_name_constraints(certificate, issuer))
     }
 
     fn is_anchor(&self, certificate: &Certificate) -> bool {

@@ -7,6 +7,7 @@ use super::path::CertificationPath;
 use crate::asn1::oid;
 use crate::cms::SignedData;
 use crate::revocation::{OcspResponse, StatusStatement};
+use crate::x509::extensions::key_usage::{DIGITAL_SIGNATURE, NON_REPUDIATION};
 use crate::{Certificate, RevocationStatus};
 
 /// How long a statement without `nextUpdate` stays current.
@@ -73,7 +74,10 @@ impl RevocationChecker<'_> {
         let context = self.context;
         context.add_certificates(&response.certificates);
         let is_delegate = |responder: &Certificate| {
-            responder.extensions().has_extended_key_usage(oid::OCSP_SIGNING)
+            let extensions = responder.extensions();
+            extensions.has_extended_key_usage(oid::OCSP_SIGNING)
+                && extensions.allows_key_usage(DIGITAL_SIGNATURE | NON_REPUDIATION)
+                && !extensions.has_unprocessed_extension
                 && responder.is_valid_at(response.produced_at)
                 && !context.is_compromised(responder)
                 && context.is_signed_by(responder.signed_object(), issuer)

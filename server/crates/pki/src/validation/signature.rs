@@ -49,8 +49,8 @@ pub struct SignatureReport {
 #[derive(Debug, Clone, Copy, PartialEq, Eq)]
 pub struct TimestampReport {
     pub time: DateTime<Utc>,
-    /// Whether its authority is trusted, was valid at `time`, is not known to be revoked by then
-    /// or compromised since, and used no weak algorithm.
+    /// Whether its authority is identified and trusted, was valid at `time`, is not known to be
+    /// revoked by then or compromised since, and used no weak algorithm.
     pub is_trusted: bool,
 }
 
@@ -188,7 +188,9 @@ fn validate_token(
     // RFC 3161 §4: earlier tokens survive a revocation only if its reason rules out compromise.
     let is_revoked = matches!(report.revocation, RevocationStatus::Revoked { revoked_at, reason }
         if revoked_at <= *time || matches!(reason, RevocationReason::KeyCompromise | RevocationReason::Unspecified));
+    // RFC 5816 §2.2.1: only the signing-certificate attribute identifies the authority.
     let is_trusted = report.is_trusted
+        && signed_data.has_signing_certificate()
         && (report.valid_from..=report.valid_until).contains(time)
         && !is_revoked
         && !uses_weak_algorithm;

@@ -7,7 +7,7 @@ use chrono::{DateTime, SubsecRound, Utc};
 use serde::{Deserialize, Deserializer, Serialize, Serializer, de};
 
 use super::extensions::CertificateExtensions;
-use super::{Name, PublicKey, SerialNumber, SignedObject};
+use super::{Name, PublicKey, SerialNumber, SignatureAlgorithm, SignedObject};
 use crate::PkiError;
 use crate::asn1::{DecodeError, Element, tag};
 use crate::pem::{decode_pem_or_der, encode_pem};
@@ -21,6 +21,7 @@ pub struct Certificate(Arc<Fields>);
 struct Fields {
     der: Vec<u8>,
     signed_object: SignedObject,
+    is_version_1: bool,
     serial: SerialNumber,
     issuer: Name,
     not_before: DateTime<Utc>,
@@ -48,9 +49,9 @@ impl Certificate {
     pub(crate) fn parse(element: Element) -> Result<Self, DecodeError> {
         let signed_object = SignedObject::read(&mut element.children())?;
         let mut fields = signed_object.read_content()?;
-        let _version = fields.read_explicit(0)?;
+        let is_version_1 = fields.read_explicit(0)?.map_or(Ok(0), Element::to_u64)? == 0;
         let serial = SerialNumber::from_element(fields.read(tag::INTEGER)?);
-        let _signature_algorithm = fields.read(tag::SEQUENCE)?;
+        let algorithm = SignatureAlgorithm::parse(fields.read(tag::SEQUENCE)?, None).ok();
         let issuer = Name::parse(fields.read(tag::SEQUENCE)?)?;
         let mut validity = fields.read_sequence()?;
         let (not_before, not_after) = (validity.read_time()?, validity.read_time()?);
@@ -61,7 +62,8 @@ impl Certificate {
         let extensions = CertificateExtensions::parse(fields.read_explicit(3)?)?;
         Ok(Self(Arc::new(Fields {
             der: element.encoding.into(),
-            signed_object,
+            signed_object: signed_object.with_signed_algorithm(algorithm),
+            is_version_1,
             serial,
             issuer,
             not_before,
@@ -126,6 +128,10 @@ impl Certificate {
     /// Whether `issuer` has this certificate's issuer name and its key verifies the signature.
     pub fn is_issued_by(&self, issuer: &Self) -> bool {
         self.issuer() == issuer.subject() && self.0.signed_object.is_signed_by(issuer)
+    }
+
+    pub(crate) fn is_version_1(&self) -> bool {
+        self.0.is_version_1
     }
 
     pub(crate) fn is_self_issued(&self) -> bool {

@@ -1,6 +1,8 @@
 //! Extensions (RFC 5280 §4.2).
 
-use super::Name;
+use std::collections::HashSet;
+
+use super::{Name, PolicyExtensions};
 use crate::asn1::oid::{self, Oid};
 use crate::asn1::{
     DecodeError, ENCODED_TRUE, Element, Reader, encode_element, encode_octet_string, encode_oid,
@@ -20,6 +22,8 @@ const DNS_TAG: u8 = tag::context_primitive(2);
 const DIRECTORY_TAG: u8 = tag::context(4);
 const URI_TAG: u8 = tag::context_primitive(6);
 
+const UNKNOWN_CRITICAL_EXTENSION: DecodeError = DecodeError::InvalidValue("critical extension");
+
 pub struct Extension<'a> {
     pub oid: Option<Oid>,
     pub is_critical: bool,
@@ -36,6 +40,18 @@ impl<'a> Extension<'a> {
             Ok(Self { oid, is_critical, value: fields.read(tag::OCTET_STRING)?.content })
         };
         extensions.into_iter().flat_map(Element::children).map(parse_extension).collect()
+    }
+
+    /// Fails if an optional `Extensions` sequence has a critical extension other than the `known`.
+    pub fn check_critical(
+        extensions: Option<Element<'a>>,
+        known: &[Oid],
+    ) -> Result<(), DecodeError> {
+        let is_acceptable = |extension: &Self| {
+            !extension.is_critical || extension.oid.is_some_and(|oid| known.contains(&oid))
+        };
+        let are_acceptable = Self::parse_list(extensions)?.iter().all(is_acceptable);
+        are_acceptable.then_some(()).ok_or(UNKNOWN_CRITICAL_EXTENSION)
     }
 }
 
@@ -101,7 +117,18 @@ impl GeneralName {
     fn read_subtrees(fields: &mut Reader, number: u8) -> Result<Vec<Self>, DecodeError> {
         let subtrees = fields.read_optional(tag::context(number))?;
         let subtrees = subtrees.into_iter().flat_map(Element::children);
-        subtrees.map(|subtree| Self::parse(subtree?.children().read_any()?)).collect()
+        subtrees.map(|subtree| Self::parse_subtree(subtree?)).collect()
+    }
+
+    /// Refuses a `minimum` other than 0 and any `maximum`, which RFC 5280 §4.2.1.10 does not use.
+    fn parse_subtree(subtree: Element) -> Result<Self, DecodeError> {
+        let mut fields = subtree.children();
+        let base = Self::parse(fields.read_any()?)?;
+        let minimum = fields.read_optional(tag::context_primitive(0))?;
+        if minimum.map_or(Ok(0), Element::to_u64)? != 0 || fields.next().is_some() {
+            return Err(DecodeError::InvalidValue("GeneralSubtree bounds"));
+        }
+        Ok(base)
     }
 }
 
@@ -113,23 +140,28 @@ pub struct CertificateExtensions {
     pub key_usage: Option<u8>,
     /// An entry is `None` for a purpose that `Oid` cannot hold.
     pub extended_key_usages: Option<Vec<Option<Oid>>>,
+    pub is_extended_key_usage_critical: bool,
     pub subject_key_identifier: Option<Vec<u8>>,
     pub authority_key_identifier: Option<Vec<u8>>,
     pub alternative_names: Vec<GeneralName>,
     pub permitted_subtrees: Vec<GeneralName>,
     pub excluded_subtrees: Vec<GeneralName>,
     pub crl_distribution_points: Vec<GeneralName>,
+    pub policies: PolicyExtensions,
     pub has_no_check: bool,
-    /// Set when a critical extension is unknown, or one of the above is malformed. The certificate
-    /// still names a signer, but no trusted path contains it.
+    /// Set when an extension is repeated, a critical one is unknown, or one of the above is
+    /// malformed. The certificate still names a signer, but no trusted path contains it.
     pub has_unprocessed_extension: bool,
 }
 
 impl CertificateExtensions {
     pub fn parse(extensions: Option<Element>) -> Result<Self, DecodeError> {
         let mut parsed = Self::default();
+        let mut seen_oids = HashSet::new();
         for extension in Extension::parse_list(extensions)? {
-            parsed.has_unprocessed_extension |= parsed.apply_extension(&extension).is_err();
+            let is_repeated = extension.oid.is_some_and(|oid| !seen_oids.insert(oid));
+            parsed.has_unprocessed_extension |=
+                is_repeated || parsed.apply_extension(&extension).is_err();
         }
         Ok(parsed)
     }
@@ -159,6 +191,7 @@ impl CertificateExtensions {
             Some(oid::EXTENDED_KEY_USAGE) => {
                 let purposes = value.read_sequence()?.map(|purpose| purpose.map(Element::to_oid));
                 self.extended_key_usages = Some(purposes.collect::<Result<_, _>>()?);
+                self.is_extended_key_usage_critical = extension.is_critical;
             }
             Some(oid::SUBJECT_KEY_IDENTIFIER) => {
                 self.subject_key_identifier = Some(value.read(tag::OCTET_STRING)?.content.into());
@@ -182,17 +215,19 @@ impl CertificateExtensions {
                 }
             }
             Some(oid::OCSP_NO_CHECK) => self.has_no_check = true,
-            // Any policy is acceptable, so these can only fail a path together with
-            // policyConstraints, which is critical and counts as unknown.
-            Some(
-                oid::CERTIFICATE_POLICIES
-                | oid::POLICY_MAPPINGS
-                | oid::INHIBIT_ANY_POLICY
-                | oid::QC_STATEMENTS,
-            ) => {}
-            _ if extension.is_critical => {
-                return Err(DecodeError::InvalidValue("critical extension"));
+            Some(oid::CERTIFICATE_POLICIES) => {
+                self.policies.read_identifiers(value.read_sequence()?)?
             }
+            Some(oid::POLICY_MAPPINGS) => self.policies.read_mappings(value.read_sequence()?)?,
+            Some(oid::POLICY_CONSTRAINTS) => {
+                self.policies.read_constraints(value.read_sequence()?)?
+            }
+            Some(oid::INHIBIT_ANY_POLICY) => {
+                self.policies.inhibit_any_policy = Some(value.read(tag::INTEGER)?.to_u64()?);
+            }
+            // They state the legal status of the certificate, and restrict no path.
+            Some(oid::QC_STATEMENTS) => {}
+            _ if extension.is_critical => return Err(UNKNOWN_CRITICAL_EXTENSION),
             _ => {}
         }
         Ok(())

@@ -1,5 +1,7 @@
 //! Distinguished names.
 
+use unicode_normalization::UnicodeNormalization;
+
 use crate::PkiError;
 use crate::asn1::oid::{self, Oid};
 use crate::asn1::{
@@ -10,7 +12,8 @@ use crate::asn1::{
 const MAX_ATTRIBUTE_LENGTH: usize = 64;
 const COUNTRY_CODE: &str = "ID";
 
-/// A distinguished name. Equality ignores string types, case and repeated spaces (RFC 5280 §7.1).
+/// A distinguished name. Equality ignores string types, case, repeated spaces and differences that
+/// NFKC removes (RFC 5280 §7.1).
 #[derive(Debug, Clone)]
 pub struct Name {
     encoding: Vec<u8>,
@@ -83,8 +86,19 @@ impl Name {
 
     /// Returns the value of the last, and so most specific, attribute of `attribute_type`.
     pub(crate) fn find_attribute(&self, attribute_type: Oid) -> Option<&str> {
-        let attribute = self.text_attributes.iter().rfind(|(oid, _)| *oid == attribute_type);
-        attribute.map(|(_, value)| value.as_str())
+        self.list_attributes(attribute_type).next_back()
+    }
+
+    pub(crate) fn list_attributes(
+        &self,
+        attribute_type: Oid,
+    ) -> impl DoubleEndedIterator<Item = &str> {
+        let attributes = self.text_attributes.iter().filter(move |(oid, _)| *oid == attribute_type);
+        attributes.map(|(_, value)| value.as_str())
+    }
+
+    pub(crate) fn is_empty(&self) -> bool {
+        self.normalized_rdns.is_empty()
     }
 
     /// Returns what a person would call the subject: `name` where it completes a shortened
@@ -113,7 +127,8 @@ impl PartialEq for Name {
 }
 
 fn normalize_text(text: &str) -> Vec<u8> {
-    let normalized = text.split_whitespace().collect::<Vec<_>>().join(" ").to_lowercase();
+    let text = text.nfkc().collect::<String>().to_lowercase();
+    let normalized = text.split_whitespace().collect::<Vec<_>>().join(" ");
     encode_element(tag::UTF8_STRING, &[normalized.as_bytes()])
 }
 

@@ -12,7 +12,7 @@ pub struct SignedObject {
     pub content: Vec<u8>,
     /// Identifies the content, algorithm and signature together.
     pub fingerprint: [u8; 32],
-    /// `None` if it is not supported.
+    /// `None` if it is not supported, or the content names another.
     algorithm: Option<SignatureAlgorithm>,
     signature: Vec<u8>,
 }
@@ -31,6 +31,12 @@ impl SignedObject {
             algorithm: SignatureAlgorithm::parse(algorithm, None).ok(),
             signature: signature.to_bit_string()?.into(),
         })
+    }
+
+    /// Makes the signature unverifiable unless the envelope names the same algorithm as the signed
+    /// content does (RFC 5280 §4.1.1.2, §5.1.1.2).
+    pub fn with_signed_algorithm(self, signed_algorithm: Option<SignatureAlgorithm>) -> Self {
+        Self { algorithm: self.algorithm.filter(|_| self.algorithm == signed_algorithm), ..self }
     }
 
     /// Returns a reader of the fields of the signed content.

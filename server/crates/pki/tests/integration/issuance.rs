@@ -5,6 +5,21 @@ use chrono::{Months, TimeDelta};
 
 use crate::fixtures::*;
 
+/// A key whose signatures have a flipped bit, as a failing HSM's could.
+struct FaultyKey(SoftwareKey);
+
+impl SigningKey for FaultyKey {
+    fn public_key_info(&self) -> &[u8] {
+        self.0.public_key_info()
+    }
+
+    fn sign_message(&self, message: &[u8]) -> Result<Vec<u8>, PkiError> {
+        let mut signature = self.0.sign_message(message)?;
+        flip_last_bit(&mut signature);
+        Ok(signature)
+    }
+}
+
 fn issue_certificate(name: &str) -> Certificate {
     get_authority().issue_signer(name, get_signing_time()).certificate().clone()
 }
@@ -132,4 +147,20 @@ fn encrypted_key_opens_only_with_its_passphrase() {
     let imported = SoftwareKey::from_encrypted_pem(&pem, "correct passphrase").unwrap();
     assert_eq!(imported.public_key_info(), key.public_key_info());
     assert!(SoftwareKey::from_encrypted_pem(&pem, "wrong passphrase").is_err());
+}
+
+#[test]
+fn withholds_a_crl_with_a_faulty_signature() {
+    let key = Arc::new(FaultyKey(SoftwareKey::generate(KeySize::Rsa2048).unwrap()));
+    let policy = IssuancePolicy {
+        repository_url: "http://absah.example.com/pki".into(),
+        certificate_policies: [].into(),
+        lifetimes: Lifetimes::default(),
+    };
+    let (name, now) = (Name::for_service("Example", "Root").unwrap(), get_signing_time());
+    let root = CertificateAuthority::create_root(key, &name, policy, now).unwrap();
+
+    let result = root.create_crl(1, &[], now, now + TimeDelta::days(1));
+
+    assert!(matches!(result, Err(PkiError::Crypto(_))));
 }
