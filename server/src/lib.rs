@@ -18,6 +18,7 @@ mod jsonb;
 pub mod keyring;
 pub mod localization;
 pub mod logging;
+mod loopback;
 pub mod messaging;
 pub mod pdf_process;
 pub mod random;

@@ -3,7 +3,9 @@
 mod mail;
 mod notice;
 mod sms;
+mod smtp;
 
-pub use mail::{Mail, MailSender, SmtpMailSender};
+pub use mail::{Mail, MailSender};
 pub use notice::{Notice, OutgoingMessage};
 pub use sms::{GatewaySmsSender, Sms, SmsSender};
+pub use smtp::SmtpMailSender;

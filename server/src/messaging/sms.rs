@@ -1,7 +1,10 @@
+//! The interface of SMS senders, and the production one.
+
 use std::time::Duration;
 
-use anyhow::Context;
+use anyhow::{Context, ensure};
 use async_trait::async_trait;
+use reqwest::redirect::Policy;
 use serde::{Deserialize, Serialize};
 use url::Url;
 
@@ -28,11 +31,9 @@ pub struct GatewaySmsSender {
 
 impl GatewaySmsSender {
     pub fn new(url: Url, token: Option<String>) -> anyhow::Result<Self> {
-        Ok(Self {
-            client: reqwest::Client::builder().timeout(GATEWAY_TIMEOUT).build()?,
-            url,
-            token,
-        })
+        // Following a 301 or 302 would turn the POST into a GET, whose success sends nothing.
+        let client = reqwest::Client::builder().timeout(GATEWAY_TIMEOUT).redirect(Policy::none());
+        Ok(Self { client: client.build()?, url, token })
     }
 }
 
@@ -43,13 +44,10 @@ impl SmsSender for GatewaySmsSender {
         if let Some(token) = &self.token {
             request = request.bearer_auth(token);
         }
-        request
-            .send()
-            .await
-            .and_then(reqwest::Response::error_for_status)
-            // The URL may hold a credential.
-            .map_err(reqwest::Error::without_url)
-            .context("the SMS gateway did not accept the message")?;
+        // The URL may hold a credential.
+        let response = request.send().await.map_err(reqwest::Error::without_url);
+        let status = response.context("cannot reach the SMS gateway")?.status();
+        ensure!(status.is_success(), "the SMS gateway answered with status {status}");
         Ok(())
     }
 }

@@ -24,4 +24,4 @@ pub use database::TestDatabase;
 pub use live_socket::LiveSocket;
 pub use organisation::{create_organisation, invite_member};
 pub use server_process::ServerProcess;
-pub use smtp_server::{SmtpServer, find_free_port};
+pub use smtp_server::{STALLING_ADDRESS, SmtpServer, find_free_port};

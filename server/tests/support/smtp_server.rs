@@ -1,4 +1,5 @@
 use std::net::TcpListener;
+use std::path::Path;
 use std::process::Stdio;
 use std::time::Duration;
 
@@ -6,6 +7,8 @@ use serde::Deserialize;
 use tokio::io::{AsyncBufReadExt, BufReader, Lines};
 use tokio::process::{Child, ChildStdout, Command};
 
+/// The server never answers the `RCPT` command for this address.
+pub const STALLING_ADDRESS: &str = "stall@example.com";
 const LINE_TIMEOUT: Duration = Duration::from_secs(90);
 
 /// Returns a loopback port on which nothing listens.
@@ -36,9 +39,19 @@ pub struct SmtpServer {
 
 impl SmtpServer {
     pub async fn start(port: u16) -> Self {
+        Self::spawn(port, &[]).await
+    }
+
+    /// Starts a server that requires STARTTLS, and the user `absah` with the password `p@ss word`.
+    pub async fn start_with_tls(port: u16, key_path: &Path, certificate_path: &Path) -> Self {
+        Self::spawn(port, &[key_path, certificate_path]).await
+    }
+
+    async fn spawn(port: u16, tls_paths: &[&Path]) -> Self {
         let mut process = Command::new("node")
             .arg(concat!(env!("CARGO_MANIFEST_DIR"), "/tests/support/smtp_server.mjs"))
             .arg(port.to_string())
+            .args(tls_paths)
             .stdout(Stdio::piped())
             .kill_on_drop(true)
             .spawn()
