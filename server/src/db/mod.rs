@@ -2,6 +2,7 @@
 
 pub mod accounts;
 pub mod certificates;
+mod connect;
 mod connection;
 pub mod contacts;
 pub mod data_keys;
@@ -22,5 +23,6 @@ pub mod support_messages;
 pub mod user_erasure;
 pub mod users;
 
-pub use connection::{Connection, Database, PooledConnection, connect, connect_sqlx};
+pub use connect::{connect, connect_sqlx};
+pub use connection::{Connection, Database, PooledConnection};
 pub use migrations::run_migrations;

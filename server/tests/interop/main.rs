@@ -15,3 +15,4 @@ mod identity_check;
 mod killed_servers;
 mod openapi_conformance;
 mod signed_documents;
+mod tls;

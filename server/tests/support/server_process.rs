@@ -63,6 +63,10 @@ impl TestApp {
 
     /// Starts the production binary on this database and data directory.
     pub async fn start_production_server(&self, smtp_port: u16) -> ServerProcess {
+        ServerProcess::start(self.build_production_command(smtp_port)).await
+    }
+
+    pub fn build_production_command(&self, smtp_port: u16) -> Command {
         let mut command = self.build_server_command("serve --database-pool-size 6");
         command
             .env("DATA_DIRECTORY", self.data_directory.path())
@@ -71,6 +75,6 @@ impl TestApp {
             .env("SMTP_URL", format!("smtp://127.0.0.1:{smtp_port}"))
             .env("MAIL_FROM", "no-reply@absah.example")
             .env("SUPPORT_EMAIL", "bantuan@absah.example");
-        ServerProcess::start(command).await
+        command
     }
 }
