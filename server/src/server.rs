@@ -48,7 +48,7 @@ pub async fn run_server(
     crate::allocator::release_large_buffers_on_free();
     let address = listener.local_addr()?;
     let job_pool = connect_sqlx(&state.config.database.database_url)?;
-    let worker = tokio::spawn(run_worker(state.clone(), job_pool, state.shutdown.clone()));
+    let worker = tokio::spawn(run_worker(state.clone(), job_pool));
     let scheduler = tokio::spawn(run_scheduler(state.clone()));
     let live_listener = tokio::spawn(run_live_listener(state.clone()));
 

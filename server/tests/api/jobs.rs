@@ -7,13 +7,18 @@ use absah_server::db::job_queue::{Job, enqueue_job};
 use absah_server::db::run_migrations;
 use absah_server::error::{AppError, CommonRefusal};
 use absah_server::jobs::enqueue_due_jobs;
-use absah_server::messaging::{Mail, MailSender};
+use absah_server::localization::{Locale, Text};
+use absah_server::messaging::{Mail, MailSender, Notice};
+use absah_server::services::notices::notify_contact;
 use chrono::{TimeDelta, Timelike};
 use diesel_async::AsyncConnection;
 use serde_json::json;
+use tokio::sync::Semaphore;
 use uuid::Uuid;
 
-use crate::support::{TestApp, TestDatabase, wait_until};
+use crate::support::{
+    STALLING_ADDRESS, SmtpServer, TestApp, TestClient, TestDatabase, find_free_port, wait_until,
+};
 
 const EMAIL: &str = "budi@example.com";
 const MESSAGE_JOBS: &str = "apalis.jobs WHERE encode(job, 'escape') LIKE '%send_message%'";
@@ -28,6 +33,21 @@ struct ScriptedMailSender {
 impl MailSender for ScriptedMailSender {
     async fn send_mail(&self, _: &Mail) -> anyhow::Result<()> {
         (self.behavior)(self.attempt_count.fetch_add(1, Ordering::SeqCst))
+    }
+}
+
+/// Starts each mail, and finishes it once `gate` is closed.
+struct BlockedMailSender {
+    attempt_count: AtomicUsize,
+    gate: Semaphore,
+}
+
+#[async_trait::async_trait]
+impl MailSender for BlockedMailSender {
+    async fn send_mail(&self, _: &Mail) -> anyhow::Result<()> {
+        self.attempt_count.fetch_add(1, Ordering::SeqCst);
+        self.gate.acquire().await.unwrap_err();
+        Ok(())
     }
 }
 
@@ -145,6 +165,47 @@ async fn keeps_working_after_every_database_connection_is_cut() {
         !app.fakes.messages.list_messages(Some(EMAIL)).is_empty()
     })
     .await;
+}
+
+#[tokio::test]
+async fn finishes_only_the_started_jobs_at_shutdown() {
+    let sender =
+        Arc::new(BlockedMailSender { attempt_count: AtomicUsize::new(0), gate: Semaphore::new(0) });
+    let app =
+        TestApp::start_with(|_, dependencies| dependencies.mail_sender = sender.clone()).await;
+    let count_jobs =
+        async |condition| app.count_rows(&format!("{MESSAGE_JOBS} AND {condition}")).await;
+    let notice = Notice::new(Text::new("notice-pin-changed"));
+    for _ in 0..12 {
+        let connection = &mut *app.state.database.get().await.unwrap();
+        notify_contact(connection, &app.state, EMAIL, Locale::En, &notice).await.unwrap();
+    }
+    wait_until("every job is claimed", async || count_jobs("status = 'Running'").await == 12).await;
+    wait_until("8 mails have started", async || sender.attempt_count.load(Ordering::SeqCst) == 8)
+        .await;
+
+    app.state.shutdown.cancel();
+    sender.gate.close();
+
+    wait_until("no job runs", async || count_jobs("status = 'Running'").await == 0).await;
+    assert_eq!(count_jobs("status = 'Done'").await, 8);
+    assert_eq!(count_jobs("status IN ('Pending', 'Failed')").await, 4);
+}
+
+#[tokio::test]
+async fn exits_after_sigterm_although_a_job_is_stalled() {
+    let (app, port) = (TestApp::start().await, find_free_port());
+    let _smtp = SmtpServer::start(port).await;
+    app.stop_server().await;
+    let mut server = app.start_production_server(port).await;
+    let client = TestClient::new(&server.base_url);
+    client.post("/auth/otp/request", json!({"contact": STALLING_ADDRESS})).await.expect_ok();
+    wait_for_message_job(&app, "status = 'Running'").await;
+
+    server.send_sigterm();
+
+    assert!(server.child.wait().await.unwrap().success());
+    assert!(server.read_log().contains("jobs did not finish"), "{}", server.read_log());
 }
 
 #[tokio::test]
