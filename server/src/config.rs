@@ -110,7 +110,7 @@ pub struct KycConfig {
 /// How the production server sends mail and SMS.
 #[derive(Clone, Args)]
 pub struct MessagingConfig {
-    /// SMTP address: smtps://user:password@host, or smtp://host:587?tls=required
+    /// SMTP address: smtps://user:password@host, or smtp://user:password@host:587 for STARTTLS
     #[arg(long, env, hide_env_values = true)]
     pub smtp_url: String,
     /// Sender of all mail, such as "Absah <no-reply@example.com>"

@@ -43,7 +43,7 @@ impl SmtpMailSender {
 
     fn build_message(&self, mail: &Mail) -> anyhow::Result<Message> {
         let message_id = format!("<{}@{}>", Uuid::new_v4().simple(), self.from.email.domain());
-        // RFC 3834 §5: automatic responders do not answer such a mail.
+        // RFC 3834 §2: automatic responders do not answer such a mail.
         let auto_submitted = HeaderValue::new(
             HeaderName::new_from_ascii_str("Auto-Submitted"),
             "auto-generated".into(),

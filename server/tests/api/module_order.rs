@@ -16,7 +16,17 @@ const LAYERS: &[&[&str]] = &[
     &["config", "cpu_pool"],
     &["error"],
     &["localization"],
-    &["allocator", "clock", "jsonb", "keyring", "logging", "random", "schema", "text_enum"],
+    &[
+        "allocator",
+        "clock",
+        "jsonb",
+        "keyring",
+        "logging",
+        "loopback",
+        "random",
+        "schema",
+        "text_enum",
+    ],
 ];
 
 fn get_layer_index(module: &str) -> usize {

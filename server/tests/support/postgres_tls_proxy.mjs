@@ -1,5 +1,6 @@
 // Terminates TLS for the tests' PostgreSQL server, and closes a connection that does not ask for it.
 // It prints its loopback port.
+import { Buffer } from 'node:buffer'
 import { readFileSync } from 'node:fs'
 import { connect, createServer } from 'node:net'
 import { pipeline } from 'node:stream'

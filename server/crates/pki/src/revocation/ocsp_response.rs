@@ -24,7 +24,7 @@ enum ResponderId {
 }
 
 impl OcspResponse {
-    /// Reads an `OCSPResponse`. Fails on a critical extension that is not understood (§4.1.2).
+    /// Reads an `OCSPResponse`. Fails on a critical extension that is not understood.
     pub fn parse(element: Element) -> Result<Self, DecodeError> {
         let mut fields = element.children();
         let is_successful = fields.read(tag::ENUMERATED)?.content == [STATUS_SUCCESSFUL];
