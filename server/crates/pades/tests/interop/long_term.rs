@@ -26,7 +26,7 @@ fn issue_credential(profile: Profile, common_name: &str, now: DateTime<Utc>) -> 
     let authority = TestAuthority::get_shared();
     let policy = IssuancePolicy {
         repository_url: "http://absah.example.com/pki".into(),
-        certificate_policies: vec![TEST_POLICY],
+        certificate_policies: [TEST_POLICY].into(),
         lifetimes: Lifetimes::default(),
     };
     let issuer = CertificateAuthority::new(authority.issuer().credential().clone(), policy);
