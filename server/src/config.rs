@@ -5,11 +5,24 @@ use std::num::NonZeroUsize;
 use std::path::PathBuf;
 
 use absah_kyc::Thresholds;
+use anyhow::Context;
 use clap::{Args, Parser};
 use ipnet::IpNet;
 use url::Url;
 
 use crate::keyring::MasterKey;
+
+/// Refuses other schemes, because `absah.example:443` is a valid URL with the scheme `absah.example`.
+pub fn parse_http_url(text: &str) -> anyhow::Result<Url> {
+    let url = Url::parse(text).ok().filter(|url| matches!(url.scheme(), "http" | "https"));
+    url.context("expected an address such as https://absah.example")
+}
+
+fn parse_network(text: &str) -> anyhow::Result<IpNet> {
+    let text = text.trim();
+    (text.parse::<IpNet>().or_else(|_| text.parse::<IpAddr>().map(IpNet::from)).ok())
+        .context("expected an IP address, or a network such as 10.0.0.0/8")
+}
 
 /// What every command needs to open the stored data.
 #[derive(Clone, Args)]
@@ -26,7 +39,7 @@ pub struct DatabaseConfig {
 #[derive(Clone, Args)]
 pub struct AuthorityConfig {
     /// Address of the /pki routes in new certificates; plain HTTP suits more verifiers [default: PUBLIC_URL]
-    #[arg(long, env)]
+    #[arg(long, env, value_parser = parse_http_url)]
     pub pki_url: Option<Url>,
     /// PKCS#11 library of the hardware security module that holds the issuing key
     #[arg(long, env, requires_all = ["pkcs11_token_label", "pkcs11_pin"])]
@@ -44,10 +57,10 @@ pub struct Config {
     #[command(flatten)]
     pub database: DatabaseConfig,
     /// Maximum number of pooled PostgreSQL connections
-    #[arg(long, env, default_value_t = 16)]
-    pub database_pool_size: usize,
+    #[arg(long, env, default_value = "16")]
+    pub database_pool_size: NonZeroUsize,
     /// Address at which users reach this server; it goes into links, QR codes and certificates
-    #[arg(long, env)]
+    #[arg(long, env, value_parser = parse_http_url)]
     pub public_url: Url,
     #[command(flatten)]
     pub authority: AuthorityConfig,
@@ -72,8 +85,8 @@ pub struct Config {
     /// Directory of other providers' root certificates (PEM or DER) that verification trusts
     #[arg(long, env)]
     pub trust_anchor_directory: Option<PathBuf>,
-    /// Comma-separated networks of the proxies whose X-Forwarded-For header is trusted
-    #[arg(long, env, value_delimiter = ',')]
+    /// Comma-separated addresses or networks of the proxies whose X-Forwarded-For header is trusted
+    #[arg(long, env, value_delimiter = ',', value_parser = parse_network)]
     pub trusted_proxies: Vec<IpNet>,
     /// Comma-separated origins that may call the API from a browser; * allows any
     #[arg(long, env, value_delimiter = ',')]
@@ -122,4 +135,14 @@ pub struct MessagingConfig {
     /// Bearer token for the SMS gateway
     #[arg(long, env, hide_env_values = true)]
     pub sms_gateway_token: Option<String>,
+}
+
+#[cfg(test)]
+mod tests {
+    use super::*;
+
+    #[test]
+    fn reads_a_proxy_address_as_a_network_of_one() {
+        assert_eq!(parse_network(" 127.0.0.1").unwrap().to_string(), "127.0.0.1/32");
+    }
 }

@@ -120,7 +120,7 @@ pub enum AppError {
     #[error("request refused with code {}", .0.code)]
     Refused(RefusedRequest),
     #[error("{0:#}")]
-    Internal(#[from] anyhow::Error),
+    Internal(anyhow::Error),
 }
 
 impl AppError {
@@ -141,6 +141,13 @@ impl AppError {
 impl<R: Refusal> From<R> for AppError {
     fn from(refusal: R) -> Self {
         Self::Refused(RefusedRequest::new(&refusal))
+    }
+}
+
+/// Not `#[from]`, which would report the causes again as this error's source.
+impl From<anyhow::Error> for AppError {
+    fn from(error: anyhow::Error) -> Self {
+        Self::Internal(error)
     }
 }
 

@@ -1,8 +1,7 @@
 //! The production entry point.
 
-use absah_server::cli::{Cli, run_command};
-use clap::Parser;
+use absah_server::cli::{parse_command, run_command};
 
 fn main() -> anyhow::Result<()> {
-    run_command(Cli::parse().command)
+    run_command(parse_command())
 }

@@ -5,7 +5,9 @@ mod ca;
 mod master_key;
 mod serve;
 mod staff;
+mod startup_checks;
 
+use clap::error::{ContextKind, ContextValue, ErrorKind};
 use clap::{Parser, Subcommand};
 
 use crate::http::render_openapi;
@@ -13,9 +15,9 @@ use crate::pdf_process::{CHILD_SUBCOMMAND, run_child};
 
 #[derive(Parser)]
 #[command(name = "absah-server", version, about)]
-pub struct Cli {
+struct Cli {
     #[command(subcommand)]
-    pub command: Command,
+    command: Command,
 }
 
 #[derive(Subcommand)]
@@ -37,6 +39,17 @@ pub enum Command {
     ProcessPdf,
 }
 
+/// Parses the arguments and the environment, or exits. An invalid value is not printed, because a
+/// mistyped key or address is still a secret.
+pub fn parse_command() -> Command {
+    Cli::try_parse().map(|cli| cli.command).unwrap_or_else(|mut error| {
+        if error.kind() == ErrorKind::ValueValidation {
+            error.insert(ContextKind::InvalidValue, ContextValue::String("(hidden)".to_owned()));
+        }
+        error.exit()
+    })
+}
+
 pub fn run_command(command: Command) -> anyhow::Result<()> {
     match command {
         Command::Serve(arguments) => block_on(serve::serve(*arguments)),
@@ -54,4 +67,31 @@ pub fn run_command(command: Command) -> anyhow::Result<()> {
 
 fn block_on(command: impl Future<Output = anyhow::Result<()>>) -> anyhow::Result<()> {
     tokio::runtime::Runtime::new()?.block_on(command)
+}
+
+#[cfg(test)]
+mod tests {
+    use clap::CommandFactory;
+
+    use super::*;
+
+    fn list_variables(command: &clap::Command) -> Vec<String> {
+        let variables = command.get_arguments().filter_map(|argument| argument.get_env()?.to_str());
+        variables
+            .map(str::to_owned)
+            .chain(command.get_subcommands().flat_map(list_variables))
+            .collect()
+    }
+
+    #[test]
+    fn the_operation_page_lists_every_environment_variable() {
+        let page = include_str!("../../../docs/operation.md");
+
+        let variables = list_variables(&Cli::command());
+
+        assert!(!variables.is_empty());
+        for name in variables {
+            assert!(page.contains(&format!("`{name}`")), "{name} is not in docs/operation.md");
+        }
+    }
 }

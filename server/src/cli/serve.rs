@@ -4,13 +4,13 @@ use std::sync::Arc;
 
 use clap::Args;
 
+use super::startup_checks::run_startup_checks;
 use crate::clock::SystemClock;
 use crate::config::{Config, KycConfig, MessagingConfig};
 use crate::logging::init_json_logging;
 use crate::messaging::{GatewaySmsSender, SmsSender, SmtpMailSender};
 use crate::pdf_process::PdfProgram;
 use crate::server::{bind_listener, run_server, shut_down_on_signal};
-use crate::services::authority::open_current_issuer;
 use crate::services::kyc::ModelKycChecker;
 use crate::services::{AppState, Dependencies};
 use crate::storage::open_object_store;
@@ -42,8 +42,7 @@ pub async fn serve(arguments: ServeArguments) -> anyhow::Result<()> {
     };
     let listener = bind_listener(&config)?;
     let state = AppState::open(config, dependencies).await?;
-    // Without a usable CA, identity checks and signatures would fail only once users try them.
-    open_current_issuer(&mut *state.database.get().await?, &state.authority).await?;
+    run_startup_checks(&state).await?;
     shut_down_on_signal(&state)?;
     run_server(state, listener, Arc::new(|_| {})).await
 }

@@ -24,8 +24,9 @@ impl RootSpanBuilder for RequestSpan {
         match outcome {
             Ok(response) => {
                 let extensions = response.request().extensions();
+                // The JSON formatter writes a u128 as a string.
                 let duration_ms =
-                    extensions.get::<StartTime>().map(|start| start.0.elapsed().as_millis());
+                    extensions.get::<StartTime>().map(|start| start.0.elapsed().as_millis() as u64);
                 tracing::info!(parent: &span, status = response.status().as_u16(), duration_ms, "answered");
             }
             Err(error) => tracing::error!(parent: &span, %error, "middleware failed"),

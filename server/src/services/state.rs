@@ -64,7 +64,7 @@ impl AppState {
         let keyring = Arc::new(load_keyring(&mut connection, &config.database.master_key).await?);
         let cpu_pool = CpuPool::default();
         Ok(Arc::new(Self {
-            database: Database::new(database_url, config.database_pool_size)?,
+            database: Database::new(database_url, config.database_pool_size.get())?,
             authority: AuthorityStore::open(
                 &config.authority,
                 &config.public_url,

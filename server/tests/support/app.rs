@@ -23,7 +23,7 @@ use super::{TestClient, TestDatabase, TestUser};
 const WAIT_TIMEOUT: Duration = Duration::from_secs(90);
 const POLL_INTERVAL: Duration = Duration::from_millis(20);
 /// Small enough that parallel tests fit PostgreSQL's default of 100 connections.
-const POOL_SIZE: usize = 6;
+const POOL_SIZE: NonZeroUsize = NonZeroUsize::new(6).unwrap();
 
 /// Polls `condition` until it holds, and fails the test after a timeout.
 pub async fn wait_until(description: &str, condition: impl AsyncFn() -> bool) {

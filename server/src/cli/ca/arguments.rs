@@ -16,7 +16,7 @@ pub struct CaArguments {
     #[command(flatten)]
     pub database: DatabaseConfig,
     /// Address at which users reach the server; it goes into certificates unless PKI_URL is set
-    #[arg(long, env)]
+    #[arg(long, env, value_parser = crate::config::parse_http_url)]
     pub public_url: Url,
     #[command(flatten)]
     pub authority: AuthorityConfig,

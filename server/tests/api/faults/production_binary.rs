@@ -94,6 +94,24 @@ async fn logs_no_token_code_pin_national_id_or_key() {
 }
 
 #[tokio::test]
+async fn logs_a_request_with_its_id_route_status_and_duration() {
+    let app = TestApp::start().await;
+    app.stop_server().await;
+    let server = app.start_production_server(find_free_port()).await;
+
+    let response = TestClient::new(&server.base_url).get("/ready").await;
+
+    let (log, request_id) = (server.read_log(), response.headers["x-request-id"].to_str().unwrap());
+    let line = log.lines().find(|line| line.contains(request_id)).unwrap();
+    let event: Value = serde_json::from_str(line).unwrap();
+    assert_eq!(
+        (&event["span"]["route"], &event["fields"]["status"]),
+        (&json!("/ready"), &json!(204))
+    );
+    assert!(event["fields"]["duration_ms"].is_u64(), "{line}");
+}
+
+#[tokio::test]
 async fn finishes_a_running_request_after_sigterm() {
     let app = TestApp::start().await;
     let siti = app.create_user("Siti").await;
