@@ -77,6 +77,7 @@ define_refusals! {
         UploadTimedOut => TimedOut,
         FileTooLarge { max_megabytes: usize } => TooLarge,
         TooManyRequests { retry_after_seconds: i64 } => TooManyRequests,
+        TooManyDownloads { limit: usize } => TooManyRequests,
         ServerBusy => Unavailable,
     }
 }

@@ -7,6 +7,7 @@ error-request_too_large = This is too large to send.
 error-file_too_large = The file is larger than { $maxMegabytes } MB. Choose a smaller one.
 error-upload_timed_out = The upload took too long. Check your connection and try again.
 error-too_many_requests = Too many requests. Try again in { $retryAfterMinutes } min.
+error-too_many_downloads = You already have { $limit } downloads in progress. Try again when one has finished.
 error-server_busy = The service is busy. Try again in a moment.
 
 error-text_required = This cannot be empty.

@@ -7,6 +7,7 @@ error-request_too_large = Data ini terlalu besar untuk dikirim.
 error-file_too_large = Ukuran file melebihi { $maxMegabytes } MB. Pilih file yang lebih kecil.
 error-upload_timed_out = Unggahan terlalu lama. Periksa koneksi Anda, lalu coba lagi.
 error-too_many_requests = Terlalu banyak permintaan. Coba lagi dalam { $retryAfterMinutes } menit.
+error-too_many_downloads = Sudah ada { $limit } unduhan yang sedang berjalan. Coba lagi setelah salah satunya selesai.
 error-server_busy = Layanan sedang sibuk. Coba lagi sebentar lagi.
 
 error-text_required = Bagian ini wajib diisi.

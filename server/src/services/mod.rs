@@ -7,6 +7,7 @@ pub mod certificates;
 pub mod cleanup;
 pub mod contacts;
 pub mod documents;
+pub mod download;
 pub mod kyc;
 pub mod live_hub;
 pub mod notices;

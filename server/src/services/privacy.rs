@@ -5,7 +5,9 @@ use serde_json::{Value, json};
 
 use super::auth::{Caller, check_pin};
 use super::certificates::{RevocationReason, revoke_user_certificates};
+use super::download::Download;
 use super::notices::notify_all_contacts;
+use super::rate_limit::{HourlyLimit, enforce_hourly_limit};
 use super::{AppState, accounts, documents, kyc, profile};
 use crate::db::user_erasure::erase_user;
 use crate::db::{self, Connection};
@@ -13,10 +15,22 @@ use crate::error::{AppResult, FieldContext};
 use crate::localization::Text;
 use crate::messaging::Notice;
 
+/// An export holds a pooled connection while it reads each of the user's documents.
+const EXPORTS_PER_USER: HourlyLimit = HourlyLimit { name: "export", max_request_count: 10 };
+
 /// Returns everything that is stored about the caller, except hashes, keys and the PDFs.
-pub async fn export_user_data(state: &AppState, caller: &Caller) -> AppResult<Value> {
+pub async fn export_user_data(state: &AppState, caller: &Caller) -> AppResult<Download> {
+    let permit = state.download_limiter.acquire_permit(caller.user.id)?;
+    let export = collect_user_data(state, caller).await?;
+    let text = state.cpu_pool.run(move || format!("{export:#}")).await?;
+    let content = state.download_budget.stream_from_disk(text.into_bytes()).await?;
+    Ok(Download { file_name: "absah-data.json".to_owned(), content, permit })
+}
+
+async fn collect_user_data(state: &AppState, caller: &Caller) -> AppResult<Value> {
     let user = &caller.user;
     let connection = &mut *state.database.get().await?;
+    enforce_hourly_limit(connection, state, &EXPORTS_PER_USER, &user.id.to_string()).await?;
     let signature_image = profile::find_signature_image(connection, user.id).await?;
     let mut export = json!({
         "exportedAt": state.now(),

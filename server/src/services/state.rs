@@ -8,6 +8,7 @@ use object_store::ObjectStore;
 use tokio_util::sync::CancellationToken;
 
 use super::authority::AuthorityStore;
+use super::download::DownloadLimiter;
 use super::kyc::KycChecker;
 use super::live_hub::LiveHub;
 use super::verification::read_trust_anchors;
@@ -43,6 +44,9 @@ pub struct AppState {
     pub upload_budget: SpoolBudget,
     /// Separate, so that anonymous verification cannot delay uploads.
     pub verification_budget: SpoolBudget,
+    /// For downloads that are generated and not stored.
+    pub download_budget: SpoolBudget,
+    pub download_limiter: DownloadLimiter,
     pub cpu_pool: CpuPool,
     pub pdf_processor: PdfProcessor,
     /// Other providers' roots, from the operator's directory.
@@ -80,6 +84,8 @@ impl AppState {
             pdf_processor: PdfProcessor::new(dependencies.pdf_program.clone()),
             upload_budget: SpoolBudget::default(),
             verification_budget: SpoolBudget::default(),
+            download_budget: SpoolBudget::default(),
+            download_limiter: DownloadLimiter::default(),
             live_hub: LiveHub::default(),
             shutdown: CancellationToken::new(),
             trust_anchors,

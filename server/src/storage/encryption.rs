@@ -3,6 +3,8 @@
 //! Each file has its own key, derived from its id. A chunk's nonce is its index and a flag for the
 //! last chunk, so reordered, truncated or swapped files fail authentication.
 
+use std::ops::Range;
+
 use anyhow::{Context, anyhow};
 use aws_lc_rs::aead::{Aad, LessSafeKey, NONCE_LEN, Nonce};
 use uuid::Uuid;
@@ -11,6 +13,11 @@ use crate::keyring::{KEY_VERSION_LENGTH, KeyVersion, Keyring, create_cipher};
 
 const CHUNK_LENGTH: usize = 64 * 1024;
 const TAG_LENGTH: usize = 16;
+const SEALED_CHUNK_LENGTH: usize = CHUNK_LENGTH + TAG_LENGTH;
+
+fn compute_stored_length(plaintext_length: usize) -> usize {
+    KEY_VERSION_LENGTH + plaintext_length + plaintext_length.div_ceil(CHUNK_LENGTH) * TAG_LENGTH
+}
 
 fn create_file_cipher(
     keyring: &Keyring,
@@ -31,8 +38,7 @@ pub fn encrypt_file(keyring: &Keyring, id: Uuid, plaintext: &[u8]) -> anyhow::Re
     let version = keyring.current_version();
     let cipher = create_file_cipher(keyring, version, id)?;
     let chunk_count = plaintext.len().div_ceil(CHUNK_LENGTH);
-    let mut output =
-        Vec::with_capacity(KEY_VERSION_LENGTH + plaintext.len() + chunk_count * TAG_LENGTH);
+    let mut output = Vec::with_capacity(compute_stored_length(plaintext.len()));
     output.extend_from_slice(&version.to_be_bytes());
     for (index, chunk) in plaintext.chunks(CHUNK_LENGTH).enumerate() {
         let start = output.len();
@@ -45,28 +51,80 @@ pub fn encrypt_file(keyring: &Keyring, id: Uuid, plaintext: &[u8]) -> anyhow::Re
 }
 
 /// Decrypts in place, so that a large file is in memory once.
-pub fn decrypt_file(keyring: &Keyring, id: Uuid, mut buffer: Vec<u8>) -> anyhow::Result<Vec<u8>> {
-    let version = buffer.first_chunk().with_context(|| format!("file {id} has no key version"))?;
-    let cipher = create_file_cipher(keyring, KeyVersion::from_be_bytes(*version), id)?;
-    let sealed_length = CHUNK_LENGTH + TAG_LENGTH;
-    let chunk_count = (buffer.len() - KEY_VERSION_LENGTH).div_ceil(sealed_length);
-    let mut plaintext_length = 0;
-    for index in 0..chunk_count {
-        let start = KEY_VERSION_LENGTH + index * sealed_length;
-        let end = buffer.len().min(start + sealed_length);
-        let nonce = create_nonce(index, chunk_count);
-        plaintext_length += cipher
-            .open_within(
-                nonce,
-                Aad::empty(),
-                &mut buffer[plaintext_length..end],
-                start - plaintext_length..,
-            )
-            .map_err(|_| anyhow!("chunk {index} of file {id} failed authentication"))?
-            .len();
+pub fn decrypt_file(keyring: &Keyring, id: Uuid, buffer: Vec<u8>) -> anyhow::Result<Vec<u8>> {
+    FileDecryptor::new(id, buffer.len()).decrypt_next_chunks(keyring, buffer)
+}
+
+/// Decrypts consecutive ranges of one stored file.
+pub struct FileDecryptor {
+    id: Uuid,
+    stored_length: usize,
+    next_chunk_index: usize,
+    /// Present once the key version has been read.
+    cipher: Option<LessSafeKey>,
+}
+
+impl FileDecryptor {
+    fn new(id: Uuid, stored_length: usize) -> Self {
+        Self { id, stored_length, next_chunk_index: 0, cipher: None }
     }
-    buffer.truncate(plaintext_length);
-    Ok(buffer)
+
+    pub fn from_plaintext_length(id: Uuid, plaintext_length: usize) -> Self {
+        Self::new(id, compute_stored_length(plaintext_length))
+    }
+
+    pub fn is_finished(&self) -> bool {
+        self.next_chunk_index == self.count_chunks()
+    }
+
+    fn count_chunks(&self) -> usize {
+        self.stored_length.saturating_sub(KEY_VERSION_LENGTH).div_ceil(SEALED_CHUNK_LENGTH)
+    }
+
+    /// Returns the byte range of up to `max_chunk_count` chunks. The first includes the key version.
+    pub fn locate_next_chunks(&self, max_chunk_count: usize) -> Range<u64> {
+        let offset = KEY_VERSION_LENGTH + self.next_chunk_index * SEALED_CHUNK_LENGTH;
+        let start = if self.cipher.is_some() { offset } else { 0 };
+        let end = self.stored_length.min(offset + max_chunk_count * SEALED_CHUNK_LENGTH);
+        start as u64..end as u64
+    }
+
+    /// Decrypts the bytes of a range from [`Self::locate_next_chunks`], in place.
+    pub fn decrypt_next_chunks(
+        &mut self,
+        keyring: &Keyring,
+        mut buffer: Vec<u8>,
+    ) -> anyhow::Result<Vec<u8>> {
+        let (id, chunk_count) = (self.id, self.count_chunks());
+        let (cipher, first_chunk_start) = match &self.cipher {
+            Some(cipher) => (cipher, 0),
+            None => {
+                let version = buffer.first_chunk().copied().map(KeyVersion::from_be_bytes);
+                let version = version.with_context(|| format!("file {id} has no key version"))?;
+                (
+                    &*self.cipher.insert(create_file_cipher(keyring, version, id)?),
+                    KEY_VERSION_LENGTH,
+                )
+            }
+        };
+        let mut plaintext_length = 0;
+        for start in (first_chunk_start..buffer.len()).step_by(SEALED_CHUNK_LENGTH) {
+            let index = self.next_chunk_index;
+            let end = buffer.len().min(start + SEALED_CHUNK_LENGTH);
+            plaintext_length += cipher
+                .open_within(
+                    create_nonce(index, chunk_count),
+                    Aad::empty(),
+                    &mut buffer[plaintext_length..end],
+                    start - plaintext_length..,
+                )
+                .map_err(|_| anyhow!("chunk {index} of file {id} failed authentication"))?
+                .len();
+            self.next_chunk_index += 1;
+        }
+        buffer.truncate(plaintext_length);
+        Ok(buffer)
+    }
 }
 
 #[cfg(test)]

@@ -48,10 +48,10 @@ impl StoredFile {
 }
 
 pub struct FileStore {
-    objects: Arc<dyn ObjectStore>,
+    pub(super) objects: Arc<dyn ObjectStore>,
     /// Differs between databases, so that one never takes another's files for unrecorded ones.
     key_prefix: String,
-    keyring: Arc<Keyring>,
+    pub(super) keyring: Arc<Keyring>,
     cpu_pool: CpuPool,
 }
 

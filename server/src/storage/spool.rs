@@ -1,19 +1,21 @@
-//! Bounds the memory of concurrent uploads.
+//! Bounds the memory of concurrent uploads, and of downloads that the server generates.
 //!
 //! A body is received into an unnamed temporary file, encrypted under a key that is never stored.
 //! It takes its share of the memory budget only once it is complete, so a slow client holds none.
 
 use std::fs::File;
-use std::io::{Read, Seek, Write};
+use std::io::{Read, Seek, SeekFrom, Write};
 use std::sync::Arc;
 use std::time::Duration;
 
 use anyhow::{Context, anyhow};
 use aws_lc_rs::aead::{Aad, LessSafeKey, NONCE_LEN, Nonce};
 use bytes::Bytes;
+use futures_util::{Stream, StreamExt, stream};
 use tokio::sync::{OwnedSemaphorePermit, Semaphore};
 use tokio::task::spawn_blocking;
 
+use super::FileStream;
 use crate::error::{AppError, AppResult, CommonRefusal};
 use crate::keyring::create_cipher;
 
@@ -49,6 +51,19 @@ impl SpoolBudget {
 
     pub fn create_spool(&self) -> Spool<'_> {
         Spool { budget: self, segments: None, tail: Vec::new(), length: 0 }
+    }
+
+    /// Moves all full segments of `content` to disk, from where the result reads them one at a
+    /// time. Refuses with `server_busy` when the disk budget is used up.
+    pub async fn stream_from_disk(&self, content: Vec<u8>) -> AppResult<FileStream> {
+        let mut spool = self.create_spool();
+        for segment in content.chunks(SEGMENT_LENGTH) {
+            spool.append(segment).await?;
+        }
+        let Spool { segments, tail, length, .. } = spool;
+        let segments = stream::iter(segments).flat_map(SegmentFile::into_stream);
+        let segments = segments.chain(stream::iter([Ok(tail.into())])).boxed();
+        Ok(FileStream { size_bytes: length as u64, segments })
     }
 }
 
@@ -144,16 +159,32 @@ impl SegmentFile {
     }
 
     fn read_into(mut self, content: &mut Vec<u8>) -> anyhow::Result<()> {
-        self.file.rewind()?;
-        for index in 0..self.disk_permits.len() {
-            let start = content.len();
-            content.resize(start + SEGMENT_LENGTH + TAG_LENGTH, 0);
-            self.file.read_exact(&mut content[start..])?;
-            self.cipher
-                .open_in_place(create_nonce(index), Aad::empty(), &mut content[start..])
-                .map_err(|_| anyhow!("spooled segment {index} failed authentication"))?;
-            content.truncate(start + SEGMENT_LENGTH);
-        }
+        (0..self.disk_permits.len()).try_for_each(|index| self.read_segment_into(index, content))
+    }
+
+    fn into_stream(self) -> impl Stream<Item = anyhow::Result<Bytes>> {
+        stream::try_unfold((self, 0), |(mut segments, index)| async move {
+            if index == segments.disk_permits.len() {
+                return Ok(None);
+            }
+            let read = move || {
+                let mut segment = Vec::new();
+                segments.read_segment_into(index, &mut segment)?;
+                Ok(Some((segment.into(), (segments, index + 1))))
+            };
+            spawn_blocking(read).await?
+        })
+    }
+
+    fn read_segment_into(&mut self, index: usize, content: &mut Vec<u8>) -> anyhow::Result<()> {
+        let (start, sealed_length) = (content.len(), SEGMENT_LENGTH + TAG_LENGTH);
+        content.resize(start + sealed_length, 0);
+        self.file.seek(SeekFrom::Start((index * sealed_length) as u64))?;
+        self.file.read_exact(&mut content[start..])?;
+        self.cipher
+            .open_in_place(create_nonce(index), Aad::empty(), &mut content[start..])
+            .map_err(|_| anyhow!("spooled segment {index} failed authentication"))?;
+        content.truncate(start + SEGMENT_LENGTH);
         Ok(())
     }
 }
@@ -166,6 +197,8 @@ fn create_nonce(segment_index: usize) -> Nonce {
 
 #[cfg(test)]
 mod tests {
+    use futures_util::TryStreamExt;
+
     use super::*;
 
     async fn fill_spool<'a>(budget: &'a SpoolBudget, content: &[u8]) -> Spool<'a> {
@@ -186,6 +219,17 @@ mod tests {
 
             assert!(bytes == content, "length {length}");
         }
+    }
+
+    #[tokio::test]
+    async fn streams_content_one_segment_at_a_time() {
+        let content: Vec<u8> =
+            (0..2 * SEGMENT_LENGTH + 1).map(|index| (index % 251) as u8).collect();
+
+        let stream = SpoolBudget::default().stream_from_disk(content.clone()).await.unwrap();
+
+        let segments: Vec<Bytes> = stream.segments.try_collect().await.unwrap();
+        assert!(segments.iter().eq(content.chunks(SEGMENT_LENGTH)));
     }
 
     #[tokio::test]

@@ -88,3 +88,15 @@ async fn refuses_to_leave_an_organisation_without_an_owner() {
 
     delete_account(&siti).await.expect_refusal(409, "last_owner");
 }
+
+#[tokio::test]
+async fn limits_exports_to_10_an_hour() {
+    let app = TestApp::start().await;
+    let budi = app.create_user("Budi").await;
+
+    for _ in 0..10 {
+        budi.get("/me/export").await.expect_ok();
+    }
+
+    budi.get("/me/export").await.expect_refusal(429, "too_many_requests");
+}

@@ -9,6 +9,8 @@ use reqwest::{Method, RequestBuilder};
 use serde_json::Value;
 use uuid::Uuid;
 
+use super::openapi::assert_status_is_documented;
+
 /// Below the server's keep-alive of 5 s, so that no request races with its closing a connection.
 const POOL_IDLE_TIMEOUT: Duration = Duration::from_secs(2);
 
@@ -127,7 +129,11 @@ pub struct TestResponse {
 
 impl TestResponse {
     pub async fn receive(request: RequestBuilder) -> Self {
-        let response = request.send().await.unwrap();
+        let (http, request) = request.build_split();
+        let request = request.unwrap();
+        let method = request.method().clone();
+        let response = http.execute(request).await.unwrap();
+        assert_status_is_documented(&method, response.url().path(), response.status());
         Self {
             status: response.status().as_u16(),
             headers: response.headers().clone(),

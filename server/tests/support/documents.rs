@@ -6,7 +6,7 @@ use reqwest::Method;
 use reqwest::multipart::{Form, Part};
 use serde_json::{Value, json};
 
-use super::pdf::build_pdf;
+use super::pdf::{build_pdf, format_stream};
 use super::{TestApp, TestClient, TestResponse, TestUser};
 
 pub const DOCUMENT_TITLE: &str = "Lease 2027";
@@ -29,6 +29,22 @@ pub fn create_blank_pdf(page_count: usize) -> Vec<u8> {
     let mut bodies = vec!["<</Type/Catalog/Pages 2 0 R>>", &tree];
     bodies.resize(page_count + 2, "<</Type/Page/Parent 2 0 R/Resources<<>>>>");
     build_pdf(&bodies)
+}
+
+/// Returns a PDF of about `size_bytes`, divided among the content streams of its pages.
+pub fn create_padded_pdf(page_count: usize, size_bytes: usize) -> Vec<u8> {
+    let numbers = (0..page_count).map(|index| 3 + 2 * index);
+    let kids: String = numbers.clone().map(|number| format!("{number} 0 R ")).collect();
+    let mut bodies = vec![
+        "<</Type/Catalog/Pages 2 0 R>>".to_owned(),
+        format!("<</Type/Pages/Count {page_count}/Kids[{kids}]/MediaBox[0 0 595 842]>>"),
+    ];
+    for number in numbers {
+        bodies
+            .push(format!("<</Type/Page/Parent 2 0 R/Resources<<>>/Contents {} 0 R>>", number + 1));
+        bodies.push(format_stream("", &"q Q\n".repeat(size_bytes / page_count / 4)));
+    }
+    build_pdf(&bodies.iter().map(String::as_str).collect::<Vec<_>>())
 }
 
 pub fn compute_sha256(bytes: &[u8]) -> String {

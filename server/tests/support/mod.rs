@@ -10,6 +10,7 @@ mod database;
 pub mod documents;
 pub mod kyc;
 mod live_socket;
+pub mod openapi;
 mod organisation;
 #[path = "../../crates/pades/tests/support/pdf.rs"]
 pub mod pdf;

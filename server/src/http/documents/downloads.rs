@@ -1,8 +1,5 @@
 //! A document's PDFs.
 
-use actix_web::http::header::{
-    Charset, ContentDisposition, DispositionParam, DispositionType, ExtendedValue,
-};
 use actix_web::web::Path;
 use actix_web::{HttpResponse, get};
 use utoipa::ToSchema;
@@ -11,7 +8,9 @@ use uuid::Uuid;
 
 use crate::error::AppResult;
 use crate::http::State;
-use crate::services::documents::{self, Download, Requester};
+use crate::http::download_response::create_download_response;
+use crate::services::documents::{self, Requester};
+use crate::services::download::Download;
 
 pub fn configure(config: &mut ServiceConfig) {
     config.service(get_base_file).service(get_signed_file).service(get_audit_certificate);
@@ -22,22 +21,8 @@ pub fn configure(config: &mut ServiceConfig) {
 struct PdfFile(Download);
 
 impl From<PdfFile> for HttpResponse {
-    /// Names the file twice (RFC 6266 §4.3): in ASCII, and in UTF-8 for clients that read it.
-    fn from(PdfFile(Download { file_name, bytes }): PdfFile) -> Self {
-        let ascii_name = file_name.replace(|character: char| !character.is_ascii(), "_");
-        let utf8_name = ExtendedValue {
-            charset: Charset::Ext("UTF-8".to_owned()),
-            language_tag: None,
-            value: file_name.into_bytes(),
-        };
-        let disposition = ContentDisposition {
-            disposition: DispositionType::Attachment,
-            parameters: vec![
-                DispositionParam::Filename(ascii_name),
-                DispositionParam::FilenameExt(utf8_name),
-            ],
-        };
-        Self::Ok().content_type("application/pdf").insert_header(disposition).body(bytes)
+    fn from(PdfFile(download): PdfFile) -> Self {
+        create_download_response(download, "application/pdf")
     }
 }
 

@@ -1,4 +1,3 @@
-use actix_web::http::header::ContentDisposition;
 use actix_web::web::Json;
 use actix_web::{HttpResponse, get, post};
 use utoipa_actix_web::service_config::ServiceConfig;
@@ -6,6 +5,7 @@ use utoipa_actix_web::service_config::ServiceConfig;
 use crate::error::AppResult;
 use crate::http::State;
 use crate::http::auth::PinBody;
+use crate::http::download_response::create_download_response;
 use crate::services::auth::Caller;
 use crate::services::privacy;
 
@@ -18,10 +18,7 @@ pub fn configure(config: &mut ServiceConfig) {
 #[get("/me/export")]
 async fn export_user_data(state: State, caller: Caller) -> AppResult<HttpResponse> {
     let export = privacy::export_user_data(&state, &caller).await?;
-    Ok(HttpResponse::Ok()
-        .content_type("application/json")
-        .insert_header(ContentDisposition::attachment("absah-data.json"))
-        .body(format!("{export:#}")))
+    Ok(create_download_response(export, "application/json"))
 }
 
 /// Revokes the caller's certificate, erases their personal data and ends all their sessions.

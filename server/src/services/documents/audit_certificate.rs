@@ -7,7 +7,7 @@ use uuid::Uuid;
 
 use super::downloads::{build_file_name, get_sent_run};
 use super::notifications::format_sender;
-use super::{Download, Requester, build_status_url, open_document};
+use super::{Requester, build_status_url, open_document};
 use crate::domain::workflow::{
     AuditEntry, DEFAULT_TIME_ZONE, DocumentRow, RecipientRow, RunRow, format_time,
 };
@@ -15,6 +15,7 @@ use crate::error::AppResult;
 use crate::localization::{Locale, Text};
 use crate::services::AppState;
 use crate::services::certificates::load_seal;
+use crate::services::download::Download;
 
 /// Creates and seals the certificate of the newest sent run that the caller sees. It is not
 /// stored, so it never holds an IP address or coordinates that have been erased.
@@ -25,6 +26,7 @@ pub async fn download_audit_certificate(
 ) -> AppResult<Download> {
     let detail = open_document(state, requester, document_id).await?;
     let run = get_sent_run(&detail)?;
+    let permit = state.download_limiter.acquire_permit(requester.actor.user_id)?;
     let entries: Vec<&AuditEntry> = detail
         .audit_entries
         .iter()
@@ -53,7 +55,8 @@ pub async fn download_audit_certificate(
     let create = move || pades::create_audit_certificate(&certificate, now, &seal);
     let bytes = state.cpu_pool.run(create).await?.context("cannot create the audit certificate")?;
     let file_name = build_file_name(&run.title, Some("file-name-audit-certificate"), locale);
-    Ok(Download { file_name, bytes })
+    let content = state.download_budget.stream_from_disk(bytes).await?;
+    Ok(Download { file_name, content, permit })
 }
 
 struct Formatter {

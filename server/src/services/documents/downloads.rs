@@ -2,21 +2,17 @@
 
 use uuid::Uuid;
 
-use super::revisions::read_run_file;
+use super::revisions::describe_base_file;
 use super::{DocumentDetail, Requester, open_document};
 use crate::db::documents::list_revision_files;
 use crate::domain::workflow::{Action, DocumentRefusal, RunRow, View};
 use crate::error::AppResult;
 use crate::localization::{Locale, Text};
 use crate::services::AppState;
+use crate::services::download::Download;
 
 /// Leaves room for a suffix and the extension within the usual limit of 255 bytes.
 const MAX_FILE_STEM_BYTES: usize = 180;
-
-pub struct Download {
-    pub file_name: String,
-    pub bytes: Vec<u8>,
-}
 
 /// Returns the PDF that recipients read, whose hash is the document's `sha256`.
 pub async fn download_base_file(
@@ -26,8 +22,9 @@ pub async fn download_base_file(
 ) -> AppResult<Download> {
     let detail = open_document(state, requester, document_id).await?;
     let run = get_readable_view(&detail)?.run;
-    let bytes = read_run_file(state, run, &[]).await?;
-    Ok(Download { file_name: build_file_name(&run.title, None, requester.locale), bytes })
+    let permit = state.download_limiter.acquire_permit(requester.actor.user_id)?;
+    let content = state.files.stream_concatenated(vec![describe_base_file(run)?]).await?;
+    Ok(Download { file_name: build_file_name(&run.title, None, requester.locale), content, permit })
 }
 
 /// Returns the newest revision of the run that the caller sees.
@@ -38,12 +35,12 @@ pub async fn download_signed_file(
 ) -> AppResult<Download> {
     let detail = open_document(state, requester, document_id).await?;
     let run = get_sent_run(&detail)?;
-    let revision_files = list_revision_files(&mut *state.database.get().await?, run.id).await?;
-    let bytes = read_run_file(state, run, &revision_files).await?;
-    Ok(Download {
-        file_name: build_file_name(&run.title, Some("file-name-signed"), requester.locale),
-        bytes,
-    })
+    let permit = state.download_limiter.acquire_permit(requester.actor.user_id)?;
+    let mut files = vec![describe_base_file(run)?];
+    files.extend(list_revision_files(&mut *state.database.get().await?, run.id).await?);
+    let content = state.files.stream_concatenated(files).await?;
+    let file_name = build_file_name(&run.title, Some("file-name-signed"), requester.locale);
+    Ok(Download { file_name, content, permit })
 }
 
 /// Returns the newest sent run that the viewer of `detail` may read.

@@ -16,7 +16,7 @@ mod signing;
 mod steps;
 
 pub use audit_certificate::download_audit_certificate;
-pub use downloads::{Download, download_base_file, download_signed_file};
+pub use downloads::{download_base_file, download_signed_file};
 pub use drafts::*;
 pub use lists::*;
 pub use maintenance::*;

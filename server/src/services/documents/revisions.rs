@@ -92,10 +92,14 @@ pub(super) async fn read_run_file(
     run: &RunRow,
     revision_files: &[StoredFile],
 ) -> AppResult<Vec<u8>> {
-    let sha256 = hex::decode(&run.file_sha256).map_err(AppError::internal)?;
-    let mut files = vec![StoredFile { id: run.file_id, size_bytes: run.file_size, sha256 }];
+    let mut files = vec![describe_base_file(run)?];
     files.extend_from_slice(revision_files);
     state.files.read_concatenated(files).await
+}
+
+pub(super) fn describe_base_file(run: &RunRow) -> AppResult<StoredFile> {
+    let sha256 = hex::decode(&run.file_sha256).map_err(AppError::internal)?;
+    Ok(StoredFile { id: run.file_id, size_bytes: run.file_size, sha256 })
 }
 
 /// Returns the address of the public status page of `run`.

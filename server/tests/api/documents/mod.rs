@@ -1,5 +1,6 @@
 mod access;
 mod concurrency;
+mod downloads;
 mod drafts;
 mod evidence;
 mod invitations;
