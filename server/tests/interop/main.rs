@@ -13,6 +13,7 @@ mod authority_tools;
 mod backup;
 mod identity_check;
 mod killed_servers;
+mod memory_cap;
 mod openapi_conformance;
 mod signed_documents;
 mod tls;

@@ -43,8 +43,9 @@ pub async fn submit_capture(state: &AppState, caller: &Caller, capture: Capture)
         authorize_submission(&mut *state.database.get().await?, state, caller, challenge_id)
             .await?;
     let Some(challenge) = challenge else { return Ok(()) };
+    let validate = move || validate_capture(capture, challenge.is_card_required);
     let mut images = Vec::new();
-    for (prompt, content) in validate_capture(capture, challenge.is_card_required)? {
+    for (prompt, content) in state.cpu_pool.run(validate).await?? {
         images.push(CheckImage { prompt, file: state.files.write(content).await? });
     }
 

@@ -57,6 +57,20 @@ async fn signing_five_times_at_once_gives_one_signature() {
 }
 
 #[tokio::test]
+async fn fifty_wrong_codes_at_once_count_as_five_and_end_the_otp() {
+    let Parties { app, siti, budi, .. } = create_parties().await;
+    let document = siti.send_document("serial", &[as_signer(&budi)]).await;
+    let otp = app.request_signing_otp(&budi, &[&document]).await;
+    let wrong_otp = if otp == "000000" { "000001" } else { "000000" };
+
+    let responses = join_all((0..50).map(|_| budi.sign_with_otp(&document, wrong_otp))).await;
+
+    let checked = responses.iter().filter(|response| response.json()["code"] == "wrong_code");
+    assert_eq!(checked.count(), 5);
+    budi.sign_with_otp(&document, &otp).await.expect_refusal(422, "code_expired");
+}
+
+#[tokio::test]
 async fn sending_twice_at_once_sends_once() {
     let Parties { app, siti, budi, .. } = create_parties().await;
     let draft = siti.prepare_draft(&siti.create_draft().await, "serial", &[as_signer(&budi)]).await;

@@ -1,4 +1,5 @@
 mod endless_bodies;
+mod full_cpu_pool;
 mod interrupted_writes;
 mod invalid_settings;
 mod production_binary;
