@@ -19,8 +19,10 @@ const DOCUMENT_ROUTES = { 'GET /documents/{id}': DOCUMENT, 'POST /auth/unlock': 
 
 const findHome = () => screen.findByRole('heading', { name: 'Documents' })
 
-function createSessionRoute(status: string) {
-  return { 'GET /auth/session': { status, contact: 'siti@example.com', pinLockedForSeconds: null } }
+function createSessionRoute(status: string, hasPin = true) {
+  return {
+    'GET /auth/session': { status, contact: 'siti@example.com', hasPin, pinLockedForSeconds: null },
+  }
 }
 
 async function leaveApp(adapters: FakeAdapters, durationMs: number) {
@@ -40,6 +42,17 @@ describe('first screen', () => {
     renderApp({ routes: createSessionRoute('locked') })
 
     expect(await screen.findByText('Enter your PIN to finish signing in')).toBeVisible()
+  })
+
+  it('leads a new session without a PIN to confirm the identity', async () => {
+    const reset = { step: 'not_started', reason: null, delivery: null }
+    const { user } = renderApp({
+      routes: { ...createSessionRoute('locked', false), 'GET /auth/pin-reset': reset },
+    })
+
+    await user.press(await screen.findByRole('button', { name: 'Continue here' }))
+
+    expect(await screen.findByText('Confirm that it is you')).toBeVisible()
   })
 
   it('is Set PIN once the capture is submitted', async () => {

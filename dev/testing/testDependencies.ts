@@ -21,7 +21,12 @@ export interface TestOptions {
 export function createSessionRoutes(me: Me): FakeRoutes {
   return {
     'GET /health': null,
-    'GET /auth/session': { status: 'active', contact: me.email, pinLockedForSeconds: null },
+    'GET /auth/session': {
+      status: 'active',
+      contact: me.email,
+      hasPin: me.hasPin,
+      pinLockedForSeconds: null,
+    },
     'GET /me': me,
     'GET /accounts': { accounts: [buildAccount()], invitations: [] },
   }

@@ -110,7 +110,9 @@ impl RefusedRequest {
             };
         }
         if let Some(seconds) = self.details.get("retryAfterSeconds").and_then(Value::as_u64) {
-            text = text.with("retryAfterMinutes", seconds.div_ceil(60));
+            text = text
+                .with("retryAfterMinutes", seconds.div_ceil(60))
+                .with("retryAfterHours", seconds.div_ceil(3600));
         }
         text.localize(locale)
     }

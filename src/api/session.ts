@@ -28,6 +28,12 @@ export function useSessionQuery(): UseQueryResult<SessionInfo> {
   })
 }
 
+/** Whether this is a new session of a user who submitted the identity capture and set no PIN. */
+export function useIsLockedWithoutPin(): boolean {
+  const session = useSessionQuery().data
+  return session?.status === 'locked' && !session.hasPin
+}
+
 /** Records that registration or the PIN has made the session active. */
 export function markSessionActive(queryClient: QueryClient): void {
   void queryClient.cancelQueries({ queryKey: SESSION_QUERY_KEY }, { revert: false })

@@ -42,7 +42,7 @@ it.each([
 })
 
 it('formats a countdown', () => {
-  expect([1800, 59].map(formatCountdown)).toEqual(['30:00', '0:59'])
+  expect([7265, 1800, 59].map(formatCountdown)).toEqual(['2:01:05', '30:00', '0:59'])
 })
 
 it('shortens a serial', () => {

@@ -116,9 +116,12 @@ export function useFormatters(): Formatters {
   return useMemo(() => createFormatters(locale, device.getTimeZone(), t), [device, locale, t])
 }
 
-/** Formats a number of seconds as `m:ss`. */
+/** Formats a number of seconds as `m:ss`, or from one hour on as `h:mm:ss`. */
 export function formatCountdown(seconds: number): string {
-  return `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`
+  const pad = (value: number): string => String(value).padStart(2, '0')
+  const hours = Math.floor(seconds / 3600)
+  const minutes = Math.floor(seconds / 60) % 60
+  return `${hours > 0 ? `${hours}:${pad(minutes)}` : minutes}:${pad(seconds % 60)}`
 }
 
 /** Shortens a certificate's hexadecimal serial to `5C:1E:9A:…:47:D2`. */

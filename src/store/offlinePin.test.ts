@@ -38,6 +38,15 @@ it('accepts the PIN again after 30 minutes', () => {
   expect(offlinePin.check('246813')).toEqual({ status: 'correct' })
 })
 
+it('locks for 2 hours the second time in a row', () => {
+  const { offlinePin } = createSavedPin(5)
+  jest.advanceTimersByTime(30 * 60_000)
+
+  const results = Array.from({ length: 5 }, () => offlinePin.check('000000'))
+
+  expect(results.at(-1)).toEqual({ status: 'locked', retryAfterSeconds: 7200 })
+})
+
 it('checks nothing once cleared', () => {
   const { offlinePin } = createSavedPin()
 

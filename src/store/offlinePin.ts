@@ -5,8 +5,10 @@ import { bytesToHex } from '@noble/hashes/utils.js'
 import type { KeyValueStorage } from '@/adapters/storage'
 
 const STORAGE_KEY = 'absah.pin'
-const MAX_ATTEMPT_COUNT = 5
-const LOCKOUT_MS = 30 * 60 * 1000
+const ATTEMPT_COUNT_PER_LOCKOUT = 5
+/** As on the server: the first lockouts since the last correct PIN, and every later one. */
+const FIRST_LOCKOUT_SECONDS = [30 * 60, 2 * 3600, 8 * 3600]
+const MAX_LOCKOUT_SECONDS = 24 * 3600
 // No iteration count protects six digits from an offline search, so the keychain is the defense.
 // Hermes has no JIT, and each unlock waits for the hash on the JavaScript thread.
 const ITERATION_COUNT = 128
@@ -60,12 +62,18 @@ export function createOfflinePin(storage: KeyValueStorage, createSalt: () => str
         return { status: 'correct' }
       }
       const failureCount = record.failureCount + 1
-      if (failureCount >= MAX_ATTEMPT_COUNT) {
-        writeRecord({ ...record, failureCount: 0, lockedUntil: now + LOCKOUT_MS })
-        return { status: 'locked', retryAfterSeconds: LOCKOUT_MS / 1000 }
+      const countSinceLockout = failureCount % ATTEMPT_COUNT_PER_LOCKOUT
+      if (countSinceLockout === 0) {
+        const lockoutIndex = failureCount / ATTEMPT_COUNT_PER_LOCKOUT - 1
+        const retryAfterSeconds = FIRST_LOCKOUT_SECONDS[lockoutIndex] ?? MAX_LOCKOUT_SECONDS
+        writeRecord({ ...record, failureCount, lockedUntil: now + retryAfterSeconds * 1000 })
+        return { status: 'locked', retryAfterSeconds }
       }
       writeRecord({ ...record, failureCount })
-      return { status: 'wrong', remainingAttemptCount: MAX_ATTEMPT_COUNT - failureCount }
+      return {
+        status: 'wrong',
+        remainingAttemptCount: ATTEMPT_COUNT_PER_LOCKOUT - countSinceLockout,
+      }
     },
 
     clear: () => storage.removeItem(STORAGE_KEY),

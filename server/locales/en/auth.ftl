@@ -20,7 +20,10 @@ error-wrong_pin = { $remainingAttemptCount ->
     [1] Wrong PIN. 1 try left.
    *[other] Wrong PIN. { $remainingAttemptCount } tries left.
   }
-error-pin_locked = Too many wrong PINs. Try again in { $retryAfterMinutes } min.
+error-pin_locked = Too many wrong PINs. Try again in { $retryAfterHours ->
+    [1] { $retryAfterMinutes } min.
+   *[other] about { $retryAfterHours } hours.
+  }
 error-biometric_secret_invalid = Biometrics are off for this device. Enter your PIN.
 error-challenge_expired = That took too long. Enter your PIN again to get a new code.
 error-too_many_documents = You can sign at most { $maxDocumentCount } documents at once.
@@ -37,9 +40,13 @@ notice-otp-signing = { $code } is your signing code
         [1] { $code } is your Absah code to sign 1 document. It works for 5 minutes. Do not share it.
        *[other] { $code } is your Absah code to sign { $documentCount } documents. It works for 5 minutes. Do not share it.
       }
-notice-signing-locked = Signing is locked for 30 minutes
+lockout-duration = { $hours ->
+    [0] { $minutes } minutes
+   *[other] { $hours } hours
+  }
+notice-signing-locked = Signing is locked for { lockout-duration }
     .body = Your PIN was entered wrongly 5 times. If that was not you, sign out your other devices under Profile and contact support.
-    .sms = Absah: your PIN was entered wrongly 5 times, so signing is locked for 30 minutes. Not you? Contact support.
+    .sms = Absah: your PIN was entered wrongly 5 times, so signing is locked for { lockout-duration }. Not you? Contact support.
 notice-sign-in-locked = Someone tried to open your account
     .body = A new device received a sign-in code for your account, and then entered a wrong PIN 5 times. It did not get in. If that was not you, check your contacts and devices under Profile.
     .sms = Absah: a new device entered a wrong PIN for your account 5 times. It did not get in. Not you? Contact support.

@@ -50,6 +50,7 @@ notice-document-reminder = Reminder: “{ $title }” is waiting for you
         [reviewer] review
        *[signer] sign
     } "{ $title }".{ $remarks }
+notice-unnamed-recipient = Another recipient
 notice-document-returned = { $person } returned “{ $title }”
     .body = { $audience ->
         [sender] The document is a draft again. Make the changes, then send it once more. Everyone will sign and review again.

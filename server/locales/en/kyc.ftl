@@ -63,7 +63,7 @@ kyc-reason-no_enrolled_face = Our team is checking your selfie and ID card.
     .staff = There is no earlier face to compare with. Compare the selfie and the details with the card.
 kyc-reason-no_second_contact = Your face matched. Because your account has no second contact, our team confirms the reset.
     .staff = The face matched, but the account has no second contact to send a code to.
-kyc-reason-pin_was_reset = Your PIN was reset, so we need new photos.
+kyc-reason-pin_was_reset = You set a new PIN, so we need new photos.
 kyc-reason-rejected_by_staff = Our team could not confirm your identity: { $reason }
 
 kyc-reason-review_requested = Our team is looking at your photos.
@@ -120,3 +120,6 @@ pin-reset-code = { $code } is your code to reset your PIN
 pin-reset-completed = Your PIN was reset
     .body = Your other devices were signed out. If you did not do this, contact support now.
     .sms = Absah: your PIN was reset. Not you? Contact support now.
+pin-reset-contact-removed = This address was removed from your account
+    .body = Your PIN was reset with a code sent to another contact. Add this address again under Profile, or register with it, to get back the documents that were sent to it. If you did not do this, contact support.
+    .sms = Absah: your PIN was reset with another contact, so this number was removed. Add it again under Profile. Not you? Contact support.

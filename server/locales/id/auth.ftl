@@ -16,7 +16,10 @@ error-code_expired = Kode ini sudah kedaluwarsa. Minta kode baru.
 error-pin_not_set = Buat PIN Anda terlebih dahulu.
 error-pin_already_set = Anda sudah memiliki PIN.
 error-wrong_pin = PIN salah. Sisa { $remainingAttemptCount } percobaan.
-error-pin_locked = Terlalu banyak PIN salah. Coba lagi dalam { $retryAfterMinutes } menit.
+error-pin_locked = Terlalu banyak PIN salah. Coba lagi dalam { $retryAfterHours ->
+    [1] { $retryAfterMinutes } menit.
+   *[other] sekitar { $retryAfterHours } jam.
+  }
 error-biometric_secret_invalid = Biometrik tidak aktif di perangkat ini. Masukkan PIN Anda.
 error-challenge_expired = Waktu habis. Masukkan PIN Anda lagi untuk mendapat kode baru.
 error-too_many_documents = Anda dapat menandatangani paling banyak { $maxDocumentCount } dokumen sekaligus.
@@ -30,9 +33,13 @@ notice-otp-signing = { $code } adalah kode tanda tangan Anda
        *[other] Masukkan kode ini di aplikasi untuk menandatangani { $documentCount } dokumen, dimulai dari “{ $title }”. Kode berlaku 5 menit.
       }
     .sms = { $code } adalah kode Absah untuk menandatangani { $documentCount } dokumen. Berlaku 5 menit. Jangan berikan kepada siapa pun.
-notice-signing-locked = Tanda tangan dikunci selama 30 menit
+lockout-duration = { $hours ->
+    [0] { $minutes } menit
+   *[other] { $hours } jam
+  }
+notice-signing-locked = Tanda tangan dikunci selama { lockout-duration }
     .body = PIN Anda salah dimasukkan 5 kali. Jika itu bukan Anda, keluarkan perangkat lain melalui Profil dan hubungi layanan bantuan.
-    .sms = Absah: PIN Anda salah dimasukkan 5 kali, sehingga tanda tangan dikunci 30 menit. Bukan Anda? Hubungi layanan bantuan.
+    .sms = Absah: PIN Anda salah dimasukkan 5 kali, sehingga tanda tangan dikunci { lockout-duration }. Bukan Anda? Hubungi layanan bantuan.
 notice-sign-in-locked = Seseorang mencoba membuka akun Anda
     .body = Sebuah perangkat baru menerima kode masuk akun Anda, lalu salah memasukkan PIN 5 kali. Perangkat itu tidak berhasil masuk. Jika itu bukan Anda, periksa kontak dan perangkat Anda di Profil.
     .sms = Absah: perangkat baru salah memasukkan PIN akun Anda 5 kali dan tidak berhasil masuk. Bukan Anda? Hubungi layanan bantuan.

@@ -50,6 +50,7 @@ notice-document-reminder = Pengingat: “{ $title }” menunggu Anda
         [reviewer] meninjau
        *[signer] menandatangani
     } "{ $title }".{ $remarks }
+notice-unnamed-recipient = Penerima lain
 notice-document-returned = { $person } mengembalikan “{ $title }”
     .body = { $audience ->
         [sender] Dokumen kembali menjadi draf. Perbaiki, lalu kirim lagi. Semua penerima akan menandatangani dan meninjau ulang.

@@ -59,7 +59,7 @@ kyc-reason-no_enrolled_face = Tim kami sedang memeriksa swafoto dan KTP Anda.
     .staff = Tidak ada wajah terdahulu sebagai pembanding. Cocokkan swafoto dan data dengan KTP.
 kyc-reason-no_second_contact = Wajah Anda cocok. Karena akun Anda tidak punya kontak kedua, tim kami yang akan mengonfirmasi.
     .staff = Wajah cocok, tetapi akun tidak punya kontak kedua untuk menerima kode.
-kyc-reason-pin_was_reset = PIN Anda diatur ulang, jadi kami perlu foto baru.
+kyc-reason-pin_was_reset = Anda membuat PIN baru, jadi kami perlu foto baru.
 kyc-reason-rejected_by_staff = Tim kami belum dapat memastikan identitas Anda: { $reason }
 
 kyc-reason-review_requested = Tim kami sedang memeriksa foto Anda.
@@ -116,3 +116,6 @@ pin-reset-code = { $code } adalah kode untuk mengatur ulang PIN Anda
 pin-reset-completed = PIN Anda telah diatur ulang
     .body = Perangkat Anda yang lain telah dikeluarkan. Jika bukan Anda yang melakukannya, segera hubungi layanan bantuan.
     .sms = Absah: PIN Anda telah diatur ulang. Bukan Anda? Segera hubungi layanan bantuan.
+pin-reset-contact-removed = Alamat ini dihapus dari akun Anda
+    .body = PIN Anda diatur ulang dengan kode yang dikirim ke kontak lain. Tambahkan lagi alamat ini di Profil, atau daftar dengan alamat ini, untuk mendapatkan kembali dokumen yang dikirim ke sini. Jika itu bukan Anda, hubungi layanan bantuan.
+    .sms = Absah: PIN Anda diatur ulang lewat kontak lain, jadi nomor ini dihapus. Tambahkan lagi di Profil. Bukan Anda? Hubungi layanan bantuan.

@@ -6,6 +6,7 @@ use diesel_async::RunQueryDsl;
 use uuid::Uuid;
 
 use super::Connection;
+use crate::domain::pin::PinAttempts;
 use crate::schema::contacts;
 
 /// Returns `false`, and changes nothing, if some user already has `contact`.
@@ -43,6 +44,45 @@ pub async fn delete_contact(
     contact: &str,
 ) -> QueryResult<()> {
     diesel::delete(contacts::table.find(contact).filter(contacts::user_id.eq(user_id)))
+        .execute(connection)
+        .await
+        .map(drop)
+}
+
+/// Returns the PIN counter of the locked sessions that signed in with `contact`.
+pub async fn find_unlock_attempts(
+    connection: &mut Connection,
+    contact: &str,
+) -> QueryResult<Option<PinAttempts>> {
+    let columns = (contacts::failed_unlock_count, contacts::unlock_locked_until);
+    let row = contacts::table.find(contact).select(columns).first(connection).await.optional()?;
+    Ok(row.map(|(failed_count, locked_until)| PinAttempts { failed_count, locked_until }))
+}
+
+pub async fn update_unlock_attempts(
+    connection: &mut Connection,
+    contact: &str,
+    attempts: PinAttempts,
+) -> QueryResult<()> {
+    diesel::update(contacts::table.find(contact))
+        .set((
+            contacts::failed_unlock_count.eq(attempts.failed_count),
+            contacts::unlock_locked_until.eq(attempts.locked_until),
+        ))
+        .execute(connection)
+        .await
+        .map(drop)
+}
+
+pub(super) async fn clear_unlock_attempts(
+    connection: &mut Connection,
+    user_id: Uuid,
+) -> QueryResult<()> {
+    diesel::update(contacts::table.filter(contacts::user_id.eq(user_id)))
+        .set((
+            contacts::failed_unlock_count.eq(0),
+            contacts::unlock_locked_until.eq(None::<DateTime<Utc>>),
+        ))
         .execute(connection)
         .await
         .map(drop)

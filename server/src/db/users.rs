@@ -4,6 +4,7 @@ use diesel_async::RunQueryDsl;
 use uuid::Uuid;
 
 use super::Connection;
+use super::contacts::clear_unlock_attempts;
 use crate::domain::pin::PinAttempts;
 use crate::domain::user::KycStatus;
 use crate::localization::Locale;
@@ -27,24 +28,13 @@ pub struct User {
     pub pin_hash: Option<String>,
     pub failed_pin_count: i32,
     pub signing_locked_until: Option<DateTime<Utc>>,
-    pub failed_unlock_count: i32,
-    pub unlock_locked_until: Option<DateTime<Utc>>,
     pub created_at: DateTime<Utc>,
 }
 
 impl User {
-    /// Returns the PIN counter that a locked or an unlocked session uses.
-    pub fn get_pin_attempts(&self, is_session_locked: bool) -> PinAttempts {
-        if is_session_locked {
-            // Signing in again must not end the owner's lockout.
-            let locked_until = self.unlock_locked_until.max(self.signing_locked_until);
-            PinAttempts { failed_count: self.failed_unlock_count, locked_until }
-        } else {
-            PinAttempts {
-                failed_count: self.failed_pin_count,
-                locked_until: self.signing_locked_until,
-            }
-        }
+    /// Returns the PIN counter that the user's unlocked sessions share.
+    pub fn get_pin_attempts(&self) -> PinAttempts {
+        PinAttempts { failed_count: self.failed_pin_count, locked_until: self.signing_locked_until }
     }
 }
 
@@ -162,7 +152,7 @@ pub async fn clear_unverified_contact(
         .map(drop)
 }
 
-/// Stores a new PIN hash and clears both lockouts.
+/// Stores a new PIN hash and clears every lockout.
 pub async fn update_pin_hash(
     connection: &mut Connection,
     id: Uuid,
@@ -172,31 +162,23 @@ pub async fn update_pin_hash(
         .set(users::pin_hash.eq(pin_hash))
         .execute(connection)
         .await?;
-    update_pin_attempts(connection, id, false, PinAttempts::default()).await?;
-    update_pin_attempts(connection, id, true, PinAttempts::default()).await
+    update_pin_attempts(connection, id, PinAttempts::default()).await?;
+    clear_unlock_attempts(connection, id).await
 }
 
 pub async fn update_pin_attempts(
     connection: &mut Connection,
     id: Uuid,
-    is_session_locked: bool,
     attempts: PinAttempts,
 ) -> QueryResult<()> {
-    let PinAttempts { failed_count, locked_until } = attempts;
-    let update = diesel::update(users::table.find(id));
-    if is_session_locked {
-        let columns = (
-            users::failed_unlock_count.eq(failed_count),
-            users::unlock_locked_until.eq(locked_until),
-        );
-        update.set(columns).execute(connection).await.map(drop)
-    } else {
-        let columns = (
-            users::failed_pin_count.eq(failed_count),
-            users::signing_locked_until.eq(locked_until),
-        );
-        update.set(columns).execute(connection).await.map(drop)
-    }
+    diesel::update(users::table.find(id))
+        .set((
+            users::failed_pin_count.eq(attempts.failed_count),
+            users::signing_locked_until.eq(attempts.locked_until),
+        ))
+        .execute(connection)
+        .await
+        .map(drop)
 }
 
 pub async fn find_signature_image(

@@ -5,8 +5,12 @@ use chrono::{DateTime, TimeDelta, Utc};
 use super::input::{InputRefusal, extract_digits};
 use crate::clock::count_seconds_until;
 
-pub const MAX_PIN_ATTEMPT_COUNT: i32 = 5;
-pub const PIN_LOCKOUT_DURATION: TimeDelta = TimeDelta::minutes(30);
+const ATTEMPT_COUNT_PER_LOCKOUT: i32 = 5;
+/// The first lockouts since the last correct PIN.
+const FIRST_LOCKOUT_DURATIONS: [TimeDelta; 3] =
+    [TimeDelta::minutes(30), TimeDelta::hours(2), TimeDelta::hours(8)];
+/// Every later one.
+const MAX_LOCKOUT_DURATION: TimeDelta = TimeDelta::hours(24);
 const PIN_LENGTH: usize = 6;
 
 pub fn normalize_pin(input: &str) -> Result<String, InputRefusal> {
@@ -24,6 +28,7 @@ pub fn normalize_new_pin(input: &str) -> Result<String, InputRefusal> {
 
 #[derive(Debug, Clone, Copy, Default, PartialEq, Eq)]
 pub struct PinAttempts {
+    /// The wrong PINs since the last correct one, across lockouts.
     pub failed_count: i32,
     pub locked_until: Option<DateTime<Utc>>,
 }
@@ -34,13 +39,18 @@ impl PinAttempts {
         count_seconds_until(self.locked_until?, now)
     }
 
-    /// Counts one wrong PIN. The last allowed one starts the lockout and resets the count.
+    /// Returns how many wrong PINs start the next lockout.
+    pub fn count_remaining_attempts(self) -> i32 {
+        ATTEMPT_COUNT_PER_LOCKOUT - self.failed_count % ATTEMPT_COUNT_PER_LOCKOUT
+    }
+
+    /// Counts one wrong PIN. The last remaining attempt starts a lockout.
     pub fn add_failure(self, now: DateTime<Utc>) -> Self {
-        let failed_count = self.failed_count + 1;
-        if failed_count < MAX_PIN_ATTEMPT_COUNT {
-            Self { failed_count, locked_until: None }
-        } else {
-            Self { failed_count: 0, locked_until: Some(now + PIN_LOCKOUT_DURATION) }
+        let lockout_index = (self.failed_count / ATTEMPT_COUNT_PER_LOCKOUT) as usize;
+        let duration = FIRST_LOCKOUT_DURATIONS.get(lockout_index).unwrap_or(&MAX_LOCKOUT_DURATION);
+        Self {
+            failed_count: self.failed_count + 1,
+            locked_until: (self.count_remaining_attempts() == 1).then(|| now + *duration),
         }
     }
 }
@@ -68,5 +78,17 @@ mod tests {
 
         assert_eq!(after_four.count_locked_seconds(now), None);
         assert_eq!(after_four.add_failure(now).count_locked_seconds(now), Some(1800));
+    }
+
+    #[test]
+    fn consecutive_lockouts_grow_to_24_hours() {
+        let now = DateTime::UNIX_EPOCH;
+
+        let hours = [9, 14, 19, 499].map(|failed_count| {
+            let attempts = PinAttempts { failed_count, locked_until: None }.add_failure(now);
+            (attempts.locked_until.unwrap() - now).num_hours()
+        });
+
+        assert_eq!(hours, [2, 8, 24, 24]);
     }
 }

@@ -52,6 +52,8 @@ enum SessionStatus {
 struct SessionInfo {
     status: SessionStatus,
     contact: String,
+    /// A locked session of a user without a PIN is unlocked only by `/auth/pin-reset`.
+    has_pin: bool,
     #[schema(required)]
     pin_locked_for_seconds: Option<i64>,
 }
@@ -78,17 +80,22 @@ async fn verify_otp(state: State, body: Json<OtpVerificationBody>) -> AppResult<
 
 #[utoipa::path(tag = "auth", responses((status = 200, description = "OK", body = SessionInfo)))]
 #[get("/auth/session")]
-async fn get_session(state: State, authenticated: AuthenticatedSession) -> Json<SessionInfo> {
+async fn get_session(
+    state: State,
+    authenticated: AuthenticatedSession,
+) -> AppResult<Json<SessionInfo>> {
     let AuthenticatedSession { session, user } = authenticated;
     let status = match user {
         None => SessionStatus::Registration,
         Some(_) if session.is_locked => SessionStatus::Locked,
         Some(_) => SessionStatus::Active,
     };
-    let pin_locked_for_seconds = user.and_then(|user| {
-        user.get_pin_attempts(session.is_locked).count_locked_seconds(state.now())
-    });
-    Json(SessionInfo { status, contact: session.contact, pin_locked_for_seconds })
+    let pin_locked_for_seconds = match &user {
+        Some(user) => auth::find_lockout_seconds(&state, user, &session).await?,
+        None => None,
+    };
+    let has_pin = user.is_some_and(|user| user.pin_hash.is_some());
+    Ok(Json(SessionInfo { status, contact: session.contact, has_pin, pin_locked_for_seconds }))
 }
 
 /// Checks the PIN, and unlocks the session if it is locked.

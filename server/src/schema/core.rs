@@ -47,8 +47,6 @@ diesel::table! {
         pin_hash -> Nullable<Text>,
         failed_pin_count -> Int4,
         signing_locked_until -> Nullable<Timestamptz>,
-        failed_unlock_count -> Int4,
-        unlock_locked_until -> Nullable<Timestamptz>,
         signature_image -> Nullable<Jsonb>,
         created_at -> Timestamptz,
         deleted_at -> Nullable<Timestamptz>,
@@ -60,6 +58,8 @@ diesel::table! {
         value -> Text,
         user_id -> Uuid,
         verified_at -> Timestamptz,
+        failed_unlock_count -> Int4,
+        unlock_locked_until -> Nullable<Timestamptz>,
     }
 }
 

@@ -73,6 +73,39 @@ async fn lets_only_the_invitee_accept() {
 }
 
 #[tokio::test]
+async fn does_not_reveal_that_an_invited_contact_is_a_members() {
+    let Fixture { app: _app, owner, member, account_id } = Fixture::create().await;
+    let body = json!({"contact": member.email, "role": "member"});
+
+    let list = owner.post(&format!("/accounts/{account_id}/invitations"), body).await.expect_ok();
+
+    assert_eq!(list["invitations"][0]["contact"], member.email);
+}
+
+#[tokio::test]
+async fn keeps_the_role_of_a_member_who_accepts_another_invitation() {
+    let Fixture { app: _app, owner, member, account_id } = Fixture::create().await;
+    let body = json!({"contact": member.email, "role": "owner"});
+    let list = owner.post(&format!("/accounts/{account_id}/invitations"), body).await.expect_ok();
+    let invitation_id = list["invitations"][0]["id"].as_str().unwrap();
+
+    let path = format!("/membership-invitations/{invitation_id}/accept");
+    let account = member.post(&path, json!({})).await.expect_ok();
+
+    assert_eq!(account["role"], "member");
+}
+
+#[tokio::test]
+async fn refuses_to_invite_the_owners_own_contact() {
+    let Fixture { app: _app, owner, account_id, .. } = Fixture::create().await;
+    let body = json!({"contact": owner.email, "role": "member"});
+
+    let response = owner.post(&format!("/accounts/{account_id}/invitations"), body).await;
+
+    response.expect_refusal(409, "already_member");
+}
+
+#[tokio::test]
 async fn closes_a_refused_invitation() {
     let Fixture { app, owner, account_id, .. } = Fixture::create().await;
     let dewi = app.create_user("Dewi").await;

@@ -6,6 +6,7 @@ use serde_json::json;
 use crate::support::{TestApp, TestClient, TestResponse};
 
 const WRONG_PIN: &str = "975310";
+const PHONE: &str = "+6281234567890";
 const NEW_PIN: &str = "135792";
 
 async fn submit_pin(client: &TestClient, pin: &str) -> TestResponse {
@@ -53,6 +54,64 @@ async fn ends_the_lockout_after_30_minutes() {
     submit_pin(&budi, TEST_PIN).await.expect_ok();
 }
 
+/// Starts a lockout, and waits until it ends after `duration`.
+async fn complete_lockout(app: &TestApp, client: &TestClient, duration: TimeDelta) {
+    submit_wrong_pins(client, 5).await;
+    app.advance_clock(duration);
+}
+
+#[tokio::test]
+async fn locks_for_2_hours_the_second_time() {
+    let app = TestApp::start().await;
+    let budi = app.create_user("Budi").await;
+    complete_lockout(&app, &budi, TimeDelta::minutes(30)).await;
+
+    submit_wrong_pins(&budi, 5).await;
+
+    let refusal = submit_pin(&budi, TEST_PIN).await.expect_refusal(423, "pin_locked");
+    assert_eq!(refusal["message"], "Too many wrong PINs. Try again in about 2 hours.");
+    assert!(
+        app.list_messages(&budi.email).await[0].body.starts_with("Signing is locked for 2 hours")
+    );
+}
+
+#[tokio::test]
+async fn locks_for_30_minutes_again_after_the_right_pin() {
+    let app = TestApp::start().await;
+    let budi = app.create_user("Budi").await;
+    complete_lockout(&app, &budi, TimeDelta::minutes(30)).await;
+    submit_pin(&budi, TEST_PIN).await.expect_ok();
+
+    submit_wrong_pins(&budi, 5).await;
+
+    let refusal = submit_pin(&budi, TEST_PIN).await.expect_refusal(423, "pin_locked");
+    assert_eq!(refusal["message"], "Too many wrong PINs. Try again in 30 min.");
+}
+
+#[tokio::test]
+async fn neither_the_owners_pin_nor_a_new_session_shortens_a_strangers_next_lockout() {
+    let app = TestApp::start().await;
+    let budi = app.create_user("Budi").await;
+    complete_lockout(&app, &app.sign_in(&budi.email).await, TimeDelta::minutes(30)).await;
+    submit_pin(&budi, TEST_PIN).await.expect_ok();
+    let stranger = app.sign_in(&budi.email).await;
+
+    complete_lockout(&app, &stranger, TimeDelta::minutes(30)).await;
+
+    let session = stranger.get("/auth/session").await.expect_ok();
+    assert!(session["pinLockedForSeconds"].as_i64().unwrap() > 3600, "{session}");
+}
+
+#[tokio::test]
+async fn does_not_let_a_recycled_number_lock_out_a_sign_in_by_email() {
+    let app = TestApp::start().await;
+    let budi = app.create_user_with("Budi", |user| user.phone = Some(PHONE.to_owned())).await;
+
+    submit_wrong_pins(&app.sign_in(PHONE).await, 5).await;
+
+    submit_pin(&app.sign_in(&budi.email).await, TEST_PIN).await.expect_ok();
+}
+
 #[tokio::test]
 async fn resets_the_count_after_the_right_pin() {
     let app = TestApp::start().await;
@@ -72,7 +131,11 @@ async fn tells_the_user_about_a_lockout() {
 
     submit_wrong_pins(&budi, 5).await;
 
-    assert!(app.list_messages(&budi.email).await[0].body.starts_with("Signing is locked"));
+    assert!(
+        app.list_messages(&budi.email).await[0]
+            .body
+            .starts_with("Signing is locked for 30 minutes")
+    );
 }
 
 #[tokio::test]

@@ -89,6 +89,7 @@ async fn the_audit_certificate_holds_the_parties_serials_hashes_and_events() {
         "Budi Santoso signed",
         "budi@example.com",
         "IP address: 127.0.0.1",
+        "IP address: 127.0.0.0/24",
         get_serial(0),
         get_serial(1),
         document.0["sha256"].as_str().unwrap(),

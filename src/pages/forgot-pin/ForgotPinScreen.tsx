@@ -6,6 +6,7 @@ import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import { usePinResetActions, usePinResetQuery } from '@/api/pin'
+import { useIsLockedWithoutPin } from '@/api/session'
 import type { PinReset } from '@/api/types'
 import { IdentityCapture } from '@/components/identity-capture'
 import { NewPinEntry } from '@/components/pin-entry'
@@ -24,16 +25,17 @@ export function ForgotPinScreen({ navigation }: ScreenProps<'ForgotPin'>): React
   const actions = usePinResetActions()
   const start = useMutation({ mutationFn: actions.start })
   const reset = query.data
+  const textGroup = useIsLockedWithoutPin() ? 'firstPin' : 'reset'
 
   async function completeReset(pin: string): Promise<void> {
     await actions.complete(pin)
-    showToast(t('reset.completed'))
+    showToast(t(`${textGroup}.completed`))
     if (navigation.canGoBack()) navigation.goBack()
   }
 
   function renderStep({ step, delivery }: PinReset): ReactElement {
     if (step === 'new_pin')
-      return <NewPinEntry title={t('reset.newPinTitle')} onSubmit={completeReset} />
+      return <NewPinEntry title={t(`${textGroup}.newPinTitle`)} onSubmit={completeReset} />
     if (step === 'code' && delivery) return <ResetCodeStep delivery={delivery} />
     if (step === 'checking') {
       return (
@@ -54,7 +56,11 @@ export function ForgotPinScreen({ navigation }: ScreenProps<'ForgotPin'>): React
       )
     }
     return (
-      <EmptyState icon={PasswordIcon} title={t('reset.title')} message={t('reset.description')} />
+      <EmptyState
+        icon={PasswordIcon}
+        title={t(`${textGroup}.title`)}
+        message={t('reset.description')}
+      />
     )
   }
 
@@ -66,7 +72,7 @@ export function ForgotPinScreen({ navigation }: ScreenProps<'ForgotPin'>): React
   const failure = start.error ? getErrorMessage(start.error) : reset?.reason
   return (
     <Screen
-      title={t('reset.header')}
+      title={t(`${textGroup}.header`)}
       onBack={navigation.goBack}
       footerVariant="plain"
       footer={

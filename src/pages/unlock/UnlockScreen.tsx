@@ -1,14 +1,16 @@
+import { useNavigation } from '@react-navigation/native'
+import { DeviceMobileIcon } from 'phosphor-react-native/src/icons/DeviceMobile'
 import { type ReactElement, useEffect, useEffectEvent } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import { useBiometrics } from '@/api/biometrics'
 import { useUnlockWithPin } from '@/api/pin'
-import { useSessionQuery } from '@/api/session'
+import { useIsLockedWithoutPin, useSessionQuery } from '@/api/session'
 import { GateHeader } from '@/components/GateHeader'
 import { PinEntry } from '@/components/pin-entry'
 import { useCountdown } from '@/core/useCountdown'
 import { useAdapters, useSession } from '@/dependencies'
-import { Screen } from '@/ui'
+import { EmptyState, Screen } from '@/ui'
 
 /** Unlocks the app on a device that has signed in: by biometrics first, then by the PIN. */
 function AppUnlock(): ReactElement {
@@ -52,9 +54,23 @@ function SessionUnlock(): ReactElement {
   )
 }
 
+/** Only the session that submitted the capture sets the first PIN directly; others use a reset. */
+function FirstPinNotice(): ReactElement {
+  const { t } = useTranslation('pin')
+  const navigation = useNavigation()
+  return (
+    <EmptyState
+      icon={DeviceMobileIcon}
+      title={t('unlock.noPinTitle')}
+      message={t('unlock.noPinDescription')}
+      actionLabel={t('unlock.noPinAction')}
+      onAction={() => navigation.navigate('ForgotPin')}
+    />
+  )
+}
+
 export function UnlockScreen(): ReactElement {
   const isSessionLocked = useSessionQuery().data?.status === 'locked'
-  return (
-    <Screen header={<GateHeader />}>{isSessionLocked ? <SessionUnlock /> : <AppUnlock />}</Screen>
-  )
+  const sessionStep = useIsLockedWithoutPin() ? <FirstPinNotice /> : <SessionUnlock />
+  return <Screen header={<GateHeader />}>{isSessionLocked ? sessionStep : <AppUnlock />}</Screen>
 }

@@ -129,6 +129,20 @@ pub async fn list_ids_by_party(
     Ok(ids)
 }
 
+/// Lists the documents in which the user holds a step, in any account.
+pub async fn list_ids_by_recipient(
+    connection: &mut Connection,
+    user_id: Uuid,
+) -> QueryResult<Vec<Uuid>> {
+    recipients::table
+        .filter(recipients::user_id.eq(user_id))
+        .select(recipients::document_id)
+        .distinct()
+        .order(recipients::document_id)
+        .load(connection)
+        .await
+}
+
 /// Lists the documents that the user is the sender of, in any account.
 pub async fn list_ids_by_sender(
     connection: &mut Connection,
@@ -169,14 +183,4 @@ pub async fn list_ids_after(
         .select(documents::id)
         .load(connection)
         .await
-}
-
-/// Leaves the user's steps addressed to their contacts alone. Link those contacts to another user
-/// in the same transaction, which also rewrites the document lists.
-pub async fn unlink_user_steps(connection: &mut Connection, user_id: Uuid) -> QueryResult<()> {
-    diesel::update(recipients::table.filter(recipients::user_id.eq(user_id)))
-        .set((recipients::user_id.eq(None::<Uuid>), recipients::account_id.eq(None::<Uuid>)))
-        .execute(connection)
-        .await
-        .map(drop)
 }

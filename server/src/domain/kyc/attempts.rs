@@ -5,7 +5,6 @@ use crate::clock::count_seconds_until;
 
 const MAX_ATTEMPT_COUNT: usize = 3;
 const ATTEMPT_WINDOW: TimeDelta = TimeDelta::hours(24);
-const SECONDS_PER_HOUR: i64 = 3600;
 
 /// What is left of a user's attempts, in a window that slides.
 #[derive(Debug, PartialEq)]
@@ -29,10 +28,9 @@ impl Attempts {
     pub fn require_remaining(&self, now: DateTime<Utc>) -> Result<(), KycRefusal> {
         match self.next_attempt_at.and_then(|time| count_seconds_until(time, now)) {
             None => Ok(()),
-            Some(seconds) => Err(KycRefusal::KycAttemptsExhausted {
-                retry_after_seconds: seconds,
-                retry_after_hours: (seconds + SECONDS_PER_HOUR - 1) / SECONDS_PER_HOUR,
-            }),
+            Some(retry_after_seconds) => {
+                Err(KycRefusal::KycAttemptsExhausted { retry_after_seconds })
+            }
         }
     }
 }

@@ -9,7 +9,7 @@ define_refusals! {
         KycChallengeExpired => Conflict,
         KycCheckInProgress => Conflict,
         KycPurposeNotAllowed => Conflict,
-        KycAttemptsExhausted { retry_after_seconds: i64, retry_after_hours: i64 } => TooManyRequests,
+        KycAttemptsExhausted { retry_after_seconds: i64 } => TooManyRequests,
         KycReviewNotAvailable => Conflict,
         CertificateNotRenewable => Conflict,
         CaseAlreadyDecided => Conflict,

@@ -4,11 +4,16 @@ use std::net::IpAddr;
 
 use aws_lc_rs::digest::{SHA256, digest};
 use chrono::{DateTime, Utc};
+use ipnet::IpNet;
 use serde_json::{Value, json};
 use uuid::Uuid;
 
 use super::{AuditAction, AuditEntry, AuditEventRow, AuditEvidence, AuditOriginRow, DocumentRow};
 use crate::random::generate_token;
+
+/// Both identify a provider, and no household.
+const DISCLOSED_IPV4_PREFIX_LENGTH: u8 = 24;
+const DISCLOSED_IPV6_PREFIX_LENGTH: u8 = 32;
 
 /// An audit event that is not yet part of the chain.
 #[derive(Clone, Debug)]
@@ -41,6 +46,25 @@ pub enum ChainError {
         "the chain has {actual_count} events and does not end at the recorded head of {expected_count}"
     )]
     HeadMismatch { expected_count: i32, actual_count: usize },
+}
+
+impl AuditEntry {
+    /// Unless `viewer_id` is the event's actor, removes its coordinates and reduces its IP address
+    /// to a network. The result no longer matches `origin_hash`.
+    pub fn redact_origin(&mut self, viewer_id: Uuid) {
+        if let Some(origin) = self.origin.as_mut().filter(|origin| origin.actor_id != viewer_id) {
+            origin.ip_address = origin.ip_address.as_deref().and_then(format_network);
+            (origin.latitude, origin.longitude) = (None, None);
+        }
+    }
+}
+
+/// Returns the network that contains `ip_address`, in CIDR notation.
+fn format_network(ip_address: &str) -> Option<String> {
+    let address: IpAddr = ip_address.parse().ok()?;
+    let prefix_length =
+        if address.is_ipv4() { DISCLOSED_IPV4_PREFIX_LENGTH } else { DISCLOSED_IPV6_PREFIX_LENGTH };
+    Some(IpNet::new(address, prefix_length).ok()?.trunc().to_string())
 }
 
 /// Chains `records` to the head of `document`, advances that head, and returns the new entries.
@@ -176,6 +200,11 @@ mod tests {
         let entries =
             append_audit_events(&mut document, records.map(create_record).into(), origin, now);
         (document, entries)
+    }
+
+    #[test]
+    fn reduces_an_ipv6_address_to_its_network() {
+        assert_eq!(format_network("2001:db8:12:34::1").as_deref(), Some("2001:db8::/32"));
     }
 
     #[test]

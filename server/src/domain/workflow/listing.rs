@@ -74,8 +74,9 @@ fn create_entry(view: &View, user_id: Option<Uuid>, account_id: Uuid) -> ListEnt
     }
 }
 
+/// The first line is all that an unverified viewer may search; the others describe the recipients.
 fn build_search_text(view: &View) -> String {
-    let mut terms = vec![view.run.title.clone(), view.workflow.document.sender_name.clone()];
+    let mut terms = vec![format!("{} {}", view.run.title, view.workflow.document.sender_name)];
     for step in view.list_steps() {
         terms.push(step.contact.clone());
         // People search for an Indonesian number in its national form.

@@ -114,6 +114,16 @@ impl Transition {
         }
     }
 
+    /// Undoes [`Self::link_contact`] for the steps of `user_id`, except those addressed to
+    /// `kept_contact`.
+    pub fn unlink_steps(&mut self, user_id: Uuid, kept_contact: Option<&str>) {
+        for step in &mut self.workflow.recipients {
+            if step.user_id == Some(user_id) && Some(step.contact.as_str()) != kept_contact {
+                set_holder(step, None);
+            }
+        }
+    }
+
     /// Blocks the open steps that `user_id` holds in `account_id`, to which they have lost
     /// access, and tells the sender, who can correct the contact or cancel.
     pub fn block_steps(&mut self, user_id: Uuid, account_id: Uuid) {

@@ -105,7 +105,7 @@ pub async fn respond_with_profile(state: &AppState, session_id: Uuid) -> AppResu
         contacts,
         has_pin: user.pin_hash.is_some(),
         biometric_enabled: session.biometric_secret_hash.is_some(),
-        pin_locked_for_seconds: user.get_pin_attempts(session.is_locked).count_locked_seconds(now),
+        pin_locked_for_seconds: user.get_pin_attempts().count_locked_seconds(now),
         signature_image: signature_image.as_ref().map(SignatureImage::from),
         certificate: certificate.map(|row| Certificate::from_row(&row, now)),
         unread_support_message_count,

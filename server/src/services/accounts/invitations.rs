@@ -53,7 +53,9 @@ pub async fn invite_member(
                 .await?;
             let invitee = find_user_by_contact(connection, &invitation.contact).await?;
             if let Some(invitee) = &invitee {
-                if organisation.members.iter().any(|member| member.user_id == invitee.id) {
+                // Another member is invited like anyone else: the member list shows no contacts,
+                // and a refusal would reveal them.
+                if invitee.id == inviter_id {
                     return Err(AccountRefusal::AlreadyMember).for_field("contact");
                 }
                 publish_live_event(connection, &[invitee.id], LiveEvent::Accounts).await?;

@@ -68,6 +68,23 @@ impl LockedOrganisation {
         }
     }
 
+    async fn remove_member(
+        &self,
+        connection: &mut Connection,
+        state: &AppState,
+        user_id: Uuid,
+    ) -> AppResult<()> {
+        let account_id = self.account.id;
+        let contacts = list_contacts(connection, user_id).await?;
+        membership_invitations::delete_invitations_of_member(
+            connection, account_id, user_id, &contacts,
+        )
+        .await?;
+        accounts::delete_member(connection, account_id, user_id).await?;
+        handle_member_removed(connection, state, account_id, user_id).await?;
+        self.publish_change(connection).await
+    }
+
     pub async fn publish_change(&self, connection: &mut Connection) -> AppResult<()> {
         let user_ids: Vec<Uuid> = self.members.iter().map(|member| member.user_id).collect();
         Ok(publish_live_event(connection, &user_ids, LiveEvent::Accounts).await?)
@@ -143,29 +160,46 @@ pub async fn remove_member(
                 organisation.get_role(user_id)?;
             }
             organisation.require_owner_other_than(user_id)?;
-            let contacts = list_contacts(connection, user_id).await?;
-            membership_invitations::delete_invitations_of_member(
-                connection, account_id, user_id, &contacts,
-            )
-            .await?;
-            accounts::delete_member(connection, account_id, user_id).await?;
-            handle_member_removed(connection, state, account_id, user_id).await?;
-            organisation.publish_change(connection).await
+            organisation.remove_member(connection, state, user_id).await
         })
         .await
+}
+
+/// Removes the user from each organisation that has another owner, in the caller's transaction.
+pub async fn leave_organisations(
+    connection: &mut Connection,
+    state: &AppState,
+    user_id: Uuid,
+) -> AppResult<()> {
+    for organisation in lock_organisations(connection, user_id).await? {
+        if organisation.require_owner_other_than(user_id).is_ok() {
+            organisation.remove_member(connection, state, user_id).await?;
+        }
+    }
+    Ok(())
 }
 
 /// Locks the user's organisations before their account is deleted, in the caller's transaction.
 /// Refuses with `last_owner` if other members would be left without an owner.
 pub async fn prepare_departure(connection: &mut Connection, user_id: Uuid) -> AppResult<()> {
-    for (account, _) in accounts::list_memberships(connection, user_id).await? {
-        if account.account_type == AccountType::Organisation {
-            let organisation = LockedOrganisation::load(connection, account.id, user_id).await?;
-            if organisation.members.len() > 1 {
-                organisation.require_owner_other_than(user_id)?;
-                organisation.publish_change(connection).await?;
-            }
+    for organisation in lock_organisations(connection, user_id).await? {
+        if organisation.members.len() > 1 {
+            organisation.require_owner_other_than(user_id)?;
+            organisation.publish_change(connection).await?;
         }
     }
     Ok(())
+}
+
+async fn lock_organisations(
+    connection: &mut Connection,
+    user_id: Uuid,
+) -> AppResult<Vec<LockedOrganisation>> {
+    let mut organisations = Vec::new();
+    for (account, _) in accounts::list_memberships(connection, user_id).await? {
+        if account.account_type == AccountType::Organisation {
+            organisations.push(LockedOrganisation::load(connection, account.id, user_id).await?);
+        }
+    }
+    Ok(organisations)
 }

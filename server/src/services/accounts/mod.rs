@@ -5,7 +5,10 @@ mod members;
 mod overview;
 
 pub use invitations::{accept_invitation, invite_member, refuse_invitation, withdraw_invitation};
-pub use members::{MemberOverview, change_role, list_members, prepare_departure, remove_member};
+pub use members::{
+    MemberOverview, change_role, leave_organisations, list_members, prepare_departure,
+    remove_member,
+};
 pub use overview::{AccountOverview, create_organisation, list_accounts, list_invitations};
 
 use crate::error::define_refusals;

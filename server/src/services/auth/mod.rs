@@ -1,6 +1,7 @@
 //! Who the caller is, and the two factors: OTPs and the PIN.
 
 mod caller;
+mod lockout;
 mod otp;
 mod pin;
 mod refusal;
@@ -10,6 +11,7 @@ mod sign_in;
 mod signing_challenge;
 
 pub use caller::{Caller, Client, resolve_caller};
+pub use lockout::find_lockout_seconds;
 pub use otp::{OtpDelivery, OtpRequest, consume_otp, send_otp};
 pub use pin::{
     change_pin, check_pin, disable_biometrics, enroll_biometrics, hash_new_pin, set_first_pin,
@@ -22,6 +24,7 @@ pub use registration::{
 };
 pub use session::{
     AuthenticatedSession, SESSION_IDLE_TIMEOUT, authenticate_token, create_session, end_session,
+    require_unlocked_session,
 };
 pub use sign_in::{SignIn, request_sign_in_otp, verify_sign_in_otp};
 pub use signing_challenge::{

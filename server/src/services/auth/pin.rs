@@ -4,9 +4,12 @@ use anyhow::anyhow;
 use argon2::{Algorithm, Argon2, Params, PasswordHasher, PasswordVerifier, Version};
 use diesel_async::AsyncConnection;
 
-use super::{AuthRefusal, Caller};
-use crate::db::{Connection, sessions, users};
-use crate::domain::pin::{MAX_PIN_ATTEMPT_COUNT, PinAttempts, normalize_new_pin, normalize_pin};
+use super::lockout::{
+    check_lockout, check_signing_lockout, load_pin_attempts, record_wrong_pin, store_pin_attempts,
+};
+use super::{AuthRefusal, Caller, require_unlocked_session};
+use crate::db::{sessions, users};
+use crate::domain::pin::{PinAttempts, normalize_new_pin, normalize_pin};
 use crate::error::{AppError, AppResult, FieldContext};
 use crate::localization::Text;
 use crate::messaging::Notice;
@@ -51,64 +54,22 @@ async fn matches_pin_hash(state: &AppState, pin: String, pin_hash: String) -> Ap
 /// concurrent request can erase a failed attempt.
 pub async fn check_pin(state: &AppState, caller: &Caller, pin: &str) -> AppResult<()> {
     let pin = normalize_pin(pin)?;
-    let is_session_locked = caller.session.is_locked;
     let connection = &mut *state.database.get().await?;
     let refusal = connection
         .transaction::<_, AppError, _>(async |connection| {
             let user = users::lock_user(connection, caller.user.id).await?;
-            let attempts = user.get_pin_attempts(is_session_locked);
+            let attempts = load_pin_attempts(connection, &user, &caller.session).await?;
             check_lockout(state, attempts)?;
             if !matches_pin_hash(state, pin, user.pin_hash.ok_or(AuthRefusal::PinNotSet)?).await? {
                 return record_wrong_pin(connection, state, caller, attempts).await.map(Some);
             }
             if attempts != PinAttempts::default() {
-                users::update_pin_attempts(
-                    connection,
-                    user.id,
-                    is_session_locked,
-                    PinAttempts::default(),
-                )
-                .await?;
+                store_pin_attempts(connection, caller, PinAttempts::default()).await?;
             }
             Ok(None)
         })
         .await?;
     refusal.map_or(Ok(()), |refusal| Err(refusal.into()))
-}
-
-fn check_lockout(state: &AppState, attempts: PinAttempts) -> Result<(), AuthRefusal> {
-    match attempts.count_locked_seconds(state.now()) {
-        Some(retry_after_seconds) => Err(AuthRefusal::PinLocked { retry_after_seconds }),
-        None => Ok(()),
-    }
-}
-
-/// Refuses with `pin_locked` during the caller's lockout.
-pub(super) fn check_signing_lockout(state: &AppState, caller: &Caller) -> Result<(), AuthRefusal> {
-    check_lockout(state, caller.user.get_pin_attempts(caller.session.is_locked))
-}
-
-async fn record_wrong_pin(
-    connection: &mut Connection,
-    state: &AppState,
-    caller: &Caller,
-    attempts: PinAttempts,
-) -> AppResult<AuthRefusal> {
-    let user_id = caller.user.id;
-    let attempts = attempts.add_failure(state.now());
-    users::update_pin_attempts(connection, user_id, caller.session.is_locked, attempts).await?;
-    let Err(lockout) = check_lockout(state, attempts) else {
-        let remaining_attempt_count = MAX_PIN_ATTEMPT_COUNT - attempts.failed_count;
-        return Ok(AuthRefusal::WrongPin { remaining_attempt_count });
-    };
-    let message_id = if caller.session.is_locked {
-        "notice-sign-in-locked"
-    } else {
-        sessions::clear_biometric_secrets(connection, user_id).await?;
-        "notice-signing-locked"
-    };
-    notify_all_contacts(connection, state, user_id, &Notice::new(Text::new(message_id))).await?;
-    Ok(lockout)
 }
 
 pub async fn unlock_session(state: &AppState, caller: &Caller, pin: &str) -> AppResult<()> {
@@ -124,6 +85,7 @@ pub async fn set_first_pin(state: &AppState, caller: &Caller, pin: &str) -> AppR
             if users::lock_user(connection, caller.user.id).await?.pin_hash.is_some() {
                 return Err(AuthRefusal::PinAlreadySet.into());
             }
+            require_unlocked_session(connection, caller.session.id).await?;
             users::update_pin_hash(connection, caller.user.id, &pin_hash).await?;
             // Sessions from before there was a PIN were never asked for one.
             Ok(sessions::lock_other_sessions(connection, caller.user.id, caller.session.id).await?)

@@ -9,6 +9,7 @@ use super::AuthRefusal;
 use crate::db::Connection;
 use crate::db::sessions::{self, Session};
 use crate::db::users::User;
+use crate::domain::user::KycStatus;
 use crate::error::{AppError, AppResult};
 use crate::services::AppState;
 
@@ -41,8 +42,10 @@ pub async fn create_session(
         id: Uuid::new_v4(),
         user_id: user.map(|user| user.id),
         contact: contact.to_owned(),
-        // Phone numbers are recycled, so an OTP alone must not open an existing account.
-        is_locked: user.is_some_and(|user| user.pin_hash.is_some()),
+        // Phone numbers are recycled, so an OTP alone opens only an account that has neither a
+        // PIN nor an identity check.
+        is_locked: user
+            .is_some_and(|user| user.pin_hash.is_some() || user.kyc_status != KycStatus::None),
         device_name,
         biometric_secret_hash: None,
         created_at: now,
@@ -77,6 +80,19 @@ fn decode_session_id(state: &AppState, token: &str) -> jsonwebtoken::errors::Res
     let mut validation = Validation::new(Algorithm::HS256);
     validation.required_spec_claims.clear();
     Ok(jsonwebtoken::decode::<Claims>(token, &key, &validation)?.claims.sid)
+}
+
+/// Refuses if the session was locked or ended after its request began. The caller holds the user's
+/// row lock.
+pub async fn require_unlocked_session(
+    connection: &mut Connection,
+    session_id: Uuid,
+) -> AppResult<()> {
+    match sessions::find_session(connection, session_id).await? {
+        None => Err(AuthRefusal::Unauthenticated.into()),
+        Some((session, _)) if session.is_locked => Err(AuthRefusal::SessionLocked.into()),
+        Some(_) => Ok(()),
+    }
 }
 
 pub async fn end_session(state: &AppState, session_id: Uuid) -> AppResult<()> {

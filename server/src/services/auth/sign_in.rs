@@ -5,7 +5,7 @@ use serde::Serialize;
 use utoipa::ToSchema;
 
 use super::{Client, OtpDelivery, OtpRequest, consume_otp, create_session, send_otp};
-use crate::db::users::find_user_by_contact;
+use crate::db::users::{find_user_by_contact, lock_user};
 use crate::domain::contact::normalize_contact;
 use crate::domain::input::normalize_line;
 use crate::domain::otp::OtpPurpose;
@@ -48,7 +48,16 @@ pub async fn verify_sign_in_otp(
     let device_name =
         device_name.and_then(|name| normalize_line(name, MAX_DEVICE_NAME_LENGTH).ok());
     let connection = &mut *state.database.get().await?;
-    let user = find_user_by_contact(connection, &contact).await?;
-    let token = create_session(connection, state, &contact, user.as_ref(), device_name).await?;
-    Ok(SignIn { token, is_new: user.is_none() })
+    connection
+        .transaction(async |connection| {
+            // Under the row lock, no change that locks the user's sessions can miss this one.
+            let user = match find_user_by_contact(connection, &contact).await? {
+                Some(user) => Some(lock_user(connection, user.id).await?),
+                None => None,
+            };
+            let token =
+                create_session(connection, state, &contact, user.as_ref(), device_name).await?;
+            Ok(SignIn { token, is_new: user.is_none() })
+        })
+        .await
 }

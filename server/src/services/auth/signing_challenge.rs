@@ -5,8 +5,9 @@ use chrono::TimeDelta;
 use diesel_async::AsyncConnection;
 use uuid::Uuid;
 
+use super::lockout::check_signing_lockout;
 use super::otp::attempt_otp;
-use super::pin::{check_biometric_secret, check_signing_lockout};
+use super::pin::check_biometric_secret;
 use super::{AuthRefusal, Caller, OtpDelivery, OtpRequest, check_pin, send_otp};
 use crate::db::Connection;
 use crate::db::signing_challenges::{self, SigningChallenge, SigningGrant};

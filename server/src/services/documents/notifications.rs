@@ -6,6 +6,7 @@ use crate::db::Connection;
 use crate::db::contacts::list_contacts;
 use crate::db::users::get_user;
 use crate::domain::contact::{Channel, get_channel};
+use crate::domain::user::KycStatus;
 use crate::domain::workflow::{
     Addressee, DEFAULT_TIME_ZONE, DocumentRow, Notification, RunRow, Workflow, format_time,
 };
@@ -22,22 +23,22 @@ pub(super) async fn send_notifications(
     notifications: &[Notification],
 ) -> AppResult<()> {
     for notification in notifications {
-        let (contact, locale, path) = match &notification.addressee {
+        let (contact, locale, path, is_verified) = match &notification.addressee {
             Addressee::User { user_id, account_id } => {
                 let contacts = list_contacts(connection, *user_id).await?;
                 let Some(contact) = choose_contact(workflow, contacts) else { continue };
-                let locale = get_user(connection, *user_id).await?.locale;
+                let user = get_user(connection, *user_id).await?;
                 let path =
                     format!("/app/documents/{}?accountId={account_id}", workflow.document.id);
-                (contact, locale, path)
+                (contact, user.locale, path, user.kyc_status == KycStatus::Verified)
             }
             Addressee::Invitee { contact, invitation_token } => {
                 // An invitee has chosen no language; the sender's is the best guess.
                 let locale = get_user(connection, workflow.document.sender_id).await?.locale;
-                (contact.clone(), locale, format!("/app/invitations/{invitation_token}"))
+                (contact.clone(), locale, format!("/app/invitations/{invitation_token}"), false)
             }
         };
-        let notice = create_notice(workflow, notification, locale)?;
+        let notice = create_notice(workflow, notification, locale, is_verified)?;
         let notice = notice.with_link(state.config.build_public_url(&path));
         notify_contact(connection, state, &contact, locale, &notice).await?;
     }
@@ -61,10 +62,13 @@ fn choose_contact(workflow: &Workflow, contacts: Vec<String>) -> Option<String> 
     })
 }
 
+/// An addressee who is not verified may not read the document, so their notice names no other
+/// recipient and quotes no note.
 fn create_notice(
     workflow: &Workflow,
     notification: &Notification,
     locale: Locale,
+    is_verified: bool,
 ) -> anyhow::Result<Notice> {
     let document = &workflow.document;
     let run = workflow.find_run(notification.run_id).context("a notification names no run")?;
@@ -77,12 +81,16 @@ fn create_notice(
         .with("audience", if is_for_sender { "sender" } else { "recipient" })
         .with("remarks", format_remarks(run, &notification.addressee, locale));
     if let Some(step) = notification.step_id.and_then(|step_id| workflow.find_step(step_id)) {
-        let person = step.name.as_deref().unwrap_or(&step.contact);
+        let person = if is_verified {
+            step.name.as_ref().unwrap_or(&step.contact).clone()
+        } else {
+            Text::new("notice-unnamed-recipient").localize(locale)
+        };
         text = text.with("role", step.role.as_str()).with("person", person);
     }
     Ok(match &notification.note {
-        Some(note) => Notice::new(text).with_quote(note),
-        None => Notice::new(text),
+        Some(note) if is_verified => Notice::new(text).with_quote(note),
+        _ => Notice::new(text),
     })
 }
 

@@ -14,7 +14,8 @@ use crate::db::Connection;
 use crate::db::accounts::{Member, list_members, list_memberships};
 use crate::db::documents::{
     delete_audit_origins, delete_recent_recipients, find_workflow, list_ids_by_party,
-    list_ids_by_sender, list_ids_by_unlinked_contact, list_recent_recipients, lock_key,
+    list_ids_by_recipient, list_ids_by_sender, list_ids_by_unlinked_contact,
+    list_recent_recipients, lock_key,
 };
 use crate::db::users::get_user;
 use crate::domain::account::AccountRole;
@@ -39,6 +40,23 @@ pub async fn link_contact_to_user(
         let holder = holders.get(contact).context("the contact to link is not verified")?;
         transition.link_contact(contact, *holder);
         commit_transition(connection, state, transition, RequestOrigin::default()).await?;
+    }
+    Ok(())
+}
+
+/// Takes the steps of an unverified user, except those addressed to `kept_contact`, and leaves each
+/// to whoever verifies its contact next.
+pub async fn unlink_steps(
+    connection: &mut Connection,
+    state: &AppState,
+    user_id: Uuid,
+    kept_contact: Option<&str>,
+) -> AppResult<()> {
+    for document_id in list_ids_by_recipient(connection, user_id).await? {
+        if let Some(mut transition) = try_begin_transition(connection, state, document_id).await? {
+            transition.unlink_steps(user_id, kept_contact);
+            commit_transition(connection, state, transition, RequestOrigin::default()).await?;
+        }
     }
     Ok(())
 }

@@ -92,6 +92,7 @@ pub(super) async fn load_detail(
     let view = View::resolve(&workflow, actor)?;
     let mut audit_entries = list_audit_entries(connection, workflow.document.id).await?;
     audit_entries.retain(|entry| entry.event.run_number <= view.run.run_number);
+    audit_entries.iter_mut().for_each(|entry| entry.redact_origin(actor.user_id));
     let unnamed_steps = view.list_steps().filter(|step| step.name.is_none());
     let contacts: Vec<&str> = unnamed_steps.map(|step| step.contact.as_str()).collect();
     let mut known_names = HashMap::new();

@@ -20,7 +20,7 @@ use crate::domain::kyc::{
 use crate::domain::user::KycStatus;
 use crate::error::{AppResult, FieldContext};
 use crate::services::AppState;
-use crate::services::auth::{AuthRefusal, Caller};
+use crate::services::auth::{Caller, require_unlocked_session};
 use crate::services::certificates::find_newest_certificate;
 
 #[derive(Serialize, ToSchema)]
@@ -86,8 +86,8 @@ pub(super) async fn authorize_check<'a>(
     user: &User,
     purpose: KycPurpose,
 ) -> AppResult<CheckHistory<'a>> {
-    if caller.session.is_locked && purpose != KycPurpose::PinReset {
-        return Err(AuthRefusal::SessionLocked.into());
+    if purpose != KycPurpose::PinReset {
+        require_unlocked_session(connection, caller.session.id).await?;
     }
     let history = CheckHistory::load(connection, caller).await?;
     history.require_attempt(purpose, state.now())?;

@@ -14,7 +14,7 @@ use crate::db::kyc::pin_resets::{
 };
 use crate::db::live_events::{LiveEvent, publish_live_event};
 use crate::db::users::{User, get_user, lock_user};
-use crate::db::{Connection, sessions, users};
+use crate::db::{Connection, contacts, sessions, users};
 use crate::domain::kyc::{
     KycPurpose, KycRefusal, LivenessProgress, PinResetProgress, PinResetStep, ServerReason,
 };
@@ -24,8 +24,10 @@ use crate::error::{AppResult, FieldContext};
 use crate::localization::Text;
 use crate::messaging::Notice;
 use crate::services::AppState;
+use crate::services::accounts::leave_organisations;
 use crate::services::auth::{Caller, OtpDelivery, consume_otp, hash_new_pin};
-use crate::services::notices::notify_all_contacts;
+use crate::services::documents::unlink_steps;
+use crate::services::notices::{notify_all_contacts, notify_contact};
 
 #[derive(Serialize, ToSchema)]
 pub struct PinReset {
@@ -173,9 +175,8 @@ pub async fn complete_pin_reset(state: &AppState, caller: &Caller, pin: &str) ->
             withdraw_checks(connection, state, user.id, &purposes, ServerReason::PinWasReset)
                 .await?;
 
-            // Nor must that contact alone hand over the staff role.
             if user.kyc_status != KycStatus::Verified {
-                users::update_staff_role(connection, user.id, false).await?;
+                restrict_to_contact(connection, state, &user, &caller.session.contact).await?;
             }
             users::update_pin_hash(connection, user.id, &pin_hash).await?;
             sessions::clear_biometric_secrets(connection, user.id).await?;
@@ -191,4 +192,25 @@ pub async fn complete_pin_reset(state: &AppState, caller: &Caller, pin: &str) ->
             .await
         })
         .await
+}
+
+/// An unverified user's reset proves only `kept_contact`, which may be a stranger's by now. So
+/// the user loses what others granted to the person: the other contacts with the documents sent to
+/// them, organisations and the staff role. Verifying a contact again restores its documents.
+async fn restrict_to_contact(
+    connection: &mut Connection,
+    state: &AppState,
+    user: &User,
+    kept_contact: &str,
+) -> AppResult<()> {
+    let notice = Notice::new(Text::new("pin-reset-contact-removed"));
+    for contact in contacts::list_contacts(connection, user.id).await? {
+        if contact != kept_contact {
+            notify_contact(connection, state, &contact, user.locale, &notice).await?;
+            contacts::delete_contact(connection, user.id, &contact).await?;
+        }
+    }
+    unlink_steps(connection, state, user.id, Some(kept_contact)).await?;
+    leave_organisations(connection, state, user.id).await?;
+    Ok(users::update_staff_role(connection, user.id, false).await?)
 }

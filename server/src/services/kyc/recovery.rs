@@ -5,7 +5,6 @@ use uuid::Uuid;
 use super::faces::{enroll_face, read_check_face};
 use super::retention::erase_identity_data;
 use super::transitions::{build_app_notice, discard_images};
-use crate::db::documents::unlink_user_steps;
 use crate::db::kyc::checks::Check;
 use crate::db::live_events::{LiveEvent, publish_live_event};
 use crate::db::user_erasure::erase_user;
@@ -18,7 +17,7 @@ use crate::localization::Text;
 use crate::messaging::Notice;
 use crate::services::AppState;
 use crate::services::contacts::attach_contact;
-use crate::services::documents::erase_document_data;
+use crate::services::documents::{erase_document_data, unlink_steps};
 use crate::services::notices::notify_all_contacts;
 
 /// Moves the contacts, organisations, PIN and face of `new_user` to the existing user, and erases
@@ -49,7 +48,7 @@ pub(super) async fn recover_user(
     discard_images(connection, &mut check).await?;
     let new_contacts = contacts::list_contacts(connection, new_user.id).await?;
     // Documents that were sent to the new contacts follow them to the existing user.
-    unlink_user_steps(connection, new_user.id).await?;
+    unlink_steps(connection, state, new_user.id, None).await?;
     copy_memberships(connection, state, new_user.id, existing_user_id).await?;
     erase_document_data(connection, state, new_user.id).await?;
     erase_identity_data(connection, state, new_user.id).await?;

@@ -13,6 +13,7 @@ use crate::db::kyc::challenges::{Challenge, delete_challenge, find_challenge};
 use crate::db::kyc::checks::{Check, find_check, insert_check};
 use crate::db::kyc::images::{CheckImage, insert_images};
 use crate::db::kyc::pin_resets::{PinResetRow, replace_pin_reset};
+use crate::db::sessions::lock_other_sessions;
 use crate::db::users::lock_user;
 use crate::domain::kyc::{
     CHALLENGE_LIFETIME, CheckStatus, KycPrompt, KycPurpose, KycRefusal, MAX_FRAME_COUNT_PER_PROMPT,
@@ -164,6 +165,10 @@ async fn record_check(
     if check.purpose == KycPurpose::PinReset {
         replace_pin_reset(connection, &PinResetRow::new(check.session_id, Some(check.id), now))
             .await?;
+    }
+    if check.purpose == KycPurpose::Enrollment && caller.user.pin_hash.is_none() {
+        // Whoever sets the first PIN signs as the person in these images.
+        lock_other_sessions(connection, check.user_id, check.session_id).await?;
     }
     enqueue_job(connection, &Job::EvaluateKycCheck { check_id: check.id }).await?;
     publish_status(connection, &check).await

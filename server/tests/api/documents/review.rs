@@ -211,3 +211,21 @@ async fn repeating_a_decision_returns_the_same_result() {
         assert_eq!(second_result, first_result, "{action}");
     }
 }
+
+#[tokio::test]
+async fn an_unverified_recipient_is_told_neither_who_returned_a_document_nor_why() {
+    let Parties { app, siti, budi, .. } = create_parties().await;
+    let sukarni = app.create_user_with("Sukarni", |user| user.is_verified = false).await;
+    let invitee = "dewi@example.com";
+    let recipients = [as_reviewer(&budi), as_signer(&sukarni), (invitee.to_owned(), "signer")];
+    let document = siti.send_document("parallel", &recipients).await;
+    app.wait_for_jobs().await;
+
+    budi.return_document(&document).await.expect_ok();
+
+    for contact in [&sukarni.email, invitee] {
+        let body = &app.list_messages(contact).await[0].body;
+        assert!(body.starts_with("Another recipient returned"), "{body}");
+        assert!(!body.contains(RETURN_NOTE), "{body}");
+    }
+}

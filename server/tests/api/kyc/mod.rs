@@ -1,6 +1,7 @@
 //! Identity checks with the stand-in checker. The interop tests run the real one.
 
 mod enrollment;
+mod first_pin;
 mod pin_reset;
 mod recovery;
 mod renewal;

@@ -8,7 +8,8 @@ export const document = {
   pageCount_one: '{{count}} page',
   pageCount_other: '{{count}} pages',
   deadline: 'Due {{time}}',
-  locationNote: 'If you allow it, your location is added to the audit trail.',
+  locationNote:
+    'If you allow it, your location is added to the audit trail. Other parties do not see it.',
   unavailableTitle: 'This document is not here',
   unavailableMessage: 'It was deleted or moved, or it belongs to another account.',
   backToDocuments: 'Back to documents',

@@ -13,7 +13,7 @@ export const faq = {
     forgotPin: {
       question: 'I forgot my PIN, or signing is locked',
       answer:
-        'Five wrong PINs lock signing for 30 minutes. To set a new PIN, choose “Forgot PIN?” on the PIN screen. You take a selfie, and then enter a code from your second contact or wait for our staff to approve.',
+        'Five wrong PINs lock signing for 30 minutes, and for longer each time that it happens in a row. To set a new PIN, choose “Forgot PIN?” on the PIN screen. You take a selfie, and then enter a code from your second contact or wait for our staff to approve.',
     },
     rejected: {
       question: 'My identity check was rejected',

@@ -38,6 +38,16 @@ export const pin = {
     usePin: 'Use PIN',
     wrongPin_one: 'Wrong PIN. {{count}} try left.',
     wrongPin_other: 'Wrong PIN. {{count}} tries left.',
+    noPinTitle: 'Finish setting up',
+    noPinDescription:
+      'You have sent your identity photos, but have no PIN yet. If you are still signed in where you took them, create it there. Otherwise we check again that it is you.',
+    noPinAction: 'Continue here',
+  },
+  firstPin: {
+    header: 'Create PIN',
+    title: 'Confirm that it is you',
+    newPinTitle: 'Create your PIN',
+    completed: 'Your PIN is set',
   },
   reset: {
     header: 'Forgot PIN',

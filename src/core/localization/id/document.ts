@@ -8,7 +8,8 @@ export const document = {
   pageCount_one: '{{count}} halaman',
   pageCount_other: '{{count}} halaman',
   deadline: 'Tenggat {{time}}',
-  locationNote: 'Jika Anda izinkan, lokasi Anda dicatat dalam jejak audit.',
+  locationNote:
+    'Jika Anda izinkan, lokasi Anda dicatat dalam jejak audit. Pihak lain tidak melihatnya.',
   unavailableTitle: 'Dokumen tidak ditemukan',
   unavailableMessage: 'Dokumen ini telah dihapus, dipindahkan, atau berada di akun lain.',
   backToDocuments: 'Kembali ke dokumen',

@@ -13,7 +13,7 @@ export const faq = {
     forgotPin: {
       question: 'Saya lupa PIN, atau tanda tangan terkunci',
       answer:
-        'Lima kali salah PIN mengunci tanda tangan selama 30 menit. Untuk membuat PIN baru, pilih “Lupa PIN?” di layar PIN. Anda akan berswafoto, lalu memasukkan kode dari kontak kedua atau menunggu persetujuan petugas.',
+        'Lima kali salah PIN mengunci tanda tangan selama 30 menit, dan makin lama jika terjadi berturut-turut. Untuk membuat PIN baru, pilih “Lupa PIN?” di layar PIN. Anda akan berswafoto, lalu memasukkan kode dari kontak kedua atau menunggu persetujuan petugas.',
     },
     rejected: {
       question: 'Pemeriksaan identitas saya ditolak',

@@ -37,6 +37,16 @@ export const pin = {
     usePin: 'Gunakan PIN',
     wrongPin_one: 'PIN salah. Sisa {{count}} percobaan.',
     wrongPin_other: 'PIN salah. Sisa {{count}} percobaan.',
+    noPinTitle: 'Selesaikan pengaturan',
+    noPinDescription:
+      'Foto identitas Anda sudah terkirim, tetapi Anda belum punya PIN. Jika Anda masih masuk di perangkat untuk mengambil foto itu, buat PIN di sana. Jika tidak, kami pastikan lagi bahwa ini Anda.',
+    noPinAction: 'Lanjutkan di sini',
+  },
+  firstPin: {
+    header: 'Buat PIN',
+    title: 'Pastikan bahwa ini Anda',
+    newPinTitle: 'Buat PIN Anda',
+    completed: 'PIN Anda telah dibuat',
   },
   reset: {
     header: 'Lupa PIN',

@@ -1,131 +1,12 @@
 use absah_dev::fakes::FakeOutcome;
 use absah_dev::users::TEST_PIN;
 use chrono::TimeDelta;
-use serde_json::{Value, json};
+use serde_json::json;
 
-use super::{create_applicant, create_staff, decide_first_case, enroll, has_message, run_check};
+use super::{NEW_PIN, PHONE, Reset, submit_new_pin};
+use crate::kyc::{create_staff, decide_first_case, has_message};
+use crate::support::TestApp;
 use crate::support::kyc::request_challenge;
-use crate::support::{TestApp, TestClient, TestResponse, TestUser};
-
-const PHONE: &str = "+6281234567890";
-const NEW_PIN: &str = "802461";
-
-/// A reset that has been started on a new, locked session of `user`.
-struct Reset {
-    app: TestApp,
-    user: TestUser,
-    client: TestClient,
-}
-
-impl Reset {
-    async fn start(app: TestApp, user: TestUser) -> Self {
-        let client = app.sign_in(&user.email).await;
-        client.post("/auth/pin-reset", json!({})).await.expect_ok();
-        Self { app, user, client }
-    }
-
-    async fn start_verified(second_contact: Option<&str>) -> Self {
-        let app = TestApp::start().await;
-        let phone = second_contact.map(str::to_owned);
-        let user = app.create_user_with("Budi Santoso", |user| user.phone = phone).await;
-        Self::start(app, user).await
-    }
-
-    /// Starts a verified user's reset, and passes its liveness check and its code.
-    async fn start_confirmed() -> Self {
-        let reset = Self::start_verified(Some(PHONE)).await;
-        reset.run_liveness_check().await;
-        reset.confirm_code_from(PHONE).await.expect_ok();
-        reset
-    }
-
-    /// Returns the `PinReset` afterwards.
-    async fn run_liveness_check(&self) -> Value {
-        run_check(&self.app, &self.client, "pin_reset").await;
-        self.client.get("/auth/pin-reset").await.expect_ok()
-    }
-
-    async fn confirm_code_from(&self, contact: &str) -> TestResponse {
-        let code = self.app.read_otp(contact).await;
-        self.client.post("/auth/pin-reset/code", json!({"code": code})).await
-    }
-
-    async fn complete(&self) -> TestResponse {
-        submit_new_pin(&self.client, NEW_PIN).await
-    }
-
-    async fn assert_cannot_complete(&self) {
-        self.complete().await.expect_refusal(409, "pin_reset_step_not_reached");
-    }
-}
-
-async fn submit_new_pin(client: &TestClient, pin: &str) -> TestResponse {
-    client.post("/auth/pin-reset/complete", json!({"pin": pin})).await
-}
-
-#[tokio::test]
-async fn unverified_user_resets_with_a_code() {
-    let app = TestApp::start().await;
-    let user = create_applicant(&app).await;
-    let reset = Reset::start(app, user).await;
-
-    let progress = reset.confirm_code_from(&reset.user.email).await.expect_ok();
-
-    assert_eq!(progress["step"], "new_pin");
-    reset.complete().await.expect_ok();
-}
-
-#[tokio::test]
-async fn reset_by_code_withdraws_an_open_enrollment() {
-    let app = TestApp::start().await;
-    let (user, staff) = (create_applicant(&app).await, create_staff(&app).await);
-    enroll(&app, &user, FakeOutcome::StaffReview).await;
-    let reset = Reset::start(app, user).await;
-    reset.confirm_code_from(&reset.user.email).await.expect_ok();
-
-    reset.complete().await.expect_ok();
-
-    assert_eq!(staff.get("/staff/cases").await.expect_ok(), json!([]));
-    assert_eq!(reset.client.get("/kyc/status").await.expect_ok()["reasonCode"], "pin_was_reset");
-}
-
-#[tokio::test]
-async fn withdrawn_enrollment_keeps_its_attempt_used() {
-    let app = TestApp::start().await;
-    let user = create_applicant(&app).await;
-    enroll(&app, &user, FakeOutcome::StaffReview).await;
-    let reset = Reset::start(app, user).await;
-    reset.confirm_code_from(&reset.user.email).await.expect_ok();
-
-    reset.complete().await.expect_ok();
-
-    assert_eq!(reset.client.get("/kyc/status").await.expect_ok()["remainingAttemptCount"], 2);
-}
-
-#[tokio::test]
-async fn reset_by_code_alone_removes_the_staff_role() {
-    let app = TestApp::start().await;
-    let user = create_applicant(&app).await;
-    app.execute_sql("UPDATE users SET is_staff = true").await.unwrap();
-    let reset = Reset::start(app, user).await;
-    reset.confirm_code_from(&reset.user.email).await.expect_ok();
-
-    reset.complete().await.expect_ok();
-
-    reset.client.get("/staff/cases").await.expect_refusal(403, "staff_required");
-}
-
-#[tokio::test]
-async fn code_confirmed_before_verification_is_no_longer_enough() {
-    let app = TestApp::start().await;
-    let user = create_applicant(&app).await;
-    let reset = Reset::start(app, user).await;
-    reset.confirm_code_from(&reset.user.email).await.expect_ok();
-
-    enroll(&reset.app, &reset.user, FakeOutcome::Verified).await;
-
-    reset.assert_cannot_complete().await;
-}
 
 #[tokio::test]
 async fn verified_user_gets_no_code_before_the_liveness_check() {
@@ -212,6 +93,18 @@ async fn completion_replaces_the_pin_and_unlocks_the_session() {
         .post("/auth/unlock", json!({"pin": TEST_PIN}))
         .await
         .expect_refusal(422, "wrong_pin");
+    reset.client.post("/auth/unlock", json!({"pin": NEW_PIN})).await.expect_ok();
+}
+
+#[tokio::test]
+async fn completion_ends_a_lockout() {
+    let reset = Reset::start_confirmed().await;
+    for _ in 0..5 {
+        reset.user.post("/auth/unlock", json!({"pin": "975310"})).await;
+    }
+
+    reset.complete().await.expect_ok();
+
     reset.client.post("/auth/unlock", json!({"pin": NEW_PIN})).await.expect_ok();
 }
 
