@@ -8,7 +8,7 @@ use absah_server::services::authority::{NewAuthority, create_authority};
 use chrono::TimeDelta;
 use diesel_async::AsyncConnection;
 
-pub const AUTHORITY_NAME: &str = "Absah Development CA";
+const AUTHORITY_NAME: &str = "Absah Development CA";
 /// Under the enterprise number that RFC 5612 reserves for documentation.
 const POLICY_ARC: &str = "1.3.6.1.4.1.32473";
 const ROOT_CRL_VALIDITY: TimeDelta = TimeDelta::days(10 * 366);

@@ -1,10 +1,10 @@
 //! The development entry point: the production server, with stand-ins handed in.
 
-use absah_dev::authority::create_authority_if_missing;
 use std::path::PathBuf;
 use std::sync::Arc;
 use std::time::Duration;
 
+use absah_dev::authority::create_authority_if_missing;
 use absah_dev::config::{DevelopmentSettings, create_config};
 use absah_dev::database::create_database_if_missing;
 use absah_dev::fakes::{FakeKycChecker, Fakes};

@@ -65,7 +65,7 @@ pub struct TestSession {
 }
 
 impl TestSession {
-    /// Returns the caller that services expect, acting for `account_id`.
+    /// Returns the caller that services expect, acting for `self.account_id`.
     pub async fn load_caller(&self, state: &AppState) -> AppResult<Caller> {
         let session = auth::authenticate_token(state, &self.token).await?;
         auth::resolve_caller(state, session, Some(self.account_id), Client::default()).await

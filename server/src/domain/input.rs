@@ -22,7 +22,7 @@ define_refusals! {
 }
 
 /// Direction marks, zero-width spaces and the byte order mark, which arrive with pasted text.
-pub fn is_invisible(character: char) -> bool {
+fn is_invisible(character: char) -> bool {
     matches!(
         character,
         '\u{00AD}' | '\u{200B}' | '\u{200E}' | '\u{200F}' | '\u{202A}'..='\u{202E}' | '\u{2060}' | '\u{2066}'..='\u{2069}' | '\u{FEFF}'

@@ -5,7 +5,7 @@ use chrono::{Datelike, NaiveDate};
 use super::input::{InputRefusal, extract_digits, normalize_line};
 use crate::text_enum::define_text_enum;
 
-pub const MAX_NAME_LENGTH: usize = 120;
+const MAX_NAME_LENGTH: usize = 120;
 const NATIONAL_ID_LENGTH: usize = 16;
 const MIN_BIRTH_YEAR: i32 = 1900;
 

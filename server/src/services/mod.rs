@@ -16,7 +16,6 @@ pub mod profile;
 pub mod rate_limit;
 mod state;
 pub mod support;
-pub mod user_contacts;
 pub mod verification;
 
 pub use state::{AppState, Dependencies};

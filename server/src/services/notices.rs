@@ -12,7 +12,7 @@ use crate::db::job_queue::{Job, enqueue_job};
 use crate::db::users::get_user;
 use crate::domain::contact::{Channel, get_channel};
 use crate::error::{AppError, AppResult};
-use crate::localization::Locale;
+use crate::localization::{Locale, Text};
 use crate::messaging::{Notice, OutgoingMessage};
 
 const ENCRYPTION_CONTEXT: &str = "outgoing message";
@@ -20,6 +20,11 @@ const ENCRYPTION_CONTEXT: &str = "outgoing message";
 /// Returns whether this server can send to the normalized `contact`: SMS needs a gateway.
 pub fn is_contact_reachable(state: &AppState, contact: &str) -> bool {
     get_channel(contact) == Channel::Email || state.dependencies.sms_sender.is_some()
+}
+
+/// Returns a notice whose link opens the app. A phone opens only links under `/app/` in the app.
+pub fn build_app_notice(state: &AppState, text: Text) -> Notice {
+    Notice::new(text).with_link(state.config.build_public_url("/app/"))
 }
 
 /// Queues `notice` for the normalized `contact`.

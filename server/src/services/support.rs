@@ -7,7 +7,7 @@ use uuid::Uuid;
 
 use super::AppState;
 use super::auth::Caller;
-use super::notices::{notify_contact, notify_user};
+use super::notices::{build_app_notice, notify_contact, notify_user};
 use super::rate_limit::{HourlyLimit, enforce_hourly_limit};
 use crate::db::live_events::{LiveEvent, publish_live_event};
 use crate::db::support_messages::{self, AuthoredMessage, Message};
@@ -15,7 +15,6 @@ use crate::db::{Connection, users};
 use crate::domain::input::normalize_paragraphs;
 use crate::error::{AppResult, CommonRefusal, FieldContext};
 use crate::localization::{Locale, Text};
-use crate::messaging::Notice;
 
 const MAX_MESSAGE_LENGTH: usize = 2000;
 const MAX_LISTED_CONVERSATION_COUNT: i64 = 200;
@@ -129,9 +128,8 @@ async fn announce_message(
         return Ok(());
     }
     let create_notice = |id| {
-        Notice::new(Text::new(id).with("name", &caller.user.name))
+        build_app_notice(state, Text::new(id).with("name", &caller.user.name))
             .with_quote(&message.body)
-            .with_link(state.config.build_public_url("/app"))
     };
     if message.is_from_staff {
         notify_user(connection, state, message.user_id, &create_notice("notice-support-reply"))

@@ -61,6 +61,15 @@ async fn shows_an_invitation_to_someone_who_registers_later() {
 }
 
 #[tokio::test]
+async fn an_invitation_links_to_a_path_that_opens_the_phone_app() {
+    let Fixture { app, member, .. } = Fixture::create().await;
+
+    let messages = app.list_messages(&member.email).await;
+
+    assert!(messages[0].body.contains(&format!("{}/app/", app.base_url)), "{messages:?}");
+}
+
+#[tokio::test]
 async fn lets_only_the_invitee_accept() {
     let Fixture { app, owner, account_id, .. } = Fixture::create().await;
     let wayan = app.create_user("Wayan").await;

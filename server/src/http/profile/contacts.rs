@@ -8,7 +8,7 @@ use super::wire::{Me, respond_with_profile};
 use crate::error::AppResult;
 use crate::http::State;
 use crate::services::auth::{Caller, OtpDelivery};
-use crate::services::user_contacts;
+use crate::services::contacts;
 
 pub fn configure(config: &mut ServiceConfig) {
     config.service(request_contact_otp).service(verify_contact).service(remove_contact);
@@ -34,7 +34,7 @@ async fn request_contact_otp(
     caller: Caller,
     body: Json<ContactChangeBody>,
 ) -> AppResult<Json<OtpDelivery>> {
-    user_contacts::request_contact_otp(&state, &caller, &body.contact, &body.pin).await.map(Json)
+    contacts::request_contact_otp(&state, &caller, &body.contact, &body.pin).await.map(Json)
 }
 
 #[utoipa::path(tag = "profile", responses((status = 200, description = "Added", body = Me)))]
@@ -44,7 +44,7 @@ async fn verify_contact(
     caller: Caller,
     body: Json<ContactVerificationBody>,
 ) -> AppResult<Json<Me>> {
-    user_contacts::verify_contact(&state, &caller, &body.contact, &body.code).await?;
+    contacts::verify_contact(&state, &caller, &body.contact, &body.code).await?;
     respond_with_profile(&state, caller.session.id).await
 }
 
@@ -55,6 +55,6 @@ async fn remove_contact(
     caller: Caller,
     body: Json<ContactChangeBody>,
 ) -> AppResult<Json<Me>> {
-    user_contacts::remove_contact(&state, &caller, &body.contact, &body.pin).await?;
+    contacts::remove_contact(&state, &caller, &body.contact, &body.pin).await?;
     respond_with_profile(&state, caller.session.id).await
 }

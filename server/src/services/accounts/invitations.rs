@@ -15,10 +15,9 @@ use crate::domain::account::AccountRole;
 use crate::domain::contact::normalize_contact;
 use crate::error::{AppError, AppResult, CommonRefusal, FieldContext};
 use crate::localization::Text;
-use crate::messaging::Notice;
 use crate::services::AppState;
 use crate::services::auth::{AuthRefusal, Caller};
-use crate::services::notices::{is_contact_reachable, notify_contact};
+use crate::services::notices::{build_app_notice, is_contact_reachable, notify_contact};
 use crate::services::rate_limit::{HourlyLimit, enforce_hourly_limit};
 
 const INVITATIONS_PER_USER: HourlyLimit =
@@ -47,8 +46,8 @@ pub async fn invite_member(
     let connection = &mut *state.database.get().await?;
     connection
         .transaction(async |connection| {
-            let organisation = LockedOrganisation::load(connection, account_id, inviter_id).await?;
-            organisation.require_owner(inviter_id)?;
+            let organisation =
+                LockedOrganisation::load_as_owner(connection, account_id, inviter_id).await?;
             enforce_hourly_limit(connection, state, &INVITATIONS_PER_USER, &inviter_id.to_string())
                 .await?;
             let invitee = find_user_by_contact(connection, &invitation.contact).await?;
@@ -66,7 +65,7 @@ pub async fn invite_member(
             let text = Text::new("notice-membership-invitation")
                 .with("inviterName", &caller.user.name)
                 .with("organisationName", &organisation.account.name);
-            let notice = Notice::new(text).with_link(state.config.build_public_url("/app"));
+            let notice = build_app_notice(state, text);
             let locale = invitee.map_or(caller.user.locale, |invitee| invitee.locale);
             notify_contact(connection, state, &invitation.contact, locale, &notice).await?;
             organisation.publish_change(connection).await
@@ -84,8 +83,7 @@ pub async fn withdraw_invitation(
     connection
         .transaction(async |connection| {
             let organisation =
-                LockedOrganisation::load(connection, account_id, caller.user.id).await?;
-            organisation.require_owner(caller.user.id)?;
+                LockedOrganisation::load_as_owner(connection, account_id, caller.user.id).await?;
             let invitation =
                 membership_invitations::take_sent_invitation(connection, invitation_id, account_id)
                     .await?

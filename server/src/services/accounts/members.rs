@@ -44,6 +44,17 @@ impl LockedOrganisation {
         Ok(organisation)
     }
 
+    /// Like [`Self::load`], and refuses with `owner_required` if `user_id` is only a member.
+    pub async fn load_as_owner(
+        connection: &mut Connection,
+        account_id: Uuid,
+        user_id: Uuid,
+    ) -> AppResult<Self> {
+        let organisation = Self::load(connection, account_id, user_id).await?;
+        organisation.require_owner(user_id)?;
+        Ok(organisation)
+    }
+
     fn get_role(&self, user_id: Uuid) -> Result<AccountRole, CommonRefusal> {
         let member = self.members.iter().find(|member| member.user_id == user_id);
         member.map(|member| member.role).ok_or(CommonRefusal::NotFound)
@@ -123,8 +134,7 @@ pub async fn change_role(
     connection
         .transaction(async |connection| {
             let organisation =
-                LockedOrganisation::load(connection, account_id, caller.user.id).await?;
-            organisation.require_owner(caller.user.id)?;
+                LockedOrganisation::load_as_owner(connection, account_id, caller.user.id).await?;
             organisation.get_role(user_id)?;
             if role == AccountRole::Member {
                 organisation.require_owner_other_than(user_id)?;

@@ -6,9 +6,8 @@ use crate::db::{Connection, certificates};
 use crate::domain::certificate::compute_next_reminder;
 use crate::error::AppResult;
 use crate::localization::Text;
-use crate::messaging::Notice;
 use crate::services::AppState;
-use crate::services::notices::notify_user;
+use crate::services::notices::{build_app_notice, notify_user};
 
 const HOURS_PER_DAY: i64 = 24;
 
@@ -33,7 +32,7 @@ async fn send_due_reminder(connection: &mut Connection, state: &AppState) -> App
     if now < certificate.expires_at {
         let day_count = (certificate.expires_at - now).num_hours() / HOURS_PER_DAY + 1;
         let text = Text::new("notice-certificate-expiring").with("dayCount", day_count);
-        let notice = Notice::new(text).with_link(state.config.build_public_url("/"));
+        let notice = build_app_notice(state, text);
         notify_user(connection, state, certificate.user_id, &notice).await?;
     }
     Ok(true)

@@ -4,7 +4,7 @@ use uuid::Uuid;
 
 use super::faces::{enroll_face, read_check_face};
 use super::retention::erase_identity_data;
-use super::transitions::{build_app_notice, discard_images};
+use super::transitions::discard_images;
 use crate::db::kyc::checks::Check;
 use crate::db::live_events::{LiveEvent, publish_live_event};
 use crate::db::user_erasure::erase_user;
@@ -18,7 +18,7 @@ use crate::messaging::Notice;
 use crate::services::AppState;
 use crate::services::contacts::attach_contact;
 use crate::services::documents::{erase_document_data, unlink_steps};
-use crate::services::notices::notify_all_contacts;
+use crate::services::notices::{build_app_notice, notify_all_contacts};
 
 /// Moves the contacts, organisations, PIN and face of `new_user` to the existing user, and erases
 /// `new_user`. `check` is the enrollment of `new_user` that staff approved.

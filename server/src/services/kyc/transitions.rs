@@ -18,7 +18,7 @@ use crate::localization::Text;
 use crate::messaging::Notice;
 use crate::services::AppState;
 use crate::services::certificates::issue_certificate;
-use crate::services::notices::{notify_all_contacts, notify_user};
+use crate::services::notices::{build_app_notice, notify_all_contacts, notify_user};
 
 const ENROLLED_FACE_SCORE: &str = "enrolled_face_distance";
 
@@ -170,8 +170,4 @@ pub(super) async fn publish_status(connection: &mut Connection, check: &Check) -
         update_kyc_status(connection, check.user_id, kyc_status).await?;
     }
     Ok(publish_live_event(connection, &[check.user_id], LiveEvent::Profile).await?)
-}
-
-pub(super) fn build_app_notice(state: &AppState, text: Text) -> Notice {
-    Notice::new(text).with_link(state.config.build_public_url("/app/"))
 }
