@@ -102,7 +102,7 @@ impl IdentityChecker {
     fn measure_card(&self, claim: &CardClaim) -> Result<Option<MeasuredCard>, CheckError> {
         let image = decode_image(&claim.image)?;
         let Some(text) = self.read_card_text(&image, claim)? else { return Ok(None) };
-        let portrait = match self.detector.detect_portrait(&image, text.angle)? {
+        let portrait = match self.detector.detect_portrait(&image, text.portrait_area)? {
             Some(face) => self.measure_face(&image, face)?,
             None => None,
         };

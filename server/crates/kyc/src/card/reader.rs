@@ -1,5 +1,5 @@
 //! Locates the card's fields by content, so the photo needs no rectifying: the number is the line
-//! with many digits, and the name is the next value below it.
+//! with many digits, the name is the next value below it, and the portrait lies to its right.
 
 use std::{f32::consts::PI, path::Path};
 
@@ -12,7 +12,7 @@ use super::{
 };
 use crate::{
     error::{InferenceError, ModelError},
-    imaging::Region,
+    imaging::{Point, Region},
 };
 
 /// The number is the card's largest text, so only this many of the largest lines are read.
@@ -25,6 +25,10 @@ const NAME_CANDIDATE_COUNT: usize = 4;
 const MIN_VALUE_LETTER_COUNT: usize = 3;
 const NAME_LABEL: &str = "Nama";
 const YEAR_DIGIT_COUNT: usize = 4;
+/// The portrait's offset from the number line's center, and the side of the area around it, in
+/// widths of that line. They suit a line with or without its label.
+const PORTRAIT_OFFSET: Point = Point::new(0.75, 0.3);
+const PORTRAIT_AREA_SIDE: f32 = 0.8;
 
 /// One attempt at reading the number.
 #[derive(Clone, Debug)]
@@ -35,8 +39,8 @@ pub struct NumberReading {
 }
 
 pub struct CardText {
-    /// The card's clockwise rotation within the photo, in radians.
-    pub angle: f32,
+    /// The square of the photo in which the card's layout puts the portrait.
+    pub portrait_area: Region,
     pub number_readings: Vec<NumberReading>,
     /// The name's line, then that line joined with the next if it may be a continuation.
     pub name_readings: Vec<String>,
@@ -76,7 +80,8 @@ impl CardReader {
             .map(|line| self.read_text(image, line))
             .collect::<Result<_, _>>()?;
         let name_readings = extract_name_readings(&texts);
-        Ok(Some(CardText { angle: number_line.angle, number_readings, name_readings }))
+        let portrait_area = locate_portrait_area(number_line);
+        Ok(Some(CardText { portrait_area, number_readings, name_readings }))
     }
 
     fn find_number_line(
@@ -108,6 +113,17 @@ impl CardReader {
         let characters =
             self.recognizer.recognize_line(image, line, width_factor, Charset::Digits)?;
         Ok(extract_number(&characters))
+    }
+}
+
+fn locate_portrait_area(number_line: Region) -> Region {
+    let Region { center, width, angle, .. } = number_line;
+    let side = PORTRAIT_AREA_SIDE * width;
+    Region {
+        center: center + (PORTRAIT_OFFSET * width).rotate(angle),
+        width: side,
+        height: side,
+        angle,
     }
 }
 
@@ -175,7 +191,6 @@ fn extract_name_readings(texts: &[String]) -> Vec<String> {
 #[cfg(test)]
 mod tests {
     use super::*;
-    use crate::imaging::Point;
 
     fn build_line(y: f32) -> Region {
         Region { center: Point::new(0.0, y), width: 200.0, height: 10.0, angle: 0.0 }

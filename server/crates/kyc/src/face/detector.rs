@@ -34,9 +34,9 @@ const MIN_SCORE: f32 = 0.6;
 /// Detections whose centers are closer than this fraction of a face's width are the same face.
 const DUPLICATE_DISTANCE_FRACTION: f32 = 0.5;
 const CLOSE_SELFIE_PADDING_FACTOR: f32 = 2.0;
-/// The centers of overlapping half-size tiles, as fractions of each side.
-const TILE_CENTERS: [f32; 3] = [0.25, 0.5, 0.75];
-const TILE_SCALE: f32 = 0.5;
+/// A portrait's largest distance from the center of its area, as a fraction of the area's side. It
+/// ends just inside the card's edge.
+const MAX_PORTRAIT_OFFSET_FRACTION: f32 = 0.3;
 
 struct Detection {
     score: f32,
@@ -56,49 +56,40 @@ impl FaceDetector {
     /// Returns every face in an upright selfie.
     pub fn detect_selfie_faces(&self, image: &RgbImage) -> Result<Vec<Region>, InferenceError> {
         let window = Region::from_image(image).to_square();
-        let faces = self.detect_faces(image, &[window])?;
+        let faces = self.detect_faces(image, window)?;
         if !faces.is_empty() {
             return Ok(faces);
         }
         // The network misses a face that fills the frame.
-        self.detect_faces(image, &[window.scale(CLOSE_SELFIE_PADDING_FACTOR)])
+        self.detect_faces(image, window.scale(CLOSE_SELFIE_PADDING_FACTOR))
     }
 
-    /// Returns the most confident face on a card that is rotated by `card_angle` radians.
+    /// Returns the face in the middle of the square `portrait_area`. Any other face in the photo
+    /// could be that of a person who holds someone else's card.
     pub fn detect_portrait(
         &self,
         image: &RgbImage,
-        card_angle: f32,
+        portrait_area: Region,
     ) -> Result<Option<Region>, InferenceError> {
-        let window = Region { angle: card_angle, ..Region::from_image(image).to_square() };
-        if let Some(&face) = self.detect_faces(image, &[window])?.first() {
-            return Ok(Some(face));
-        }
-        // The network misses the portrait of a card that was photographed from afar.
-        let tiles: Vec<Region> = TILE_CENTERS
-            .into_iter()
-            .flat_map(|y| TILE_CENTERS.map(|x| window.map_to_image(Point::new(x, y))))
-            .map(|center| Region { center, ..window.scale(TILE_SCALE) })
-            .collect();
-        Ok(self.detect_faces(image, &tiles)?.first().copied())
+        let max_offset = MAX_PORTRAIT_OFFSET_FRACTION * portrait_area.width;
+        let mut faces = self.detect_faces(image, portrait_area)?.into_iter();
+        Ok(faces.find(|face| (face.center - portrait_area.center).length() <= max_offset))
     }
 
-    /// Returns the distinct faces within the square `windows`, the most confident first.
+    /// Returns the distinct faces within the square `window`, the most confident first.
     fn detect_faces(
         &self,
         image: &RgbImage,
-        windows: &[Region],
+        window: Region,
     ) -> Result<Vec<Region>, InferenceError> {
+        let input = sample_region(image, window, (INPUT_SIZE, INPUT_SIZE), &PIXEL_FORMAT);
+        let [regressors, logits] = self.0.run([input])?;
         let mut detections = Vec::new();
-        for &window in windows {
-            let input = sample_region(image, window, (INPUT_SIZE, INPUT_SIZE), &PIXEL_FORMAT);
-            let [regressors, logits] = self.0.run([input])?;
-            for (anchor_index, &logit) in logits.iter().enumerate() {
-                let score = compute_sigmoid(logit);
-                if score >= MIN_SCORE {
-                    let region = decode_anchor(&regressors, anchor_index, window);
-                    detections.push(Detection { score, region });
-                }
+        for (anchor_index, &logit) in logits.iter().enumerate() {
+            let score = compute_sigmoid(logit);
+            if score >= MIN_SCORE {
+                let region = decode_anchor(&regressors, anchor_index, window);
+                detections.push(Detection { score, region });
             }
         }
         Ok(suppress_duplicates(detections))
