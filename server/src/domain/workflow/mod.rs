@@ -22,7 +22,7 @@ pub use audit::{AuditRecord, ChainError, RequestOrigin, append_audit_events, ver
 pub use drafts::{BaseFile, RecipientInput, check_recipient_count};
 pub use enums::*;
 pub use fields::FieldInput;
-pub use listing::{compute_list_entries, normalize_search_text};
+pub use listing::{ListScope, compute_list_entries, normalize_search_text};
 pub use participants::{ContactHolder, ContactHolders};
 pub use refusal::DocumentRefusal;
 pub use rows::*;

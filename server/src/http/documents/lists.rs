@@ -100,8 +100,7 @@ async fn list_documents(
     let account_id = account_id.unwrap_or(caller.account_id);
     let query = query.unwrap_or_default();
     let page =
-        documents::list_documents(&state, caller.user.id, account_id, filter, &query, cursor)
-            .await?;
+        documents::list_documents(&state, &caller.user, account_id, filter, &query, cursor).await?;
     let get_count = |filter| page.filter_counts.get(&filter).copied().unwrap_or(0);
     Ok(Json(DocumentList {
         filter_counts: FilterCounts {

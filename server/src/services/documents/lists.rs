@@ -6,10 +6,12 @@ use uuid::Uuid;
 
 use crate::db::Connection;
 use crate::db::accounts::{find_role, list_memberships};
-use crate::db::documents::{self as rows, ListCursor, ListQuery, ListScope, RecentRecipientRow};
+use crate::db::documents::{self as rows, ListCursor, ListQuery, RecentRecipientRow};
+use crate::db::users::User;
 use crate::domain::account::AccountRole;
 use crate::domain::input::clean_line;
-use crate::domain::workflow::{DocumentFilter, ListEntryRow, normalize_search_text};
+use crate::domain::user::KycStatus;
+use crate::domain::workflow::{DocumentFilter, ListEntryRow, ListScope, normalize_search_text};
 use crate::error::AppResult;
 use crate::services::AppState;
 use crate::services::auth::AuthRefusal;
@@ -26,10 +28,11 @@ pub struct DocumentPage {
 }
 
 /// Returns the page after `cursor`. A document matches when its title, sender or recipients
-/// contain every word of `search_text`.
+/// contain every word of `search_text`. An unverified `user` may not see the other recipients, so
+/// these do not count.
 pub async fn list_documents(
     state: &AppState,
-    user_id: Uuid,
+    user: &User,
     account_id: Uuid,
     filter: Option<DocumentFilter>,
     search_text: &str,
@@ -38,12 +41,14 @@ pub async fn list_documents(
     let search_text = normalize_search_text(&clean_line(search_text));
     let words = search_text.split_whitespace().take(MAX_SEARCH_TERM_COUNT);
     let search_terms = words.map(str::to_owned).collect();
+    let can_search_recipients = user.kyc_status == KycStatus::Verified;
     // One extra row tells whether another page follows.
-    let query = ListQuery { filter, search_terms, cursor, row_limit: PAGE_SIZE + 1 };
+    let query =
+        ListQuery { filter, search_terms, can_search_recipients, cursor, row_limit: PAGE_SIZE + 1 };
     let mut connection = state.database.get().await?;
-    let role = find_role(&mut connection, account_id, user_id).await?;
+    let role = find_role(&mut connection, account_id, user.id).await?;
     let is_account_owner = role.ok_or(AuthRefusal::AccountAccessDenied)? == AccountRole::Owner;
-    let scope = ListScope { user_id, account_id, is_account_owner };
+    let scope = ListScope { user_id: user.id, account_id, is_account_owner };
     let mut entries = rows::list_entry_page(&connection, scope, &query).await?;
     let has_next_page = entries.len() > usize::from(PAGE_SIZE);
     entries.truncate(PAGE_SIZE.into());

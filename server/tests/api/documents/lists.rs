@@ -136,6 +136,17 @@ async fn searches_by_person() {
 }
 
 #[tokio::test]
+async fn an_unverified_recipient_searches_only_the_title_and_the_sender() {
+    let Parties { app, siti, budi, .. } = create_parties().await;
+    let sukarni = app.create_user_with("Sukarni", |user| user.is_verified = false).await;
+
+    siti.send_document("serial", &[as_signer(&budi), as_signer(&sukarni)]).await;
+
+    assert_eq!(search_titles(&sukarni, "lease rahma").await, json!([DOCUMENT_TITLE]));
+    assert_eq!(search_titles(&sukarni, "budi@").await, json!([]));
+}
+
+#[tokio::test]
 async fn recent_recipients_are_newest_first_and_named_once_they_have_opened_a_document() {
     let Parties { app: _app, siti, budi, wayan } = create_parties().await;
     budi.get_document(&siti.send_document("serial", &[as_signer(&budi), as_signer(&siti)]).await)
