@@ -77,6 +77,21 @@ pub async fn list_members(
         .await
 }
 
+/// Returns the owners, the longest-standing first.
+pub async fn list_owners(
+    mut connection: &Connection,
+    account_id: Uuid,
+) -> QueryResult<Vec<Member>> {
+    account_members::table
+        .inner_join(users::table)
+        .filter(account_members::account_id.eq(account_id))
+        .filter(account_members::role.eq(AccountRole::Owner))
+        .order(account_members::joined_at)
+        .select((users::id, users::name, account_members::role))
+        .load(&mut connection)
+        .await
+}
+
 /// Adds a member. An existing member keeps their role.
 pub async fn insert_member(
     connection: &mut Connection,

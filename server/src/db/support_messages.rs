@@ -1,7 +1,7 @@
 //! Support conversations: one per user.
 
 use chrono::{DateTime, Utc};
-use diesel::dsl::count_star;
+use diesel::dsl::{count_star, exists, not};
 use diesel::prelude::*;
 use diesel_async::RunQueryDsl;
 use uuid::Uuid;
@@ -38,6 +38,11 @@ pub async fn get_message(connection: &mut Connection, id: Uuid) -> QueryResult<M
     messages::table.find(id).first(connection).await
 }
 
+pub async fn has_messages(connection: &mut Connection, user_id: Uuid) -> QueryResult<bool> {
+    let conversation = messages::table.filter(messages::user_id.eq(user_id));
+    diesel::select(exists(conversation)).get_result(connection).await
+}
+
 /// Returns the conversation, oldest first.
 pub async fn list_messages(
     connection: &mut Connection,
@@ -58,14 +63,16 @@ pub async fn list_last_messages(
     connection: &mut Connection,
     limit: i64,
 ) -> QueryResult<Vec<AuthoredMessage>> {
-    let newest = diesel::alias!(crate::schema::support_messages as newest);
-    let last_ids = newest
-        .distinct_on(newest.field(messages::user_id))
-        .order((newest.field(messages::user_id), newest.field(messages::created_at).desc()))
-        .select(newest.field(messages::id));
+    let other = diesel::alias!(crate::schema::support_messages as other);
+    let (other_id, other_time) = other.fields((messages::id, messages::created_at));
+    let wins_tie = other_time.eq(messages::created_at).and(other_id.gt(messages::id));
+    let later_messages = other
+        .filter(other.field(messages::user_id).eq(messages::user_id))
+        .filter(other_time.gt(messages::created_at).or(wins_tie))
+        .select(other_id);
     messages::table
         .inner_join(users::table.on(users::id.eq(messages::author_id)))
-        .filter(messages::id.eq_any(last_ids))
+        .filter(not(exists(later_messages)))
         .order((messages::is_read.or(messages::is_from_staff), messages::created_at.desc()))
         .limit(limit)
         .select((Message::as_select(), users::name))

@@ -97,10 +97,7 @@ pub async fn send_message(
                     &caller.user.id.to_string(),
                 )
                 .await?;
-            } else if support_messages::list_messages(connection, participation.user_id)
-                .await?
-                .is_empty()
-            {
+            } else if !support_messages::has_messages(connection, participation.user_id).await? {
                 return Err(CommonRefusal::NotFound.into());
             }
             if support_messages::insert_message(connection, &message).await? {

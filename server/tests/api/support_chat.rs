@@ -1,6 +1,7 @@
 use serde_json::json;
 use uuid::Uuid;
 
+use crate::support::documents::pluck;
 use crate::support::{TestApp, TestUser};
 
 async fn create_staff(app: &TestApp) -> TestUser {
@@ -35,6 +36,44 @@ async fn shows_staff_each_conversation_with_its_unread_count() {
         ]),
         json!(["Budi", "Tolong", 2, null])
     );
+}
+
+#[tokio::test]
+async fn lists_an_unanswered_conversation_before_a_newer_answered_one() {
+    let app = TestApp::start().await;
+    let (budi, dewi) = (app.create_user("Budi").await, app.create_user("Dewi").await);
+    let staff = create_staff(&app).await;
+    send_message(&budi, "Halo").await;
+    send_message(&dewi, "Halo").await;
+    send_reply(&staff, &dewi).await;
+
+    let conversations = staff.get("/staff/conversations").await.expect_ok();
+
+    assert_eq!(pluck(&conversations, "userName"), json!(["Budi", "Dewi"]));
+}
+
+#[tokio::test]
+async fn lists_a_conversation_once_when_its_messages_have_the_same_time() {
+    let app = TestApp::start().await;
+    let (budi, staff) = (app.create_user("Budi").await, create_staff(&app).await);
+    send_message(&budi, "Halo").await;
+    send_message(&budi, "Tolong").await;
+    app.execute_sql("UPDATE support_messages SET created_at = now()").await.unwrap();
+
+    let conversations = staff.get("/staff/conversations").await.expect_ok();
+
+    assert_eq!(pluck(&conversations, "userName"), json!(["Budi"]));
+}
+
+#[tokio::test]
+async fn refuses_a_reply_to_a_user_without_a_conversation() {
+    let app = TestApp::start().await;
+    let (budi, staff) = (app.create_user("Budi").await, create_staff(&app).await);
+    let path = format!("/staff/conversations/{}/messages", budi.id);
+
+    let response = staff.post(&path, json!({"body": "Halo"})).await;
+
+    response.expect_refusal(404, "not_found");
 }
 
 #[tokio::test]

@@ -10,13 +10,12 @@ use super::reading::load_detail;
 use super::revisions::{create_revisions, store_revisions};
 use super::{DocumentDetail, Requester};
 use crate::db::Connection;
-use crate::db::accounts::list_members;
+use crate::db::accounts::list_owners;
 use crate::db::documents::{
     delete_unconfirmed_recent_recipient, insert_audit_entries, lock_workflow, replace_list_entries,
     save_workflow, update_recent_recipient_holder, upsert_recent_recipients,
 };
 use crate::db::live_events::{LiveEvent, publish_live_event};
-use crate::domain::account::AccountRole;
 use crate::domain::workflow::{
     AuditAction, AuditEntry, DocumentRefusal, RequestOrigin, RunState, Transition, Workflow,
     append_audit_events, compute_list_entries,
@@ -181,9 +180,8 @@ async fn publish_change(
     }
     let is_sent = workflow.runs.iter().any(|run| run.state != RunState::Draft);
     if is_sent && document.organisation_name.is_some() {
-        let members = list_members(connection, document.account_id).await?;
-        let owners = members.iter().filter(|member| member.role == AccountRole::Owner);
-        user_ids.extend(owners.map(|owner| owner.user_id));
+        let owners = list_owners(connection, document.account_id).await?;
+        user_ids.extend(owners.iter().map(|owner| owner.user_id));
     }
     user_ids.sort_unstable();
     user_ids.dedup();

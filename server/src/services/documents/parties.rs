@@ -11,14 +11,13 @@ use super::contacts::find_contact_holders;
 use super::reading::load_detail;
 use super::requester::load_actor;
 use crate::db::Connection;
-use crate::db::accounts::{Member, list_members, list_memberships};
+use crate::db::accounts::{Member, list_memberships, list_owners};
 use crate::db::documents::{
     delete_audit_origins, delete_recent_recipients, find_workflow, list_ids_by_party,
     list_ids_by_recipient, list_ids_by_sender, list_ids_by_unlinked_contact,
     list_recent_recipients, lock_key,
 };
 use crate::db::users::get_user;
-use crate::domain::account::AccountRole;
 use crate::domain::workflow::{Actor, RequestOrigin, View};
 use crate::error::AppResult;
 use crate::services::AppState;
@@ -190,6 +189,6 @@ async fn find_other_owner(
     account_id: Uuid,
     user_id: Uuid,
 ) -> AppResult<Option<Member>> {
-    let mut members = list_members(connection, account_id).await?.into_iter();
-    Ok(members.find(|member| member.role == AccountRole::Owner && member.user_id != user_id))
+    let mut owners = list_owners(connection, account_id).await?.into_iter();
+    Ok(owners.find(|owner| owner.user_id != user_id))
 }

@@ -1,0 +1,1 @@
+DROP INDEX support_messages_inbox, account_members_role;
