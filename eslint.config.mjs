@@ -110,6 +110,19 @@ export default defineConfig([
   },
   ...layerConfigs,
   {
+    files: ['src/{pages,components,ui}/**'],
+    ignores: TEST_FILES,
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: "CallExpression[callee.object.name='api']",
+          message: 'Requests belong in a module of src/api.',
+        },
+      ],
+    },
+  },
+  {
     files: TEST_FILES,
     rules: {
       '@typescript-eslint/no-require-imports': 'off',

@@ -13,6 +13,9 @@ import type { TransferOptions } from './operationTypes'
 import { QUERY_ROOTS } from './queryClient'
 import type { Document, Field, RecentRecipient, Recipient, Sequence } from './types'
 
+/** The server's limit, in characters. */
+export const MAX_TITLE_LENGTH = 200
+
 type DraftMutation<Variables> = UseMutationResult<Document, Error, Variables>
 
 export interface DraftUpload extends TransferOptions {

@@ -83,6 +83,12 @@ export function useSetPinMutation(): UseMutationResult<void, Error, string> {
   })
 }
 
+/** Returns a function that rejects with `ApiError` unless the server accepts the PIN. */
+export function useCheckPin(): (pin: string) => Promise<unknown> {
+  const { api } = useDependencies()
+  return (pin) => api.post('/auth/unlock', { body: { pin } })
+}
+
 interface PinChange {
   currentPin: string
   newPin: string

@@ -5,7 +5,7 @@ import { useApi, useDependencies, useIsOnline, usePreferences } from '@/dependen
 
 import { ME_QUERY_KEY, useSetMe } from './me'
 import { QUERY_ROOTS } from './queryClient'
-import type { DeviceSession, Me, RevocationReason } from './types'
+import type { DeviceSession, Me, OtpDelivery, RevocationReason } from './types'
 
 const DEVICES_QUERY_KEY = [QUERY_ROOTS.me, 'devices']
 const EXPORT_CACHE_KEY = 'personal-data'
@@ -22,6 +22,8 @@ export function useDeviceListQuery(): UseQueryResult<DeviceSession[]> {
 /** Each command updates the cache before it resolves, and rejects with `ApiError`. */
 interface ProfileCommands {
   signOutDevice(sessionId: string): Promise<void>
+  requestContactCode(contact: string, pin: string): Promise<OtpDelivery>
+  verifyContact(contact: string, code: string): Promise<void>
   removeContact(contact: string, pin: string): Promise<void>
   revokeCertificate(reason: RevocationReason, pin: string): Promise<void>
   /** Resolves to true when the saved copy is known to exist. */
@@ -39,6 +41,14 @@ export function useProfileCommands(): ProfileCommands {
     async signOutDevice(id) {
       await api.delete('/me/sessions/{id}', { path: { id } })
       await queryClient.invalidateQueries({ queryKey: DEVICES_QUERY_KEY })
+    },
+    requestContactCode: (contact, pin) => api.post('/me/contacts', { body: { contact, pin } }),
+    async verifyContact(contact, code) {
+      setMe(await api.post('/me/contacts/verify', { body: { contact, code } }))
+      // Documents that were sent to this contact are now the user's.
+      for (const root of [QUERY_ROOTS.accounts, QUERY_ROOTS.documents, QUERY_ROOTS.invitation]) {
+        void queryClient.invalidateQueries({ queryKey: [root] })
+      }
     },
     async removeContact(contact, pin) {
       setMe(await api.post('/me/contacts/remove', { body: { contact, pin } }))

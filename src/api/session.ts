@@ -70,6 +70,16 @@ export function useRequestSignInCodeMutation(): UseMutationResult<OtpDelivery, E
   })
 }
 
+/** Returns a function that starts a session with the code that was sent to `contact`. */
+export function useSignIn(): (contact: string, code: string) => Promise<void> {
+  const { adapters, api, sessionStore } = useDependencies()
+  return async (contact, code) => {
+    const deviceName = adapters.device.getName() ?? undefined
+    const { token } = await api.post('/auth/otp/verify', { body: { contact, code, deviceName } })
+    sessionStore.getState().signIn(token)
+  }
+}
+
 /** Ends the session. The device forgets it and erases its data even when the server is unreachable. */
 export function useSignOutMutation(): UseMutationResult<void, Error, void> {
   const { api, sessionStore } = useDependencies()

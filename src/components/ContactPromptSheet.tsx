@@ -1,8 +1,7 @@
 import type { ComponentProps, ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { string } from 'yup'
 
-import { parseContact } from '@/core/contact'
+import { createContactField } from '@/core/fieldSchemas'
 
 import { PromptSheet } from './PromptSheet'
 
@@ -11,15 +10,10 @@ type ContactPromptSheetProps = Omit<ComponentProps<typeof PromptSheet>, 'field' 
 /** A PromptSheet whose `onSubmit` receives a normalized e-mail address or phone number. */
 export function ContactPromptSheet(props: ContactPromptSheetProps): ReactElement {
   const { t } = useTranslation('accounts')
-  const schema = string()
-    .defined()
-    .transform((text: string) => parseContact(text)?.contact ?? '')
-    .required(t('contact.invalid'))
-
   return (
     <PromptSheet
       {...props}
-      schema={schema}
+      schema={createContactField(t('contact.invalid'))}
       field={{
         label: t('contact.label'),
         inputMode: 'email',

@@ -8,10 +8,10 @@ import { View } from 'react-native'
 
 import type { KycPurpose } from '@/api/types'
 import { useErrorMessage } from '@/core/errors'
-import { useIsOnline } from '@/dependencies'
 import { Banner, Button, Card, Checkbox, IconTile, Screen, Text } from '@/ui'
 
 import { GateHeader } from '../GateHeader'
+import { useOfflineReason } from '../useOfflineReason'
 
 const ITEM_ICONS = {
   card: IdentificationCardIcon,
@@ -40,9 +40,9 @@ interface ConsentStepProps {
 
 export function ConsentStep(props: ConsentStepProps): ReactElement {
   const { purpose, notice, hasConsented, error, onBack } = props
-  const { t } = useTranslation(['identity', 'common'])
+  const { t } = useTranslation('identity')
   const getErrorMessage = useErrorMessage()
-  const isOnline = useIsOnline()
+  const offlineReason = useOfflineReason()
 
   return (
     <Screen
@@ -60,7 +60,7 @@ export function ConsentStep(props: ConsentStepProps): ReactElement {
           <Button
             label={t('consent.start')}
             isDisabled={!hasConsented}
-            disabledReason={isOnline ? null : t('common:needsConnection')}
+            disabledReason={offlineReason}
             isLoading={props.isStarting}
             onPress={props.onStart}
           />

@@ -1,16 +1,15 @@
 import { type ReactElement, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
-import { useSetMe } from '@/api/me'
-import { QUERY_ROOTS } from '@/api/queryClient'
+import { useProfileCommands } from '@/api/profile'
 import type { OtpDelivery } from '@/api/types'
 import { CodeEntry } from '@/components/code-entry'
 import { PinEntry } from '@/components/pin-entry'
 import { useContactForm } from '@/components/useContactForm'
+import { useOfflineReason } from '@/components/useOfflineReason'
 import { formatContact } from '@/core/contact'
 import { ApiError, hasErrorCode } from '@/core/errors'
 import type { ScreenProps } from '@/core/routeTypes'
-import { useDependencies, useIsOnline } from '@/dependencies'
 import { Button, FormTextField, Screen, showToast, Text } from '@/ui'
 
 type Step =
@@ -28,9 +27,8 @@ function isContactRefusal(error: unknown): error is ApiError {
 /** Adds a contact to the user, or verifies one from registration: address, PIN, then its code. */
 export function AddContactScreen({ navigation, route }: ScreenProps<'AddContact'>): ReactElement {
   const { t } = useTranslation(['signIn', 'common'])
-  const { api, queryClient } = useDependencies()
-  const setMe = useSetMe()
-  const isOnline = useIsOnline()
+  const { requestContactCode, verifyContact } = useProfileCommands()
+  const offlineReason = useOfflineReason()
   const { contact: knownContact, maskedContact } = route.params ?? {}
   const { control, handleSubmit, setError } = useContactForm(formatContact(knownContact ?? ''))
   const [step, setStep] = useState<Step>(
@@ -39,13 +37,9 @@ export function AddContactScreen({ navigation, route }: ScreenProps<'AddContact'
   const title = t('addContact.header')
   const submitContact = handleSubmit(({ contact }) => setStep({ name: 'pin', contact }))
 
-  function requestCode(contact: string, pin: string): Promise<OtpDelivery> {
-    return api.post('/me/contacts', { body: { contact, pin } })
-  }
-
   async function submitPin(contact: string, pin: string): Promise<void> {
     try {
-      setStep({ name: 'code', contact, pin, delivery: await requestCode(contact, pin) })
+      setStep({ name: 'code', contact, pin, delivery: await requestContactCode(contact, pin) })
     } catch (error) {
       if (!isContactRefusal(error)) throw error
       setError('contact', { message: error.message })
@@ -54,13 +48,9 @@ export function AddContactScreen({ navigation, route }: ScreenProps<'AddContact'
   }
 
   async function submitCode(contact: string, code: string): Promise<void> {
-    setMe(await api.post('/me/contacts/verify', { body: { contact, code } }))
+    await verifyContact(contact, code)
     showToast(t('addContact.added', { contact: formatContact(contact) }))
     navigation.goBack()
-    // Documents that were sent to this contact are now the user's.
-    for (const root of [QUERY_ROOTS.accounts, QUERY_ROOTS.documents, QUERY_ROOTS.invitation]) {
-      void queryClient.invalidateQueries({ queryKey: [root] })
-    }
   }
 
   if (step.name !== 'contact') {
@@ -79,7 +69,7 @@ export function AddContactScreen({ navigation, route }: ScreenProps<'AddContact'
           <CodeEntry
             delivery={step.delivery}
             onSubmit={(code) => submitCode(contact, code)}
-            onResend={() => requestCode(contact, step.pin)}
+            onResend={() => requestContactCode(contact, step.pin)}
           />
         )}
       </Screen>
@@ -93,7 +83,7 @@ export function AddContactScreen({ navigation, route }: ScreenProps<'AddContact'
       footer={
         <Button
           label={t('common:continue')}
-          disabledReason={isOnline ? null : t('common:needsConnection')}
+          disabledReason={offlineReason}
           onPress={() => void submitContact()}
         />
       }

@@ -7,6 +7,7 @@ import { useForm } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { object, string } from 'yup'
 
+import { MAX_TITLE_LENGTH } from '@/api/drafts'
 import { DiscardGuard } from '@/components/DiscardGuard'
 import { useOfflineReason } from '@/components/useOfflineReason'
 import type { ScreenProps } from '@/core/routeTypes'
@@ -23,12 +24,7 @@ import {
 
 import { FilePreview } from './components/FilePreview'
 import { PickedFileCard } from './components/PickedFileCard'
-import {
-  createTitleFromFileName,
-  MAX_PAGE_COUNT,
-  MAX_TITLE_LENGTH,
-  MAX_UPLOAD_MEGABYTES,
-} from './pickedFile'
+import { createTitleFromFileName, MAX_PAGE_COUNT, MAX_UPLOAD_MEGABYTES } from './pickedFile'
 import { useDraftUpload } from './useDraftUpload'
 
 export function NewDocumentScreen({ navigation, route }: ScreenProps<'NewDocument'>): ReactElement {

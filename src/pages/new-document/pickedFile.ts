@@ -1,8 +1,8 @@
 import type { LocalFile } from '@/adapters/files'
+import { MAX_TITLE_LENGTH } from '@/api/drafts'
 
 export const MAX_UPLOAD_MEGABYTES = 20
 export const MAX_PAGE_COUNT = 100
-export const MAX_TITLE_LENGTH = 200
 
 /**
  * Returns why `file` cannot be uploaded, or null. The server judges the type by content, so the

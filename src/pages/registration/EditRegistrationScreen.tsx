@@ -3,9 +3,9 @@ import type { ReactElement } from 'react'
 import { FormProvider, useForm } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 
-import { useMeQuery, useSetMe } from '@/api/me'
+import { useMeQuery } from '@/api/me'
+import { useRegistrationCommands } from '@/api/registration'
 import type { ScreenProps } from '@/core/routeTypes'
-import { useApi } from '@/dependencies'
 import { Banner, Button, Screen, showToast, Text } from '@/ui'
 
 import { IdentityFields } from './components/IdentityFields'
@@ -17,9 +17,8 @@ export function EditRegistrationScreen({
 }: ScreenProps<'EditRegistration'>): ReactElement {
   const { t } = useTranslation('registration')
   const { t: tCommon } = useTranslation('common')
-  const api = useApi()
   const me = useMeQuery().data
-  const setMe = useSetMe()
+  const { correctDetails } = useRegistrationCommands()
   const form = useForm({
     defaultValues: {
       name: me?.name ?? '',
@@ -31,9 +30,9 @@ export function EditRegistrationScreen({
   const showServerError = useServerErrors(form)
   const { errors, isSubmitting } = form.formState
 
-  const submit = form.handleSubmit(async (body) => {
+  const submit = form.handleSubmit(async (values) => {
     try {
-      setMe(await api.put('/me/registration', { body }))
+      await correctDetails(values)
       showToast(t('edit.saved'))
       navigation.goBack()
     } catch (error) {

@@ -4,12 +4,10 @@ import type { ReactElement } from 'react'
 import { FormProvider, useForm } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 
-import { useSetMe } from '@/api/me'
-import { markSessionActive, useSessionQuery } from '@/api/session'
+import { useRegistrationCommands } from '@/api/registration'
+import { useSessionQuery } from '@/api/session'
 import { GateHeader } from '@/components/GateHeader'
 import { formatContact } from '@/core/contact'
-import { hasErrorCode } from '@/core/errors'
-import { useDependencies } from '@/dependencies'
 import { Banner, Button, FormTextField, Icon, Screen, Text } from '@/ui'
 
 import { IdentityFields } from './components/IdentityFields'
@@ -20,8 +18,7 @@ import { useServerErrors } from './useServerErrors'
 export function RegistrationScreen(): ReactElement {
   const { t } = useTranslation('registration')
   const { t: tCommon } = useTranslation('common')
-  const { api, queryClient } = useDependencies()
-  const setMe = useSetMe()
+  const { registerUser } = useRegistrationCommands()
   const sessionContact = formatContact(useSessionQuery().data?.contact ?? '')
   const confirmedField = sessionContact.includes('@') ? 'email' : 'phone'
   const form = useForm({
@@ -38,16 +35,7 @@ export function RegistrationScreen(): ReactElement {
   const showServerError = useServerErrors(form)
   const { errors, isSubmitting } = form.formState
 
-  const submit = form.handleSubmit(async (body) => {
-    try {
-      setMe(await api.post('/auth/register', { body }))
-      markSessionActive(queryClient)
-    } catch (error) {
-      // An earlier request may have succeeded without its response arriving.
-      if (hasErrorCode(error, 'already_registered')) markSessionActive(queryClient)
-      else showServerError(error)
-    }
-  })
+  const submit = form.handleSubmit((values) => registerUser(values).catch(showServerError))
 
   const confirmedProps = {
     readOnly: true,

@@ -2,10 +2,9 @@ import { type ReactElement, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import { useBiometrics } from '@/api/biometrics'
-import { useChangePinMutation } from '@/api/pin'
+import { useChangePinMutation, useCheckPin } from '@/api/pin'
 import { NewPinEntry, PinEntry } from '@/components/pin-entry'
 import type { ScreenProps } from '@/core/routeTypes'
-import { useApi } from '@/dependencies'
 import { Screen, showToast } from '@/ui'
 
 import { BiometricsOffer } from './components/BiometricsOffer'
@@ -14,13 +13,13 @@ type Step = { name: 'current' } | { name: 'new' | 'biometrics'; pin: string }
 
 export function ChangePinScreen({ navigation }: ScreenProps<'ChangePin'>): ReactElement {
   const { t } = useTranslation('pin')
-  const api = useApi()
+  const checkPin = useCheckPin()
   const changePin = useChangePinMutation()
   const biometrics = useBiometrics()
   const [step, setStep] = useState<Step>({ name: 'current' })
 
   async function checkCurrentPin(pin: string): Promise<void> {
-    await api.post('/auth/unlock', { body: { pin } })
+    await checkPin(pin)
     setStep({ name: 'new', pin })
   }
 

@@ -4,8 +4,9 @@ import { useTranslation } from 'react-i18next'
 
 import type { LocalFile } from '@/adapters/files'
 import type { Verification } from '@/api/types'
+import { useVerifyFile } from '@/api/verification'
 import { ApiError, hasErrorCode, useErrorMessage } from '@/core/errors'
-import { useDependencies } from '@/dependencies'
+import { useAdapters } from '@/dependencies'
 import { showToast } from '@/ui'
 
 const MAX_FILE_SIZE_MIB = 40
@@ -25,7 +26,8 @@ interface VerificationState {
 /** Picks a PDF, and has the server check its signatures. */
 export function useVerification(): VerificationState {
   const { t } = useTranslation('verify')
-  const { api, adapters } = useDependencies()
+  const adapters = useAdapters()
+  const verifyFile = useVerifyFile()
   const getErrorMessage = useErrorMessage()
   const [progress, setProgress] = useState(0)
   const controllerRef = useRef<AbortController | null>(null)
@@ -38,11 +40,7 @@ export function useVerification(): VerificationState {
       }
       controllerRef.current = new AbortController()
       setProgress(0)
-      return api.upload('post', '/verify', {
-        files: [{ partName: 'file', uri, mimeType: 'application/pdf' }],
-        signal: controllerRef.current.signal,
-        onProgress: setProgress,
-      })
+      return verifyFile(uri, { signal: controllerRef.current.signal, onProgress: setProgress })
     },
     onSuccess: ({ verdict }) =>
       verdict === 'valid' ? adapters.haptics.playSuccess() : adapters.haptics.playError(),

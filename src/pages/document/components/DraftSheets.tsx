@@ -4,14 +4,13 @@ import { useTranslation } from 'react-i18next'
 import { string } from 'yup'
 
 import { useDocumentCommands } from '@/api/documentCommands'
+import { MAX_TITLE_LENGTH } from '@/api/drafts'
 import type { Document } from '@/api/types'
 import { CommandSheet } from '@/components/CommandSheet'
 import { PromptSheet } from '@/components/PromptSheet'
 import { showToast } from '@/ui'
 
 import type { DocumentActions } from '../useDocumentActions'
-
-const MAX_TITLE_LENGTH = 200
 
 interface DraftSheetsProps {
   document: Document

@@ -1,7 +1,7 @@
 import { ArrowsOutCardinalIcon } from 'phosphor-react-native/src/icons/ArrowsOutCardinal'
 import { CheckIcon } from 'phosphor-react-native/src/icons/Check'
 import { PlusIcon } from 'phosphor-react-native/src/icons/Plus'
-import { type ReactElement, useEffect, useRef, useState } from 'react'
+import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Pressable, ScrollView, View } from 'react-native'
 import { tv } from 'tailwind-variants'
@@ -9,14 +9,11 @@ import { tv } from 'tailwind-variants'
 import type { Document } from '@/api/types'
 import { FIELD_ICONS } from '@/components/page-viewer/FieldPlaceholder'
 import { useRecipientAppearance } from '@/components/page-viewer/useRecipientAppearance'
-import { Avatar, Icon, IconButton, Text } from '@/ui'
+import { Avatar, Icon, IconButton, Text, useScrollToItem } from '@/ui'
 
 import type { FieldEditor } from '../useFieldEditor'
 
 const FIELD_TYPES = ['signature', 'date'] as const
-
-/** How much of the previous signer stays visible when the list scrolls to the active one. */
-const SCROLL_MARGIN = 56
 
 const optionStyles = tv({
   slots: {
@@ -48,18 +45,12 @@ export function FieldToolbar({
 }: FieldToolbarProps): ReactElement {
   const { t } = useTranslation(['send', 'viewer'])
   const getAppearance = useRecipientAppearance(document)
-  const scrollRef = useRef<ScrollView>(null)
-  const [signerOffsets, setSignerOffsets] = useState<Record<string, number>>({})
-  const activeOffset = signerOffsets[editor.activeSigner.id] ?? 0
-
-  useEffect(() => {
-    scrollRef.current?.scrollTo({ x: Math.max(0, activeOffset - SCROLL_MARGIN) })
-  }, [activeOffset])
+  const { scrollViewRef, recordItemLayout } = useScrollToItem(editor.activeSigner.id)
 
   return (
     <>
       <ScrollView
-        ref={scrollRef}
+        ref={scrollViewRef}
         horizontal
         showsHorizontalScrollIndicator={false}
         className="-mx-4"
@@ -83,9 +74,7 @@ export function FieldToolbar({
                   { name },
                 )}
                 onPress={() => editor.chooseSigner(signer.id)}
-                onLayout={({ nativeEvent: { layout } }) =>
-                  setSignerOffsets((offsets) => ({ ...offsets, [signer.id]: layout.x }))
-                }
+                onLayout={(event) => recordItemLayout(signer.id, event)}
                 className={optionStyles({ isActive }).signer()}
               >
                 <Avatar name={signer.name ?? signer.contact} color={color} size={30} />

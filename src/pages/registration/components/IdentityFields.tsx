@@ -2,18 +2,18 @@ import type { ReactElement } from 'react'
 import { useFormContext, useWatch } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 
+import type { IdentityDetails } from '@/api/registration'
 import { useFormatters } from '@/core/formatting'
 import { FormTextField } from '@/ui'
 
 import { BIRTH_DATE_MASK, NATIONAL_ID_MASK } from '../masks'
 import { parseBirthDate } from '../parseBirthDate'
-import type { IdentityValues } from '../schemas'
 
 /** The fields that the identity check compares with the ID card. Needs a `FormProvider`. */
 export function IdentityFields({ nationalIdHint }: { nationalIdHint: string }): ReactElement {
   const { t } = useTranslation('registration')
   const { formatCalendarDate } = useFormatters()
-  const { control, setFocus } = useFormContext<IdentityValues>()
+  const { control, setFocus } = useFormContext<IdentityDetails>()
   const birthDate = parseBirthDate(useWatch({ control, name: 'dob' }))
 
   return (
