@@ -2,11 +2,12 @@
 
 use std::sync::Arc;
 
+use absah_pades::HashedFile;
 use anyhow::{Context, ensure};
 use aws_lc_rs::digest::{SHA256, digest};
 use bytes::Bytes;
 use chrono::{DateTime, Utc};
-use futures_util::{Stream, StreamExt, TryStreamExt, future, stream};
+use futures_util::{Stream, StreamExt, TryStreamExt, future, stream, try_join};
 use object_store::aws::AmazonS3Builder;
 use object_store::local::LocalFileSystem;
 use object_store::path::Path;
@@ -77,31 +78,29 @@ impl FileStore {
 
     /// Returns the plaintext. Fails if it does not have the length and hash of `file`.
     pub async fn read(&self, file: &StoredFile) -> AppResult<Vec<u8>> {
-        self.read_concatenated(vec![file.clone()]).await
+        Ok(self.read_concatenated(file, &[]).await?.into_bytes())
     }
 
-    /// Like [`Self::read`], for the plaintexts of `files` in order. It takes one turn in the CPU
-    /// queue, however many files there are.
-    pub async fn read_concatenated(&self, files: Vec<StoredFile>) -> AppResult<Vec<u8>> {
-        let ciphertexts: Vec<Bytes> = stream::iter(files.clone())
-            .map(|file| self.read_ciphertext(file.id))
+    /// Like [`Self::read`], for `first_file` followed by `appended_files`. The result keeps the
+    /// hash state of the check, so that signing does not hash a large `first_file` again.
+    pub async fn read_concatenated(
+        &self,
+        first_file: &StoredFile,
+        appended_files: &[StoredFile],
+    ) -> AppResult<HashedFile> {
+        let read_appended = stream::iter(appended_files.to_vec())
+            .map(async |file| anyhow::Ok((self.read_ciphertext(file.id).await?, file)))
             .buffered(MAX_CONCURRENT_READ_COUNT)
-            .try_collect()
-            .await?;
-        let keyring = self.keyring.clone();
+            .try_collect::<Vec<_>>();
+        let (first_ciphertext, appended) =
+            try_join!(self.read_ciphertext(first_file.id), read_appended)?;
+        let (keyring, first_file) = (self.keyring.clone(), first_file.clone());
         let decrypt = move || {
-            let mut contents = files.iter().zip(ciphertexts).map(|(file, ciphertext)| {
-                let content = decrypt_file(&keyring, file.id, ciphertext.into())?;
-                let is_intact = StoredFile::describe(file.id, &content) == *file;
-                ensure!(is_intact, "file {} does not have its recorded length and hash", file.id);
-                Ok(content)
-            });
-            // The first file is the large one, so it is extended and not copied.
-            let mut concatenation = contents.next().transpose()?.unwrap_or_default();
-            for content in contents {
-                concatenation.extend(content?);
+            let mut content = decrypt_and_check(&keyring, &first_file, first_ciphertext)?;
+            for (ciphertext, file) in appended {
+                content.append(decrypt_and_check(&keyring, &file, ciphertext)?.as_bytes());
             }
-            anyhow::Ok(concatenation)
+            anyhow::Ok(content)
         };
         Ok(self.cpu_pool.run(decrypt).await??)
     }
@@ -136,4 +135,16 @@ impl FileStore {
     pub fn build_key(&self, id: Uuid) -> Path {
         Path::from(format!("{}/{:02x}/{id}", self.key_prefix, id.as_bytes()[0]))
     }
+}
+
+fn decrypt_and_check(
+    keyring: &Keyring,
+    file: &StoredFile,
+    ciphertext: Bytes,
+) -> anyhow::Result<HashedFile> {
+    let content = HashedFile::new(decrypt_file(keyring, file.id, ciphertext.into())?);
+    let is_intact =
+        content.as_bytes().len() as i64 == file.size_bytes && file.sha256 == content.get_sha256();
+    ensure!(is_intact, "file {} does not have its recorded length and hash", file.id);
+    Ok(content)
 }

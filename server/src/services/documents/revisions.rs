@@ -57,10 +57,10 @@ pub(super) async fn create_revisions(
     }
     let run = workflow.get_newest_run();
     let revision_files = list_revision_files(connection, run.id).await?;
-    let file = read_run_file(state, run, &revision_files).await?;
+    let mut file =
+        state.files.read_concatenated(&describe_base_file(run)?, &revision_files).await?;
     let (status_url, now) = (build_status_url(state, run), *now);
     let apply_updates = move || -> anyhow::Result<Vec<Revision>> {
-        let mut file = HashedFile::new(file);
         updates.iter().map(|update| apply_update(&mut file, update, &status_url, now)).collect()
     };
     let revisions = state.cpu_pool.run(apply_updates).await??;
@@ -84,17 +84,6 @@ pub(super) async fn store_revisions(
         insert_revision(connection, run_id, revision_number, &file).await?;
     }
     Ok(())
-}
-
-/// Returns the base file of `run`, followed by the bytes of `revision_files`.
-pub(super) async fn read_run_file(
-    state: &AppState,
-    run: &RunRow,
-    revision_files: &[StoredFile],
-) -> AppResult<Vec<u8>> {
-    let mut files = vec![describe_base_file(run)?];
-    files.extend_from_slice(revision_files);
-    state.files.read_concatenated(files).await
 }
 
 pub(super) fn describe_base_file(run: &RunRow) -> AppResult<StoredFile> {
