@@ -20,14 +20,13 @@ impl Content {
     /// Appends `operands`, then `operator`.
     pub fn append(&mut self, operands: &[f64], operator: &str) {
         for &operand in operands {
-            self.bytes.extend_from_slice(round_number(operand).to_string().as_bytes());
-            self.bytes.push(b' ');
+            self.append_operand(&convert_number(operand));
         }
         self.bytes.extend_from_slice(operator.as_bytes());
         self.bytes.push(b'\n');
     }
 
-    /// Appends an operand that is not a number, for the next operator.
+    /// Appends an operand for the next operator.
     pub fn append_operand(&mut self, operand: &Object) {
         serialize_object(&mut self.bytes, operand);
         self.bytes.push(b' ');
@@ -110,12 +109,14 @@ impl Content {
 
 /// Returns `numbers` as a PDF array.
 pub fn convert_to_array(numbers: &[f64]) -> Object {
-    Object::Array(numbers.iter().map(|&number| Object::Real(round_number(number))).collect())
+    Object::Array(numbers.iter().copied().map(convert_number).collect())
 }
 
-/// Rounds to six decimal places. Adding zero turns -0 into 0.
-fn round_number(number: f64) -> f64 {
-    (number * 1e6).round() / 1e6 + 0.0
+/// Rounds to six decimal places. An integer is shorter than a whole real, and faster to write.
+fn convert_number(number: f64) -> Object {
+    let rounded = (number * 1e6).round() / 1e6;
+    let integer = rounded as i32;
+    if f64::from(integer) == rounded { integer.into() } else { Object::Real(rounded) }
 }
 
 fn convert_color(color: Color) -> [f64; 3] {

@@ -24,7 +24,8 @@ const MAX_UNCOMPRESSED_IMAGE_SIZE_BYTES: usize = 128 * 1024;
 #[derive(Debug, Clone, Copy)]
 pub struct Stamp<'a> {
     pub image: &'a SignatureImage,
-    /// The first caption line, such as "Ditandatangani secara elektronik".
+    /// The first caption line, such as "Ditandatangani secara elektronik". It is one of a few fixed
+    /// texts, which are cached.
     pub label: &'a str,
     pub signer_name: &'a str,
     /// The signing time with its zone.
@@ -112,16 +113,18 @@ impl<'a> StampPainter<'a> {
     ) -> f64 {
         let attribution = self.stamp.format_attribution();
         let attribution_width = TextLine::shape(&attribution, Typeface::Sans).get_width();
-        let mut lines = vec![(self.stamp.label, color::FOREGROUND_MUTED)];
-        if attribution_width * MIN_CAPTION_FONT_SIZE <= area.width {
-            lines.push((&attribution, color::FOREGROUND));
+        let texts = if attribution_width * MIN_CAPTION_FONT_SIZE <= area.width {
+            vec![attribution.as_str()]
         } else {
-            lines.push((self.stamp.signer_name, color::FOREGROUND));
-            lines.push((self.stamp.time_text, color::FOREGROUND));
-        }
+            vec![self.stamp.signer_name, self.stamp.time_text]
+        };
+        let label = self.text_forms.get_label_form(store, self.stamp.label);
+        let mut lines = vec![(label, color::FOREGROUND_MUTED)];
+        lines.extend(
+            texts.iter().map(|text| (self.text_forms.get_form(store, text), color::FOREGROUND)),
+        );
         let mut height = 0.0;
-        for (line, color) in lines.into_iter().rev() {
-            let text = self.text_forms.get_form(store, line);
+        for (text, color) in lines.into_iter().rev() {
             let baseline = area.y + height + BASELINE_HEIGHT * font_size;
             content.set_fill_color(color);
             text.draw(content, area.x, baseline, font_size.min(area.width / text.width));

@@ -8,14 +8,17 @@ use lopdf::{Dictionary, Object, ObjectId, Stream, dictionary};
 use super::{Content, convert_to_array};
 use crate::drawing::fonts::{OUTLINE_UNITS_PER_EM, Typeface};
 use crate::drawing::text::{TextLine, iterate_printable_characters};
-use crate::writer::ObjectStore;
+use crate::writer::{ObjectStore, compress_stream};
 
+const BLANK_FONT_NAME: &str = "Blank";
 /// The advance of the blank font's only glyph, in ems.
 const BLANK_GLYPH_WIDTH: f64 = 0.5;
 
 /// The path operators of each glyph that was drawn, by font address and glyph id. The embedded
 /// fonts bound its size.
 static GLYPH_PATHS: Mutex<BTreeMap<(usize, u32), Content>> = Mutex::new(BTreeMap::new());
+/// The compressed line of each label that was drawn. The locales bound its size.
+static LABEL_LINES: Mutex<BTreeMap<String, OutlinedLine>> = Mutex::new(BTreeMap::new());
 
 /// A line that is painted in the current fill color.
 #[derive(Clone, Copy)]
@@ -32,22 +35,18 @@ impl TextForm {
     }
 }
 
-/// Writes each distinct line to one object store once.
-#[derive(Default)]
-pub struct TextForms {
-    forms: HashMap<String, TextForm>,
-    blank_font_id: Option<ObjectId>,
+/// A shaped line whose form XObject is not stored yet.
+#[derive(Clone)]
+struct OutlinedLine {
+    form: Stream,
+    /// The advance width, in ems.
+    width: f64,
 }
 
-impl TextForms {
-    /// Returns the form of `text`, and adds it to `store` on first use.
-    ///
+impl OutlinedLine {
     /// Outlines cannot be searched or read aloud, so a blank glyph is stretched over them and
     /// carries `text` as `/ActualText` (ISO 32000-2 §14.9.4).
-    pub fn get_form(&mut self, store: &mut dyn ObjectStore, text: &str) -> TextForm {
-        if let Some(&form) = self.forms.get(text) {
-            return form;
-        }
+    fn new(text: &str) -> Self {
         let line = TextLine::shape(text, Typeface::Sans);
         let em = f64::from(OUTLINE_UNITS_PER_EM);
         let width = line.get_width();
@@ -59,15 +58,58 @@ impl TextForms {
             content.append_operand(&"Span".into());
             content.append_operand(&properties.into());
             content.append(&[], "BDC BT");
-            let font_id = *self.blank_font_id.get_or_insert_with(|| add_blank_font(store));
-            content.append_resource("Font", font_id);
+            content.append_operand(&BLANK_FONT_NAME.into());
             content.append(&[1.0], "Tf");
             content.append(&[width * em / BLANK_GLYPH_WIDTH, 0.0, 0.0, -em, 0.0, 0.0], "Tm");
             content.append(&[], "( ) Tj ET EMC");
         }
         let bounding_box = [-em, -2.0 * em, (width + 1.0) * em, em];
-        let stream = content.into_form(bounding_box, [1.0 / em, 0.0, 0.0, -1.0 / em, 0.0, 0.0]);
-        let form = TextForm { id: store.add_object(stream.into()), width };
+        let form = content.into_form(bounding_box, [1.0 / em, 0.0, 0.0, -1.0 / em, 0.0, 0.0]);
+        Self { form, width }
+    }
+}
+
+/// Writes each distinct line to one object store once.
+#[derive(Default)]
+pub struct TextForms {
+    forms: HashMap<String, TextForm>,
+    blank_font_id: Option<ObjectId>,
+}
+
+impl TextForms {
+    /// Returns the form of `text`, and adds it to `store` on first use.
+    pub fn get_form(&mut self, store: &mut dyn ObjectStore, text: &str) -> TextForm {
+        self.get_or_add_form(store, text, || OutlinedLine::new(text))
+    }
+
+    /// Like `get_form`, for one of the product's few fixed texts. The process keeps its form, which
+    /// makes it worth compressing.
+    pub fn get_label_form(&mut self, store: &mut dyn ObjectStore, label: &str) -> TextForm {
+        self.get_or_add_form(store, label, || {
+            let mut lines = LABEL_LINES.lock().unwrap_or_else(PoisonError::into_inner);
+            let line = lines.entry(label.to_owned()).or_insert_with(|| {
+                let mut line = OutlinedLine::new(label);
+                compress_stream(&mut line.form);
+                line
+            });
+            line.clone()
+        })
+    }
+
+    fn get_or_add_form(
+        &mut self,
+        store: &mut dyn ObjectStore,
+        text: &str,
+        create_line: impl FnOnce() -> OutlinedLine,
+    ) -> TextForm {
+        if let Some(&form) = self.forms.get(text) {
+            return form;
+        }
+        let OutlinedLine { mut form, width } = create_line();
+        let font_id = *self.blank_font_id.get_or_insert_with(|| add_blank_font(store));
+        form.dict
+            .set("Resources", dictionary! { "Font" => dictionary! { BLANK_FONT_NAME => font_id } });
+        let form = TextForm { id: store.add_object(form.into()), width };
         self.forms.insert(text.to_owned(), form);
         form
     }

@@ -5,6 +5,7 @@
 
 use std::sync::LazyLock;
 
+use harfrust::{Direction, Script, ShapePlan};
 use skrifa::charmap::Charmap;
 use skrifa::instance::{LocationRef, Size};
 use skrifa::outline::OutlinePen;
@@ -58,6 +59,8 @@ impl Typeface {
 pub struct Font {
     pub data: &'static [u8],
     pub shaping_font: harfrust::Font,
+    /// For left-to-right Latin text. Building a plan takes longer than shaping a line with it.
+    pub latin_plan: ShapePlan,
     pub units_per_em: f32,
     outlines: OutlineGlyphCollection<'static>,
     character_map: Charmap<'static>,
@@ -66,9 +69,17 @@ pub struct Font {
 impl Font {
     fn parse(data: &'static [u8]) -> Self {
         let font = FontRef::new(data).expect("embedded font data is valid TrueType");
+        let shaping_font = harfrust::Font::new(data, 0).expect("embedded font has index 0");
         Self {
             data,
-            shaping_font: harfrust::Font::new(data, 0).expect("embedded font has index 0"),
+            latin_plan: ShapePlan::new(
+                &shaping_font,
+                Direction::LeftToRight,
+                Some(Script::LATIN),
+                None,
+                &[],
+            ),
+            shaping_font,
             outlines: font.outline_glyphs(),
             units_per_em: font
                 .metrics(Size::unscaled(), LocationRef::default())

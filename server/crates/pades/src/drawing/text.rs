@@ -30,7 +30,9 @@ impl TextRun {
         let mut buffer = Buffer::new();
         buffer.push_str(&text);
         buffer.guess_segment_properties();
-        harfrust::shape(&ShaperFont::new(&font.shaping_font), &mut buffer, ShapeOptions::new())
+        let plan = Some(&font.latin_plan).filter(|plan| plan.script() == buffer.script());
+        let options = ShapeOptions::new().plan(plan);
+        harfrust::shape(&ShaperFont::new(&font.shaping_font), &mut buffer, options)
             .expect("the buffer holds Unicode text with a direction");
         let convert_to_ems = |units: i32| units as f32 / font.units_per_em;
         let glyphs = std::iter::zip(buffer.glyph_infos(), buffer.glyph_positions())

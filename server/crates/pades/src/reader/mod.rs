@@ -61,6 +61,13 @@ pub struct Reader<'a> {
     is_decoding_object_stream: Cell<bool>,
 }
 
+/// What a reader has parsed. It stays valid while the file is only appended to.
+#[derive(Default)]
+pub(crate) struct ReaderCache {
+    revisions: Vec<Revision>,
+    definitions: Vec<Definition>,
+}
+
 impl<'a> Reader<'a> {
     /// Reads the revision chain of `bytes`.
     ///
@@ -68,15 +75,21 @@ impl<'a> Reader<'a> {
     /// `NotPdf`, `Encrypted`, `LimitExceeded`, or `Malformed`. Bytes before the header are
     /// malformed, because viewers disagree on whether offsets count them.
     pub fn open(bytes: &'a [u8]) -> Result<Self> {
+        Self::reopen(bytes, ReaderCache::default())
+    }
+
+    /// Like `open`, but reads only the revisions that were appended since `cache` was taken.
+    pub(crate) fn reopen(bytes: &'a [u8], cache: ReaderCache) -> Result<Self> {
         match memchr::memmem::find(&bytes[..bytes.len().min(HEADER_SEARCH_LENGTH)], HEADER) {
             None => return Err(Error::NotPdf),
             Some(0) => {}
             Some(offset) => return Err(Error::malformed(format!("header at offset {offset}"))),
         }
+        let ReaderCache { mut revisions, mut definitions } = cache;
         let budget = Budget::default();
-        let revisions = revision::read_revisions(bytes, &budget)?;
-        let mut definitions = Vec::new();
-        for (revision_index, revision) in revisions.iter().enumerate() {
+        let cached_count = revisions.len();
+        revision::read_new_revisions(bytes, &mut revisions, &budget)?;
+        for (revision_index, revision) in revisions.iter().enumerate().skip(cached_count) {
             definitions.extend(revision.entries.iter().map(|entry| Definition {
                 number: entry.number,
                 revision_index,
@@ -94,6 +107,10 @@ impl<'a> Reader<'a> {
             budget,
             is_decoding_object_stream: false.into(),
         })
+    }
+
+    pub(crate) fn into_cache(self) -> ReaderCache {
+        ReaderCache { revisions: self.revisions, definitions: self.definitions }
     }
 
     pub fn bytes(&self) -> &'a [u8] {
@@ -125,8 +142,7 @@ impl<'a> Reader<'a> {
 
     /// The lowest object number that an update can use without reusing any.
     pub fn next_object_number(&self) -> u32 {
-        let size = self.latest_revision().trailer.get(b"Size").ok();
-        let size = size.and_then(|size| xref::convert_to_unsigned(size).ok()).unwrap_or(1);
+        let size = self.latest_revision().get_size().unwrap_or(1);
         self.definitions.last().map_or(size, |highest| size.max(highest.number + 1))
     }
 
@@ -183,6 +199,10 @@ impl<'a> Reader<'a> {
         if generation != defined_generation {
             return Err(Error::malformed(format!("object {number} lacks generation {generation}")));
         }
+        self.get_defined_object(definition)
+    }
+
+    fn get_defined_object<'r>(&self, definition: &'r Definition) -> Result<&'r Object> {
         if let Some(object) = definition.object.get() {
             return Ok(object);
         }

@@ -5,7 +5,7 @@ use memchr::memmem;
 
 use super::budget::Budget;
 use super::lexer::{Lexer, is_whitespace};
-use super::xref::{XrefEntry, XrefKind, XrefSection};
+use super::xref::{XrefEntry, XrefKind, XrefSection, convert_to_unsigned};
 use crate::{Error, Limit, MAX_XREF_SECTION_COUNT, Result};
 
 const STARTXREF_KEYWORD: &[u8] = b"startxref";
@@ -25,21 +25,31 @@ pub struct Revision {
     pub(crate) entries: Vec<XrefEntry>,
 }
 
+impl Revision {
+    /// Returns the trailer's `/Size`.
+    pub(crate) fn get_size(&self) -> Result<u32> {
+        convert_to_unsigned(self.trailer.get(b"Size")?)
+    }
+}
+
 /// `startxref`, an offset and `%%EOF`.
 struct EndMarker {
     xref_offset: usize,
     end: usize,
 }
 
-/// Reads all revisions, oldest first.
+/// Appends the revisions of `bytes` that follow those in `revisions`, oldest first.
 ///
 /// A revision ends at the marker that names its newest section, so it reads the same whether or
 /// not later revisions follow. The two sections of a linearized file share one marker.
-pub(crate) fn read_revisions(bytes: &[u8], budget: &Budget) -> Result<Vec<Revision>> {
-    let mut revisions: Vec<Revision> = Vec::new();
+pub(crate) fn read_new_revisions(
+    bytes: &[u8],
+    revisions: &mut Vec<Revision>,
+    budget: &Budget,
+) -> Result<()> {
     let mut entries = Vec::new();
     let mut sections_end = 0;
-    for section in read_sections(bytes, budget)?.into_iter().rev() {
+    for section in read_sections(bytes, revisions, budget)?.into_iter().rev() {
         if revisions.last().is_some_and(|previous| section.offset < previous.end) {
             return Err(Error::malformed(format!(
                 "cross-reference section at offset {} lies inside an earlier revision",
@@ -62,19 +72,26 @@ pub(crate) fn read_revisions(bytes: &[u8], budget: &Budget) -> Result<Vec<Revisi
         }
     }
     match revisions.last() {
-        Some(last) if bytes[last.end..].iter().copied().all(is_whitespace) => Ok(revisions),
+        Some(last) if bytes[last.end..].iter().copied().all(is_whitespace) => Ok(()),
         _ => Err(Error::malformed("data follows the last revision")),
     }
 }
 
-/// Follows `/Prev` from the last `startxref`, and returns the sections newest first.
-fn read_sections(bytes: &[u8], budget: &Budget) -> Result<Vec<XrefSection>> {
+/// Follows `/Prev` from the last `startxref`, up to the newest of `known_revisions`, and returns the
+/// sections newest first.
+fn read_sections(
+    bytes: &[u8],
+    known_revisions: &[Revision],
+    budget: &Budget,
+) -> Result<Vec<XrefSection>> {
     let marker_offset =
         memmem::rfind(bytes, STARTXREF_KEYWORD).ok_or_else(|| Error::malformed("no startxref"))?;
     let mut next_offset = Some(parse_marker(bytes, marker_offset, budget)?.xref_offset);
     let mut sections: Vec<XrefSection> = Vec::new();
-    while let Some(offset) = next_offset {
-        if sections.len() == MAX_XREF_SECTION_COUNT {
+    let known_offset = known_revisions.last().map(|revision| revision.xref_offset);
+    while next_offset != known_offset {
+        let offset = next_offset.ok_or_else(|| Error::malformed("/Prev skips a revision"))?;
+        if known_revisions.len() + sections.len() == MAX_XREF_SECTION_COUNT {
             return Err(Error::LimitExceeded(Limit::XrefSectionCount));
         }
         if sections.iter().any(|section| section.offset == offset) {

@@ -84,11 +84,8 @@ impl<'r> UpdateCheck<'r> {
 
     /// Some viewers ignore objects whose number is not below `/Size` (ISO 32000-2 §7.5.5).
     fn check_size(&self, definitions: &[&Definition]) -> Result<()> {
-        let size: u32 = convert_to_unsigned(self.revision.trailer.get(b"Size")?)?;
-        let previous_size: u32 = match self.previous {
-            Some(previous) => convert_to_unsigned(previous.trailer.get(b"Size")?)?,
-            None => 0,
-        };
+        let size = self.revision.get_size()?;
+        let previous_size = self.previous.map_or(Ok(0), Revision::get_size)?;
         let is_hidden = |number| match self.get_location(number, self.index) {
             Location::Free => false,
             Location::Uncompressed { offset, .. } => offset != self.revision.xref_offset,
@@ -131,13 +128,13 @@ impl<'r> UpdateCheck<'r> {
         Ok(())
     }
 
-    fn check_definition(&self, definition: &Definition) -> Result<()> {
+    fn check_definition(&self, definition: &'r Definition) -> Result<()> {
         let number = definition.number;
-        let Object::Stream(stream) = self.reader.parse_definition(definition)? else {
+        let Object::Stream(stream) = self.reader.get_defined_object(definition)? else {
             return Ok(());
         };
         let view = self.reader.view_at(self.index);
-        view.get_stream_bytes(&stream)?;
+        view.get_stream_bytes(stream)?;
         match (view.get_name(&stream.dict, b"Type")?, definition.location) {
             (Some(b"ObjStm"), _) => self.check_object_stream_members(number),
             (Some(b"XRef"), Location::Uncompressed { offset, .. })

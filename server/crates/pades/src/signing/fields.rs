@@ -10,7 +10,7 @@ use super::transaction::Transaction;
 use super::{HashedFile, Revision, SigningError};
 use crate::appearance::{Content, convert_to_array};
 use crate::reader::{FormField, Page, READ_ONLY_FLAG, Reader, View};
-use crate::writer::{ObjectStore, Update, extend_array, reopen_file};
+use crate::writer::{ObjectStore, Update, extend_array};
 use crate::{Error, Placement, Result};
 
 /// The annotation flags Print and Locked (ISO 32000-2 §12.5.3).
@@ -51,10 +51,10 @@ pub fn create_fields(
     file: &mut HashedFile,
     signers: &[SignerFields],
 ) -> std::result::Result<Revision, SigningError> {
-    let transaction = Transaction::begin(file);
-    let update = build_update(&Reader::open(transaction.file)?, signers)?;
-    let ids = update.append_to(transaction.file);
-    reopen_file(transaction.file, &ids)?;
+    let mut transaction = Transaction::begin(file);
+    let update = transaction.read_file(|reader| build_update(reader, signers))?;
+    update.append_to(transaction.file);
+    transaction.check_last_update()?;
     Ok(transaction.commit())
 }
 

@@ -1,18 +1,21 @@
 use aws_lc_rs::digest::{Context, SHA256};
 
-/// The bytes of a PDF with their running SHA-256, so that each byte is hashed once, however many
-/// updates and digests follow.
+use crate::reader::ReaderCache;
+
+/// The bytes of a PDF with their running SHA-256, so that each byte is hashed once, and each
+/// object parsed once, however many updates follow.
 pub struct HashedFile {
     pub(super) bytes: Vec<u8>,
     /// The hash state after all of `bytes`, except while a `Transaction` extends them.
     pub(super) context: Context,
+    pub(super) reader_cache: ReaderCache,
 }
 
 impl HashedFile {
     pub fn new(bytes: Vec<u8>) -> Self {
         let mut context = Context::new(&SHA256);
         context.update(&bytes);
-        Self { bytes, context }
+        Self { bytes, context, reader_cache: ReaderCache::default() }
     }
 
     /// Appends the `bytes` of an earlier `Revision`.

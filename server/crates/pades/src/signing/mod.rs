@@ -48,6 +48,7 @@ impl From<lopdf::Error> for SigningError {
 
 /// Checks that the entries which signing reads, and modification analysis ignores, are well formed.
 pub(crate) fn check_extendable(reader: &Reader) -> crate::Result<()> {
+    reader.latest_revision().get_size()?;
     extension::declare_extension(&mut Update::new(reader)?, reader.latest_view())?;
-    security_store::SecurityStoreUpdate::build(reader, ValidationData::default()).map(drop)
+    security_store::build_store_update(reader, ValidationData::default()).map(drop)
 }

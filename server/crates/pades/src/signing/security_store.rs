@@ -6,42 +6,39 @@ use lopdf::{Dictionary, Object, Stream, dictionary};
 use super::transaction::Transaction;
 use crate::Result;
 use crate::reader::{Reader, View};
-use crate::writer::{ObjectStore, Update, extend_array, reopen_file};
+use crate::writer::{ObjectStore, Update, extend_array};
 
-/// An update that adds validation data to a file's store, or nothing when the store has it all.
-pub struct SecurityStoreUpdate(Option<Update>);
-
-impl SecurityStoreUpdate {
-    /// Adds the items of `data` that the store of `reader`'s file lacks.
-    pub fn build(reader: &Reader, data: ValidationData) -> Result<Self> {
-        let view = reader.latest_view();
-        let existing_store = view.get_dictionary(view.get_catalog()?, b"DSS")?;
-        let mut store = existing_store.cloned().unwrap_or_else(|| dictionary! { "Type" => "DSS" });
-        let mut update = Update::new(reader)?;
-        let mut is_changed = false;
-        for (key, items) in
-            [("Certs", data.certificates), ("OCSPs", data.ocsp_responses), ("CRLs", data.crls)]
-        {
-            let new_items = remove_stored_items(view, &store, key, items)?;
-            let streams = new_items.into_iter().map(|item| Stream::new(Dictionary::new(), item));
-            let ids: Vec<_> = streams.map(|stream| update.add_object(stream.into())).collect();
-            if !ids.is_empty() {
-                extend_array(view, &mut store, key, &ids)?;
-                is_changed = true;
-            }
-        }
-        update.put_catalog_dictionary(view, "DSS", store)?;
-        Ok(Self(is_changed.then_some(update)))
+/// Appends an update with the items of `data` that the file's store lacks, if there are any.
+pub fn extend_security_store(transaction: &mut Transaction, data: ValidationData) -> Result<()> {
+    if let Some(update) = transaction.read_file(|reader| build_store_update(reader, data))? {
+        update.append_to(transaction.file);
+        transaction.check_last_update()?;
     }
+    Ok(())
+}
 
-    /// Appends the update to the file that it was built for, and checks the result.
-    pub fn append_to(self, transaction: &mut Transaction) -> Result<()> {
-        if let Some(update) = self.0 {
-            let ids = update.append_to(transaction.file);
-            reopen_file(transaction.file, &ids)?;
+pub fn build_store_update(reader: &Reader, data: ValidationData) -> Result<Option<Update>> {
+    let view = reader.latest_view();
+    let existing_store = view.get_dictionary(view.get_catalog()?, b"DSS")?;
+    let mut store = existing_store.cloned().unwrap_or_else(|| dictionary! { "Type" => "DSS" });
+    let mut update = Update::new(reader)?;
+    let mut is_changed = false;
+    for (key, items) in
+        [("Certs", data.certificates), ("OCSPs", data.ocsp_responses), ("CRLs", data.crls)]
+    {
+        let new_items = remove_stored_items(view, &store, key, items)?;
+        let streams = new_items.into_iter().map(|item| Stream::new(Dictionary::new(), item));
+        let ids: Vec<_> = streams.map(|stream| update.add_object(stream.into())).collect();
+        if !ids.is_empty() {
+            extend_array(view, &mut store, key, &ids)?;
+            is_changed = true;
         }
-        Ok(())
     }
+    if !is_changed {
+        return Ok(None);
+    }
+    update.put_catalog_dictionary(view, "DSS", store)?;
+    Ok(Some(update))
 }
 
 /// Compares the bytes as stored. An item that another product compressed is therefore added again,

@@ -4,7 +4,7 @@ use chrono::{DateTime, Utc};
 use lopdf::{Dictionary, Object, ObjectId, dictionary};
 
 use super::field_name::parse_field_name;
-use super::security_store::SecurityStoreUpdate;
+use super::security_store::extend_security_store;
 use super::signature_value::{SignaturePlaceholder, create_cades_entries};
 use super::transaction::Transaction;
 use super::{FieldType, HashedFile, Revision, Signer, SigningError};
@@ -52,40 +52,49 @@ pub fn sign_fields(
 ) -> std::result::Result<Revision, SigningError> {
     let mut transaction = Transaction::begin(file);
     let mut painter = StampPainter::new(request.stamp);
-    let mut reader = Reader::open(transaction.file)?;
+    let fields = transaction
+        .read_file(|reader| list_empty_fields(reader.latest_view(), request.signer_id))?;
     let (signature_fields, mut text_fields): (Vec<_>, Vec<_>) =
-        list_empty_fields(reader.latest_view(), request.signer_id)?
-            .into_iter()
-            .partition(|field| field.is_signature_field);
+        fields.into_iter().partition(|field| field.is_signature_field);
     if signature_fields.is_empty() {
         return Err(SigningError::NoEmptyField(request.signer_id.to_owned()));
     }
-
-    for mut field in signature_fields {
-        let view = reader.latest_view();
-        let mut update = Update::new(&reader)?;
-        for mut text_field in text_fields.drain(..) {
-            paint_field(&mut update, view, &mut painter, &mut text_field)?;
-            let value = match text_field.field_type {
-                FieldType::Signature => &request.stamp.format_attribution(),
-                FieldType::Date => request.stamp.date_text,
-            };
-            text_field.put_value(&mut update, lopdf::text_string(value));
-        }
-        // Bytes after the placeholder are hashed twice, so the appearance comes first.
-        paint_field(&mut update, view, &mut painter, &mut field)?;
-        let entries = create_signature_entries(view, &field.dictionary, request)?;
-        let placeholder = SignaturePlaceholder::reserve(&mut update, entries, signer);
-        field.put_value(&mut update, placeholder.id.into());
-        drop(reader);
-        reader = placeholder.sign(update, &mut transaction, request.signed_at)?;
+    for field in signature_fields {
+        let text_fields = std::mem::take(&mut text_fields);
+        let (update, placeholder) = transaction.read_file(|reader| {
+            build_update(reader, &mut painter, request, signer, field, text_fields)
+        })?;
+        placeholder.sign(update, &mut transaction, request.signed_at)?;
     }
-
-    let validation_data = signer.collect_validation_data(request.signed_at)?;
-    let store_update = SecurityStoreUpdate::build(&reader, validation_data)?;
-    drop(reader);
-    store_update.append_to(&mut transaction)?;
+    extend_security_store(&mut transaction, signer.collect_validation_data(request.signed_at)?)?;
     Ok(transaction.commit())
+}
+
+/// Fills `text_fields`, and gives the signature field `field` a placeholder as its value.
+fn build_update<'s>(
+    reader: &Reader,
+    painter: &mut StampPainter,
+    request: &SignatureRequest,
+    signer: &'s dyn Signer,
+    mut field: EmptyField,
+    text_fields: Vec<EmptyField>,
+) -> Result<(Update, SignaturePlaceholder<'s>)> {
+    let view = reader.latest_view();
+    let mut update = Update::new(reader)?;
+    for mut text_field in text_fields {
+        paint_field(&mut update, view, painter, &mut text_field)?;
+        let value = match text_field.field_type {
+            FieldType::Signature => &request.stamp.format_attribution(),
+            FieldType::Date => request.stamp.date_text,
+        };
+        text_field.put_value(&mut update, lopdf::text_string(value));
+    }
+    // Bytes after the placeholder are hashed twice, so the appearance comes first.
+    paint_field(&mut update, view, painter, &mut field)?;
+    let entries = create_signature_entries(view, &field.dictionary, request)?;
+    let placeholder = SignaturePlaceholder::reserve(&mut update, entries, signer);
+    field.put_value(&mut update, placeholder.id.into());
+    Ok((update, placeholder))
 }
 
 /// Reads only the top level of the form, and no field's value: parsing the earlier signatures

@@ -9,7 +9,7 @@ use lopdf::{Dictionary, Object, ObjectId, dictionary};
 use super::transaction::Transaction;
 use super::{Signer, SigningError};
 use crate::reader::Reader;
-use crate::writer::{Update, reopen_file, serialize_object};
+use crate::writer::{Update, serialize_object};
 
 const BYTE_RANGE_KEY: &[u8] = b"<</ByteRange";
 /// Room for `[0 a b c]` with three numbers of ten digits.
@@ -60,15 +60,15 @@ impl<'a> SignaturePlaceholder<'a> {
         Self { id, signer, byte_range_offset, contents }
     }
 
-    /// Appends `update`, which holds this placeholder, and signs the whole file at `now`. Returns
-    /// a reader of the result, through which the signature has been checked.
-    pub fn sign<'t>(
+    /// Appends `update`, which holds this placeholder, and signs the whole file at `now`. Then
+    /// reads the update back, and verifies the signature.
+    pub fn sign(
         self,
         update: Update,
-        transaction: &'t mut Transaction,
+        transaction: &mut Transaction,
         now: DateTime<Utc>,
-    ) -> Result<Reader<'t>, SigningError> {
-        let ids = update.append_to(transaction.file);
+    ) -> Result<(), SigningError> {
+        update.append_to(transaction.file);
         let Range { start, end } = self.contents;
         let byte_range = format!("[0 {start} {end} {}]", transaction.file.len() - end);
         transaction.file[self.byte_range_offset..][..byte_range.len()]
@@ -84,9 +84,8 @@ impl<'a> SignaturePlaceholder<'a> {
         hex::encode_to_slice(&signature, &mut digits[..2 * size])
             .expect("the output has two digits per byte");
 
-        let reader = reopen_file(transaction.file, &ids)?;
-        self.check_signature(&reader, &digest)?;
-        Ok(reader)
+        transaction.check_last_update()?;
+        transaction.read_file(|reader| self.check_signature(reader, &digest))
     }
 
     /// Checks that the dictionary, as the reader parses it, signs `digest`.

@@ -3,6 +3,8 @@ use std::ops::Range;
 use aws_lc_rs::digest::Context;
 
 use super::hashed_file::{HashedFile, finish_digest};
+use crate::Result;
+use crate::reader::{Reader, ReaderCache};
 
 /// What one call appended to a file.
 #[derive(Debug, Clone, PartialEq, Eq)]
@@ -22,17 +24,35 @@ pub struct Transaction<'a> {
     hashed_length: usize,
     /// The hash state after the first `hashed_length` bytes.
     context: Context,
+    reader_cache: &'a mut ReaderCache,
 }
 
 impl<'a> Transaction<'a> {
-    pub fn begin(HashedFile { bytes, context }: &'a mut HashedFile) -> Self {
+    pub fn begin(HashedFile { bytes, context, reader_cache }: &'a mut HashedFile) -> Self {
         Self {
             committed_length: bytes.len(),
             hashed_length: bytes.len(),
             file: bytes,
             context: context.clone(),
             committed_context: context,
+            reader_cache,
         }
+    }
+
+    /// Calls `read` with a reader of the file. Bytes that it has read must not change later.
+    pub fn read_file<T, E: From<crate::Error>>(
+        &mut self,
+        read: impl FnOnce(&Reader) -> std::result::Result<T, E>,
+    ) -> std::result::Result<T, E> {
+        let reader = Reader::reopen(self.file, std::mem::take(self.reader_cache))?;
+        let result = read(&reader);
+        *self.reader_cache = reader.into_cache();
+        result
+    }
+
+    /// Reads the last update back, with the checks that validation applies to its syntax.
+    pub fn check_last_update(&mut self) -> Result<()> {
+        self.read_file(|reader| reader.check_update(reader.revisions().len() - 1))
     }
 
     /// Returns the SHA-256 of the file without `gap`. Bytes before `gap` must not change later, and
@@ -58,6 +78,9 @@ impl<'a> Transaction<'a> {
 
 impl Drop for Transaction<'_> {
     fn drop(&mut self) {
-        self.file.truncate(self.committed_length);
+        if self.file.len() > self.committed_length {
+            self.file.truncate(self.committed_length);
+            *self.reader_cache = ReaderCache::default();
+        }
     }
 }

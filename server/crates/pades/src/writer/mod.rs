@@ -6,8 +6,8 @@ mod xref;
 
 use lopdf::{Dictionary, Object, ObjectId, Stream, StringFormat};
 
+use crate::Result;
 use crate::reader::{Reader, View, XrefKind, get_entry};
-use crate::{Error, Result};
 
 /// Trailer entries that describe one cross-reference section, not the document.
 const SECTION_KEYS: [&str; 10] =
@@ -110,12 +110,11 @@ impl Update {
     }
 
     /// Appends the objects and their cross-reference section to `file`, which must be the file that
-    /// the update was started from. Returns the ids that were written.
-    pub fn append_to(mut self, file: &mut Vec<u8>) -> Vec<ObjectId> {
+    /// the update was started from.
+    pub fn append_to(mut self, file: &mut Vec<u8>) {
         if let Some((id, catalog)) = self.catalog.take() {
             self.put_object(id, catalog);
         }
-        let ids = self.entries.iter().map(|&(id, _)| id).collect();
         let xref_offset = self.get_end_offset();
         // Acrobat reports damage when an update's kind of section differs from the file's.
         match self.xref_kind {
@@ -124,7 +123,6 @@ impl Update {
         }
         file.extend_from_slice(&self.bytes);
         file.extend_from_slice(format!("startxref\n{xref_offset}\n%%EOF\n").as_bytes());
-        ids
     }
 
     fn get_end_offset(&self) -> usize {
@@ -138,23 +136,6 @@ impl ObjectStore for Update {
         self.put_object(id, object);
         id
     }
-}
-
-/// Opens `file` with the strict reader, and checks that each of `ids` can be read back.
-///
-/// # Errors
-/// `Malformed` when the file or one of those objects does not parse.
-pub fn reopen_file<'a>(file: &'a [u8], ids: &[ObjectId]) -> Result<Reader<'a>> {
-    let reader = Reader::open(file)?;
-    let view = reader.latest_view();
-    for &id in ids {
-        match view.get_object(id)? {
-            Object::Null => return Err(Error::malformed(format!("update lacks object {}", id.0))),
-            Object::Stream(stream) => drop(view.get_stream_bytes(stream)?),
-            _ => {}
-        }
-    }
-    Ok(reader)
 }
 
 /// Sets the array under `key` of `dictionary` to its elements in `view`, followed by `ids`. The
@@ -180,11 +161,16 @@ pub fn compress_stream(stream: &mut Stream) {
     stream.compress().expect("writing to a Vec does not fail");
 }
 
+pub fn generate_random_bytes<const N: usize>() -> [u8; N] {
+    let mut bytes = [0; N];
+    aws_lc_rs::rand::fill(&mut bytes).expect("the system random generator is available");
+    bytes
+}
+
 /// Keeps the permanent half of `/ID`, and replaces the half that names the revision (§14.4).
 fn create_file_identifier(view: View) -> Result<Vec<Object>> {
-    let mut random_bytes = vec![0; 16];
-    aws_lc_rs::rand::fill(&mut random_bytes).expect("the system random generator is available");
-    let revision_id = Object::String(random_bytes, StringFormat::Hexadecimal);
+    let revision_id =
+        Object::String(generate_random_bytes::<16>().into(), StringFormat::Hexadecimal);
     let permanent_id = match view.get(view.trailer(), b"ID")? {
         Object::Array(halves) if !halves.is_empty() => halves[0].clone(),
         _ => revision_id.clone(),

@@ -18,10 +18,9 @@ fn create_file(xref_type: XrefType) -> Vec<u8> {
 
 fn append_objects(file: &mut Vec<u8>, objects: &[Object]) -> Vec<ObjectId> {
     let mut update = Update::new(&Reader::open(file).unwrap()).unwrap();
-    for object in objects {
-        update.add_object(object.clone());
-    }
-    update.append_to(file)
+    let ids = objects.iter().map(|object| update.add_object(object.clone())).collect();
+    update.append_to(file);
+    ids
 }
 
 fn read_trailer_after_update(xref_type: XrefType) -> (XrefKind, Dictionary) {
@@ -72,12 +71,29 @@ fn rewrites_indirect_catalog_entry_without_the_catalog() {
         let mut update = Update::new(&reader).unwrap();
         update.put_catalog_dictionary(reader.latest_view(), "DSS", Dictionary::new()).unwrap();
         drop(reader);
-        update.append_to(&mut file)
+        update.append_to(&mut file);
+        let reader = Reader::open(&file).unwrap();
+        reader.latest_revision().entries.iter().map(|entry| entry.number).collect::<Vec<_>>()
     };
 
-    let ids = [put_entry(), put_entry()];
+    let numbers = [put_entry(), put_entry()];
 
-    assert_eq!(ids, [vec![(2, 0), (1, 0)], vec![(2, 0)]]);
+    // Every table lists object 0, the head of the free list.
+    assert_eq!(numbers, [vec![0, 1, 2], vec![0, 2]]);
+}
+
+#[test]
+fn reopened_reader_has_earlier_and_appended_objects() {
+    let mut file = create_file(XrefType::CrossReferenceStream);
+    let first_ids = append_objects(&mut file, &[1.into()]);
+    let cache = Reader::open(&file).unwrap().into_cache();
+    let second_ids = append_objects(&mut file, &[2.into()]);
+
+    let reader = Reader::reopen(&file, cache).unwrap();
+
+    let objects =
+        [first_ids[0], second_ids[0]].map(|id| reader.latest_view().get_object(id).unwrap());
+    assert_eq!((reader.revisions().len(), objects), (3, [&1.into(), &2.into()]));
 }
 
 fn generate_object() -> impl Strategy<Value = Object> {
@@ -116,7 +132,7 @@ proptest! {
 
         let ids: Vec<_> = updates.iter().flat_map(|objects| append_objects(&mut file, objects)).collect();
 
-        let reader = reopen_file(&file, &ids).unwrap();
+        let reader = Reader::open(&file).unwrap();
         prop_assert_eq!(reader.revisions().len(), updates.len() + 1);
         for (&id, object) in ids.iter().zip(updates.iter().flatten()) {
             prop_assert_eq!(reader.latest_view().get_object(id).unwrap(), object);

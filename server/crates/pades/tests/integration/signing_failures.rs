@@ -1,3 +1,4 @@
+use absah_pades::validation::Verdict;
 use absah_pades::{
     Error, Field, FieldType, HashedFile, Placement, SignatureImage, Signer, SignerFields,
     SigningError, create_fields, sign_fields,
@@ -9,6 +10,7 @@ use crate::support::pdf::PagePdf;
 use crate::support::signing::{
     create_field, create_request, create_signer_fields, issue_signer, send_file, sign_as,
 };
+use crate::validation::fixtures::get_verdict;
 
 enum Fault {
     SignsOtherDigest,
@@ -79,6 +81,29 @@ fn rejects_signature_larger_than_reserved() {
 #[test]
 fn removes_signature_when_validation_data_fails() {
     assert!(matches!(sign_with_fault(Fault::LacksValidationData), SigningError::Signer(_)));
+}
+
+#[test]
+fn signs_after_a_failed_attempt() {
+    let mut file = HashedFile::new(send_file(PagePdf::default().build(), &["a"]));
+    let image = SignatureImage::from_text("Budi").unwrap();
+    let request = create_request("a", "Budi", &image);
+    let faulty_signer = FaultySigner(issue_signer("Budi"), Fault::LacksValidationData);
+    sign_fields(&mut file, &request, &faulty_signer).unwrap_err();
+
+    sign_fields(&mut file, &request, &issue_signer("Budi")).unwrap();
+
+    assert_eq!(get_verdict(file.as_bytes()), Verdict::Valid);
+}
+
+#[test]
+fn rejects_update_that_validation_would_report_as_tampering() {
+    let file = send_file(PagePdf::default().build(), &["a"]);
+
+    // The certificate is stored as it is, and a repairing viewer would take its name for an object.
+    let error = expect_signing_error(file, "a", &issue_signer("Budi 3 0 obj"));
+
+    assert!(matches!(error, SigningError::Pdf(Error::Malformed(_))));
 }
 
 #[test]
