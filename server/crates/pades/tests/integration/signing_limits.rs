@@ -111,6 +111,16 @@ fn refuses_signed_upload_that_refers_to_an_unused_object_number() {
 }
 
 #[test]
+fn refuses_upload_whose_page_is_also_one_of_its_resources() {
+    let font = "<< /Type /Font /Subtype /Type1 /BaseFont /Helvetica /Page 3 0 R >>";
+
+    let upload = create_page_revision().with_object(5, font).create_file();
+
+    assert_eq!(inspect_upload(&upload), Err(Refusal::Damaged));
+    assert_eq!(get_verdict(&run_workflow(upload)), Verdict::Tampered);
+}
+
+#[test]
 fn largest_stamps_fit_beside_the_largest_base_file() {
     let scatter =
         |index: u32| [7919, 104_729].map(|prime| f64::from(index.pow(2) % prime * 37 % 997));

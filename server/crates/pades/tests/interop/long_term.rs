@@ -1,6 +1,6 @@
 //! A file that is validated years after its completion, under production lifetimes.
 
-use std::path::PathBuf;
+use std::path::{Path, PathBuf};
 use std::sync::LazyLock;
 
 use absah_pades::{SignatureImage, SignatureRequest, add_document_timestamp};
@@ -13,21 +13,30 @@ use chrono::{DateTime, Months, TimeDelta, Utc};
 
 use crate::support::pdf::PagePdf;
 use crate::support::signing::{create_request, send_file, sign_request, update_file};
-use crate::tools::{PyhankoMode, validate_with_pyhanko, write_output_file};
+use crate::tools::{PyhankoMode, PyhankoResult, validate_with_pyhanko, write_output_file};
 
 const ROOT_CRL_LIFETIME: TimeDelta = TimeDelta::days(365);
 
 static SIGNING_TIME: LazyLock<DateTime<Utc>> = LazyLock::new(|| Utc::now() - Months::new(4 * 12));
-/// The timestamp authority of the completion. The signature has an earlier one.
+/// The timestamp authority of the completion, whose certificate is still valid.
 static LAST_TIMESTAMP_CREDENTIAL: LazyLock<Credential> =
-    LazyLock::new(|| issue_credential(Profile::TimestampAuthority, "TSA 2", *SIGNING_TIME));
+    LazyLock::new(|| issue_credential(Profile::TimestampAuthority, "TSA", *SIGNING_TIME));
 
 fn issue_credential(profile: Profile, common_name: &str, now: DateTime<Utc>) -> Credential {
+    issue_credential_with_lifetimes(profile, common_name, now, Lifetimes::default())
+}
+
+fn issue_credential_with_lifetimes(
+    profile: Profile,
+    common_name: &str,
+    now: DateTime<Utc>,
+    lifetimes: Lifetimes,
+) -> Credential {
     let authority = TestAuthority::get_shared();
     let policy = IssuancePolicy {
         repository_url: "http://absah.example.com/pki".into(),
         certificate_policies: [TEST_POLICY].into(),
-        lifetimes: Lifetimes::default(),
+        lifetimes,
     };
     let issuer = CertificateAuthority::new(authority.issuer().credential().clone(), policy);
     let subject = match profile {
@@ -50,10 +59,10 @@ fn create_last_timestamp_authority(now: DateTime<Utc>) -> TimestampAuthority {
 }
 
 /// The signer's certificate, the OCSP responders' and the root's CRL have all expired since.
-fn write_completed_file(name: &str) -> PathBuf {
+/// `timestamp_credential` makes the signature timestamp.
+fn write_completed_file(name: &str, timestamp_credential: Credential) -> PathBuf {
     let (signed_at, completed_at) = (*SIGNING_TIME, *SIGNING_TIME + TimeDelta::days(20));
     let source = create_data_source(signed_at);
-    let timestamp_credential = issue_credential(Profile::TimestampAuthority, "TSA 1", signed_at);
     let signer = DocumentSigner::new(
         issue_credential(Profile::Signer, "Budi", signed_at),
         source.clone(),
@@ -68,20 +77,40 @@ fn write_completed_file(name: &str) -> PathBuf {
     write_output_file(name, &file)
 }
 
-#[test]
-fn pyhanko_needs_only_the_current_status_of_the_last_timestamp_authority() {
-    let path = write_completed_file("long-term/current-status.pdf");
+fn validate_with_current_status(path: &Path) -> PyhankoResult {
     let now = Utc::now();
     let current_data = create_last_timestamp_authority(now).collect_validation_data(now).unwrap();
+    validate_with_pyhanko(&[path], PyhankoMode::LongTerm(current_data)).remove(0).remove(0)
+}
 
-    let results = validate_with_pyhanko(&[&path], PyhankoMode::LongTerm(current_data));
+#[test]
+fn pyhanko_needs_only_the_current_status_of_the_timestamp_authority() {
+    let path = write_completed_file("long-term/current.pdf", LAST_TIMESTAMP_CREDENTIAL.clone());
 
-    assert!(results[0][0].is_passed(), "{results:#?}");
+    let result = validate_with_current_status(&path);
+
+    assert!(result.is_passed(), "{result:#?}");
+}
+
+#[test]
+fn document_timestamp_outlasts_an_earlier_timestamp_authority() {
+    let lifetimes = Lifetimes { timestamp_authority: Months::new(12), ..Lifetimes::default() };
+    let credential = issue_credential_with_lifetimes(
+        Profile::TimestampAuthority,
+        "Earlier TSA",
+        *SIGNING_TIME,
+        lifetimes,
+    );
+    let path = write_completed_file("long-term/expired.pdf", credential);
+
+    let result = validate_with_current_status(&path);
+
+    assert!(result.is_passed(), "{result:#?}");
 }
 
 #[test]
 fn pyhanko_does_not_take_the_embedded_status_as_current() {
-    let path = write_completed_file("long-term/no-current-status.pdf");
+    let path = write_completed_file("long-term/stale.pdf", LAST_TIMESTAMP_CREDENTIAL.clone());
 
     let results = validate_with_pyhanko(&[&path], PyhankoMode::LongTerm(ValidationData::default()));
 

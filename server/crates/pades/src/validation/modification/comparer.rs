@@ -39,6 +39,13 @@ type ValuePair<'r> = (&'r Object, &'r Object, Scope);
 #[derive(Default)]
 pub(super) struct StablePairs(HashSet<ReferencePair>);
 
+impl StablePairs {
+    /// Returns whether object `id` was compared by value.
+    pub fn has_object(&self, id: ObjectId) -> bool {
+        [Scope::Structure, Scope::Graphics].iter().any(|&scope| self.0.contains(&(id, id, scope)))
+    }
+}
+
 pub(super) struct Comparer<'r, 'c> {
     old: View<'r>,
     new: View<'r>,

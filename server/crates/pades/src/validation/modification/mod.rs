@@ -11,10 +11,12 @@ mod widgets;
 
 use std::collections::BTreeSet;
 
+use lopdf::{Object, ObjectId};
+
 use self::update::{AnalysisError, AnalysisState, Snapshot, UpdateAnalysis, require};
 use super::report::ModificationLevel;
 use super::signature::{FieldSignature, is_update_signed};
-use crate::reader::{Reader, View};
+use crate::reader::{Reader, View, get_entry};
 use crate::{Error, MAX_ADDED_UPDATE_COUNT, Result};
 
 /// Bounds the size of a report.
@@ -149,15 +151,30 @@ fn check_analyzable(view: View, state: &mut AnalysisState) -> Result<()> {
     }
 }
 
-/// Like `check_analyzable`, and checks that the reader's budget lasts for every update that signing
-/// can append to `view`.
+/// Like `check_analyzable`, and checks that analysis can explain the updates that signing appends
+/// to `view`, within the reader's budget.
 pub(crate) fn check_analyzable_when_signed(view: View) -> Result<()> {
     // Validation reads each update's fields twice: for its signatures, and for its changes.
     const PASS_COUNT: usize = 2 * MAX_ADDED_UPDATE_COUNT;
     let mut state = AnalysisState::default();
     // Only the first pass parses and compares everything.
     check_analyzable(view, &mut state)?;
+    if let Some(id) =
+        list_rewritten_ids(view)?.iter().find(|&&id| state.stable_pairs.has_object(id))
+    {
+        return Err(Error::malformed(format!("object {} is also part of what is displayed", id.0)));
+    }
     view.reader().budget.charge_repeatedly(PASS_COUNT, || check_analyzable(view, &mut state))
+}
+
+/// Lists the existing objects that signing may rewrite.
+fn list_rewritten_ids(view: View) -> Result<Vec<ObjectId>> {
+    let catalog = view.get_catalog()?;
+    let entries = ["AcroForm", "DSS", "Extensions"].map(|key| get_entry(catalog, key.as_bytes()));
+    let mut ids = vec![view.get_catalog_id()?];
+    ids.extend(entries.into_iter().flat_map(Object::as_reference));
+    ids.extend(view.list_pages()?.iter().map(|page| page.id));
+    Ok(ids)
 }
 
 /// A signed last revision ends where its signature does, and any other with one end-of-line marker.

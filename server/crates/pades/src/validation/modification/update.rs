@@ -71,7 +71,7 @@ pub(super) struct AnalysisState {
     pub permissions: Permissions,
     /// The fields that were added after the first signature.
     pub added_fields: HashMap<ObjectId, AddedField>,
-    stable_pairs: StablePairs,
+    pub stable_pairs: StablePairs,
 }
 
 pub(super) struct UpdateAnalysis<'r, 'a> {
