@@ -105,6 +105,16 @@ pub async fn list_unrevoked_signing_serials(
         .await
 }
 
+pub async fn list_timestamp_authorities(
+    connection: &mut Connection,
+) -> QueryResult<Vec<IssuedCertificate>> {
+    dsl::issued_certificates
+        .filter(dsl::profile.eq(CertificateProfile::TimestampAuthority))
+        .select(IssuedCertificate::as_select())
+        .load(connection)
+        .await
+}
+
 /// Lists the timestamp and OCSP certificates that were revoked for a reason that does not rule
 /// out a compromise of their key.
 pub async fn list_compromised_service_serials(

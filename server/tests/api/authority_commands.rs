@@ -3,7 +3,7 @@
 use absah_pki::RevocationStatus;
 use absah_pki_testing::TestAuthority;
 use absah_server::services::AppState;
-use absah_server::services::certificates::{find_revocation_statuses, load_timestamp_authority};
+use absah_server::services::certificates::find_revocation_statuses;
 use chrono::TimeDelta;
 
 use crate::support::TestApp;
@@ -14,7 +14,8 @@ use crate::support::authority::{
 
 async fn get_timestamp_serial(state: &AppState) -> String {
     let connection = &mut *state.database.get().await.unwrap();
-    load_timestamp_authority(connection, state).await.unwrap().certificate().serial_hex()
+    let hierarchy = state.authority.load_hierarchy(connection).await.unwrap();
+    hierarchy.timestamp_authority.certificate().serial_hex()
 }
 
 #[tokio::test]

@@ -2,6 +2,7 @@
 
 use std::sync::Arc;
 
+use absah_pades::reader::Reader;
 use absah_pki::{SerialNumber, SoftwareKey};
 use absah_pki_testing::MINIMUM_KEY_SIZES;
 use absah_server::db::connect;
@@ -72,6 +73,13 @@ async fn issue_root_crl(
     connection.transaction(issue).await
 }
 
+fn count_ocsp_responses(file: &[u8]) -> usize {
+    let reader = Reader::open(file).unwrap();
+    let view = reader.latest_view();
+    let store = view.get_dictionary(view.get_catalog().unwrap(), b"DSS").unwrap().unwrap();
+    view.get_array(store, b"OCSPs").unwrap().len()
+}
+
 #[tokio::test]
 async fn certificates_of_a_retired_issuer_still_sign_verify_and_can_be_revoked() {
     let (app, root_key) = start_with_root_key().await;
@@ -100,6 +108,23 @@ async fn document_signed_across_an_issuer_rotation_is_valid() {
     rotate_issuer(&app.state, &root_key).await;
     app.sign(&siti, &document).await;
 
+    assert_eq!(budi.verify_download(&document, "signed-file").await["verdict"], "valid");
+}
+
+#[tokio::test]
+async fn late_completion_attests_the_signers_and_a_replaced_timestamp_authority() {
+    let (app, root_key) = start_with_root_key().await;
+    let (budi, siti) = (app.create_user("Budi").await, app.create_user("Siti").await);
+    let document = budi.send_document("serial", &[as_signer(&budi), as_signer(&siti)]).await;
+    app.sign(&budi, &document).await;
+    rotate_issuer(&app.state, &root_key).await;
+    app.advance_clock(TimeDelta::hours(2));
+
+    app.sign(&siti, &document).await;
+
+    // Each signature has its signer's and its authority's. Completion adds Budi's and the first
+    // authority's; its response about Siti equals the one that the file has.
+    assert_eq!(count_ocsp_responses(&budi.download(&document, "signed-file").await), 6);
     assert_eq!(budi.verify_download(&document, "signed-file").await["verdict"], "valid");
 }
 

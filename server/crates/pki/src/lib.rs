@@ -32,7 +32,9 @@ pub use revocation::{
     CertificateId, Crl, CrlEntry, OcspFailure, OcspRequest, OcspResponder, RevocationReason,
     RevocationStatus,
 };
-pub use signing::{DocumentSigner, TimestampAuthority, ValidationData, ValidationDataSource};
+pub use signing::{
+    AttestedCertificate, DocumentSigner, TimestampAuthority, ValidationData, ValidationDataSource,
+};
 pub use validation::{
     CmsSignature, SignatureFormat, SignatureReport, TimestampReport, TrustStore, ValidationContext,
 };

@@ -31,7 +31,7 @@ pub(super) struct PublishedIssuer {
     /// From the issuing certificate to the root.
     pub chain: Vec<Certificate>,
     pub responder: OcspResponder,
-    validation_data_source: ValidationDataSource,
+    pub validation_data_source: ValidationDataSource,
 }
 
 impl Hierarchy {

@@ -2,6 +2,7 @@
 //!
 //! Functions that take a connection expect it to be in the caller's transaction.
 
+mod completion;
 mod crls;
 mod hierarchy;
 mod issuer;

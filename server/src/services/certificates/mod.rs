@@ -11,8 +11,8 @@ pub use lifecycle::{
 };
 pub use refusal::CertificateRefusal;
 pub use signing::{
-    find_revocation_statuses, list_issuer_certificates, load_seal, load_signer,
-    load_timestamp_authority, load_trust_store, lock_active_certificate,
+    find_revocation_statuses, list_issuer_certificates, load_seal, load_signer, load_trust_store,
+    lock_active_certificate,
 };
 
 pub use crate::db::certificates::{CertificateRow, find_newest_certificate};

@@ -2,7 +2,7 @@
 
 use std::collections::HashMap;
 
-use absah_pki::{Certificate, DocumentSigner, RevocationStatus, TimestampAuthority, TrustStore};
+use absah_pki::{Certificate, DocumentSigner, RevocationStatus, TrustStore};
 use uuid::Uuid;
 
 use super::{CertificateRefusal, CertificateRow, CertificateState};
@@ -47,13 +47,6 @@ pub async fn load_signer(
 /// Returns the platform's signer, for audit certificates.
 pub async fn load_seal(connection: &mut Connection, state: &AppState) -> AppResult<DocumentSigner> {
     Ok(state.authority.load_hierarchy(connection).await?.seal.clone())
-}
-
-pub async fn load_timestamp_authority(
-    connection: &mut Connection,
-    state: &AppState,
-) -> AppResult<TimestampAuthority> {
-    Ok(state.authority.load_hierarchy(connection).await?.timestamp_authority.clone())
 }
 
 /// Returns the roots of all this CA's issuers, past and present.

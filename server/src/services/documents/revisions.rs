@@ -14,7 +14,6 @@ use crate::domain::workflow::{
 };
 use crate::error::{AppError, AppResult};
 use crate::services::AppState;
-use crate::services::certificates::load_timestamp_authority;
 use crate::storage::StoredFile;
 
 enum PdfUpdate {
@@ -45,9 +44,9 @@ pub(super) async fn create_revisions(
         updates.push(match record.action {
             AuditAction::Sent => PdfUpdate::CreateFields(list_signer_fields(workflow)),
             AuditAction::Signed => prepare_signature(workflow, record, signer.as_ref())?,
-            AuditAction::Completed => {
-                PdfUpdate::AddTimestamp(load_timestamp_authority(connection, state).await?)
-            }
+            AuditAction::Completed => PdfUpdate::AddTimestamp(
+                load_timestamp_authority(connection, state, workflow, *now).await?,
+            ),
             _ => continue,
         });
         updated_records.push(record);
@@ -94,6 +93,20 @@ pub(super) fn describe_base_file(run: &RunRow) -> AppResult<StoredFile> {
 /// Returns the address of the public status page of `run`.
 pub fn build_status_url(state: &AppState, run: &RunRow) -> String {
     state.config.build_public_url(&format!("/status/{}", run.status_token))
+}
+
+async fn load_timestamp_authority(
+    connection: &mut Connection,
+    state: &AppState,
+    workflow: &Workflow,
+    now: DateTime<Utc>,
+) -> AppResult<TimestampAuthority> {
+    let run = workflow.get_newest_run();
+    let sent_at = run.sent_at.context("a `completed` audit record belongs to a draft")?;
+    let steps = workflow.list_steps(run.id);
+    let serials: Vec<_> = steps.filter_map(|step| step.certificate_serial.clone()).collect();
+    let hierarchy = state.authority.load_hierarchy(connection).await?;
+    hierarchy.load_completion_authority(connection, sent_at, &serials, now).await
 }
 
 fn prepare_signature(

@@ -5,7 +5,7 @@ use uuid::Uuid;
 
 use super::{Parties, create_parties};
 use crate::support::documents::*;
-use crate::support::pdf::{PagePdf, build_annotated_pdf};
+use crate::support::pdf::{PagePdf, build_annotated_pdf, build_encrypted_pdf};
 use crate::support::{TestApp, TestUser};
 
 async fn create_sender() -> (TestApp, TestUser) {
@@ -58,6 +58,17 @@ async fn refuses_files_that_are_not_pdfs_and_stores_nothing() {
     }
 
     assert_eq!(app.count_rows("files").await, 0);
+}
+
+#[tokio::test]
+async fn refuses_an_encrypted_file_with_the_reason() {
+    let (_app, sender) = create_sender().await;
+
+    for (user_password, code) in [("secret", "pdf_password_protected"), ("", "pdf_restricted")] {
+        let response = sender.upload("Encrypted", &build_encrypted_pdf(user_password)).await;
+
+        response.expect_refusal(422, code);
+    }
 }
 
 #[tokio::test]

@@ -5,8 +5,9 @@ use std::sync::LazyLock;
 
 use absah_pades::{SignatureImage, SignatureRequest, add_document_timestamp};
 use absah_pki::{
-    CertificateAuthority, Credential, DocumentSigner, IssuancePolicy, Lifetimes, Name,
-    OcspResponder, Profile, TimestampAuthority, ValidationData, ValidationDataSource,
+    AttestedCertificate, CertificateAuthority, Credential, DocumentSigner, IssuancePolicy,
+    Lifetimes, Name, OcspResponder, Profile, TimestampAuthority, ValidationData,
+    ValidationDataSource,
 };
 use absah_pki_testing::{TEST_POLICY, TestAuthority};
 use chrono::{DateTime, Months, TimeDelta, Utc};
@@ -63,8 +64,14 @@ fn create_last_timestamp_authority(now: DateTime<Utc>) -> TimestampAuthority {
 fn write_completed_file(name: &str, timestamp_credential: Credential) -> PathBuf {
     let (signed_at, completed_at) = (*SIGNING_TIME, *SIGNING_TIME + TimeDelta::days(20));
     let source = create_data_source(signed_at);
+    let signer_credential = issue_credential(Profile::Signer, "Budi", signed_at);
+    let attested_certificates =
+        [&signer_credential, &timestamp_credential].map(|credential| AttestedCertificate {
+            serial: credential.certificate().serial().clone(),
+            validation_data_source: create_data_source(completed_at),
+        });
     let signer = DocumentSigner::new(
-        issue_credential(Profile::Signer, "Budi", signed_at),
+        signer_credential,
         source.clone(),
         TimestampAuthority::new(timestamp_credential, TEST_POLICY, source),
     );
@@ -72,7 +79,8 @@ fn write_completed_file(name: &str, timestamp_credential: Credential) -> PathBuf
     let request = SignatureRequest { signed_at, ..create_request("a", "Budi", &image) };
     let mut file = send_file(PagePdf::default().build(), &["a"]);
     sign_request(&mut file, &request, &signer);
-    let authority = create_last_timestamp_authority(completed_at);
+    let authority = create_last_timestamp_authority(completed_at)
+        .with_attested_certificates(attested_certificates.into());
     update_file(&mut file, |file| add_document_timestamp(file, completed_at, &authority)).unwrap();
     write_output_file(name, &file)
 }

@@ -1,5 +1,7 @@
 //! Small unsigned PDFs, written from object source text.
 
+use lopdf::{Document, EncryptionState, EncryptionVersion, Object, Permissions};
+
 /// Returns a PDF whose objects are `bodies`, numbered from 1. The first one is the catalog.
 pub fn build_pdf(bodies: &[&str]) -> Vec<u8> {
     let mut text = String::from("%PDF-1.7\n");
@@ -65,4 +67,21 @@ pub fn build_annotated_pdf(entries: &str, extra_objects: &[&str]) -> Vec<u8> {
         ..PagePdf::default()
     }
     .build()
+}
+
+/// Returns a one-page PDF that has an owner password, and that opens with `user_password`.
+pub fn build_encrypted_pdf(user_password: &str) -> Vec<u8> {
+    let mut document = Document::load_mem(&PagePdf::default().build()).unwrap();
+    document.trailer.set("ID", vec![Object::string_literal("id"); 2]);
+    let version = EncryptionVersion::V2 {
+        document: &document,
+        owner_password: "owner",
+        user_password,
+        key_length: 128,
+        permissions: Permissions::PRINTABLE,
+    };
+    document.encrypt(&EncryptionState::try_from(version).unwrap()).unwrap();
+    let mut encrypted = Vec::new();
+    document.save_to(&mut encrypted).unwrap();
+    encrypted
 }

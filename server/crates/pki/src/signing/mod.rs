@@ -7,4 +7,4 @@ mod validation_data;
 
 pub use document_signer::DocumentSigner;
 pub use timestamp_authority::TimestampAuthority;
-pub use validation_data::{ValidationData, ValidationDataSource};
+pub use validation_data::{AttestedCertificate, ValidationData, ValidationDataSource};

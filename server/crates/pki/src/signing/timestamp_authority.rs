@@ -5,7 +5,7 @@ use std::sync::{Arc, Mutex, MutexGuard, PoisonError};
 use chrono::{DateTime, Utc};
 
 use super::timestamp_request::TimestampRequest;
-use super::{ValidationData, ValidationDataSource};
+use super::{AttestedCertificate, ValidationData, ValidationDataSource};
 use crate::asn1::oid::Oid;
 use crate::asn1::{encode_generalized_time, encode_oid, encode_sequence, encode_u64};
 use crate::cms::{Content, SignedDataBuilder, estimate_signed_data_size};
@@ -25,6 +25,7 @@ pub struct TimestampAuthority {
     /// Tokens and OCSP responses count whole seconds, so all the signatures of one second share a
     /// response about this authority, and each saves an RSA operation.
     latest_validation_data: Arc<Mutex<DatedValidationData>>,
+    attested_certificates: Vec<AttestedCertificate>,
 }
 
 impl TimestampAuthority {
@@ -35,7 +36,24 @@ impl TimestampAuthority {
         policy: Oid,
         validation_data_source: ValidationDataSource,
     ) -> Self {
-        Self { credential, policy, validation_data_source, latest_validation_data: Arc::default() }
+        Self {
+            credential,
+            policy,
+            validation_data_source,
+            latest_validation_data: Arc::default(),
+            attested_certificates: Vec::new(),
+        }
+    }
+
+    /// Adds the status of `attested_certificates` to this authority's validation data.
+    ///
+    /// A document timestamp keeps an earlier signature or timestamp valid beyond its certificate's
+    /// expiry if it covers a status of that certificate which is current at its own time.
+    pub fn with_attested_certificates(
+        self,
+        attested_certificates: Vec<AttestedCertificate>,
+    ) -> Self {
+        Self { attested_certificates, ..self }
     }
 
     pub fn certificate(&self) -> &Certificate {
@@ -66,6 +84,14 @@ impl TimestampAuthority {
 
     /// Collects what validates a token, with an OCSP response dated `now`.
     pub fn collect_validation_data(&self, now: DateTime<Utc>) -> Result<ValidationData, PkiError> {
+        let mut data = self.collect_own_validation_data(now)?;
+        for AttestedCertificate { serial, validation_data_source } in &self.attested_certificates {
+            data.merge(validation_data_source.collect_status(serial, now)?);
+        }
+        Ok(data)
+    }
+
+    fn collect_own_validation_data(&self, now: DateTime<Utc>) -> Result<ValidationData, PkiError> {
         if let Some((unix_time, data)) = &*self.lock_latest_validation_data()
             && *unix_time == now.timestamp()
         {

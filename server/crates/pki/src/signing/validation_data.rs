@@ -4,7 +4,7 @@ use std::sync::Arc;
 
 use chrono::{DateTime, Utc};
 
-use crate::{CertificateId, Credential, OcspResponder, PkiError, RevocationStatus};
+use crate::{CertificateId, Credential, OcspResponder, PkiError, RevocationStatus, SerialNumber};
 
 /// The DER values of the `/Certs`, `/OCSPs` and `/CRLs` arrays.
 #[derive(Debug, Clone, Default, PartialEq, Eq)]
@@ -30,6 +30,14 @@ impl ValidationData {
     }
 }
 
+/// A certificate that is not revoked, and that an earlier signature or timestamp relies on.
+#[derive(Clone)]
+pub struct AttestedCertificate {
+    pub serial: SerialNumber,
+    /// Belongs to the issuer of the certificate.
+    pub validation_data_source: ValidationDataSource,
+}
+
 /// Produces the validation data of the certificates of one issuing CA.
 #[derive(Clone)]
 pub struct ValidationDataSource {
@@ -49,12 +57,23 @@ impl ValidationDataSource {
         credential: &Credential,
         now: DateTime<Utc>,
     ) -> Result<ValidationData, PkiError> {
-        let id = CertificateId::new(credential.certificate().serial(), self.responder.issuer());
+        let mut data = self.collect_status(credential.certificate().serial(), now)?;
+        data.certificates
+            .splice(..0, credential.chain().iter().map(|certificate| certificate.der().into()));
+        Ok(data)
+    }
+
+    /// Like `collect_data`, for the certificate with `serial` and without its chain.
+    pub(super) fn collect_status(
+        &self,
+        serial: &SerialNumber,
+        now: DateTime<Utc>,
+    ) -> Result<ValidationData, PkiError> {
+        let id = CertificateId::new(serial, self.responder.issuer());
         let response =
             self.responder.create_response(&[(id, RevocationStatus::Good)], None, now)?;
-        let certificates = credential.chain().iter().chain([self.responder.certificate()]);
         Ok(ValidationData {
-            certificates: certificates.map(|certificate| certificate.der().into()).collect(),
+            certificates: vec![self.responder.certificate().der().into()],
             ocsp_responses: vec![response],
             crls: self.authority_crls.to_vec(),
         })
