@@ -11,6 +11,7 @@ import {
 } from './support'
 import {
   captureIdentity,
+  enterNewPin,
   signInWithCode,
   submitRegistration,
   verifyAndSetPin,
@@ -85,4 +86,30 @@ test('a rejected user reads the reason and asks for a person', async ({ page, se
   await getButton(page, 'Ask a person to look').click()
 
   await expect(getText(page, 'A person is taking a look')).toBeVisible()
+})
+
+test('a user who left before the PIN continues on another device', async ({ page, server }) => {
+  const email = createEmailAddress('Siti')
+  await page.goto('/')
+  await signInWithCode(page, server, email)
+  await submitRegistration(page, 'Siti Rahmawati')
+  await expect(page.getByRole('checkbox')).toBeVisible()
+  await server.request(null, 'POST', '/dev/kyc-outcome', {
+    contact: email,
+    outcome: 'staff_review',
+  })
+  await captureIdentity(page)
+  await expect(getButton(page, 'Next: set your PIN')).toBeVisible()
+  await page.goto('/service-info')
+  await page.evaluate(() => sessionStorage.clear())
+  await page.goto('/')
+
+  await signInWithCode(page, server, email)
+  await expect(getText(page, 'Finish setting up')).toBeVisible()
+  await expectAccessible(page)
+  await getButton(page, 'Continue here').click()
+  await enterCode(page, await server.waitForCode(email, () => getButton(page, 'Start').click()))
+  await enterNewPin(page)
+
+  await expect(page.getByRole('heading', { name: 'Documents', exact: true })).toBeVisible()
 })

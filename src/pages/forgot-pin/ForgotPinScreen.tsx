@@ -59,7 +59,7 @@ export function ForgotPinScreen({ navigation }: ScreenProps<'ForgotPin'>): React
       <EmptyState
         icon={PasswordIcon}
         title={t(`${textGroup}.title`)}
-        message={t('reset.description')}
+        message={t(`${textGroup}.description`)}
       />
     )
   }

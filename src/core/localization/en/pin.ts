@@ -46,6 +46,8 @@ export const pin = {
   firstPin: {
     header: 'Create PIN',
     title: 'Confirm that it is you',
+    description:
+      'If your identity is verified, you take a selfie and our team confirms it. If not, you enter a code and take your identity photos again.',
     newPinTitle: 'Create your PIN',
     completed: 'Your PIN is set',
   },
@@ -53,7 +55,7 @@ export const pin = {
     header: 'Forgot PIN',
     title: 'Reset your PIN',
     description:
-      'First we make sure that it is you. Your other devices are then signed out, and we notify all your contacts.',
+      'First we make sure that it is you. Your other devices are then signed out, and we notify all your contacts. If your identity is not verified yet, your other contacts and your organisations are removed too.',
     start: 'Start',
     cannotReceiveCode: 'I cannot receive this code',
     checkingTitle: 'Checking your selfie',

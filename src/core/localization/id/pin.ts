@@ -45,6 +45,8 @@ export const pin = {
   firstPin: {
     header: 'Buat PIN',
     title: 'Pastikan bahwa ini Anda',
+    description:
+      'Jika identitas Anda sudah terverifikasi, Anda berswafoto dan tim kami mengonfirmasinya. Jika belum, Anda memasukkan kode dan mengambil ulang foto identitas.',
     newPinTitle: 'Buat PIN Anda',
     completed: 'PIN Anda telah dibuat',
   },
@@ -52,7 +54,7 @@ export const pin = {
     header: 'Lupa PIN',
     title: 'Atur ulang PIN Anda',
     description:
-      'Kami pastikan dulu bahwa ini Anda. Setelah itu perangkat lain dikeluarkan, dan semua kontak Anda kami beri tahu.',
+      'Kami pastikan dulu bahwa ini Anda. Setelah itu perangkat lain dikeluarkan, dan semua kontak Anda kami beri tahu. Jika identitas Anda belum terverifikasi, kontak lain dan keanggotaan organisasi Anda juga dihapus.',
     start: 'Mulai',
     cannotReceiveCode: 'Saya tidak dapat menerima kode ini',
     checkingTitle: 'Memeriksa swafoto Anda',
