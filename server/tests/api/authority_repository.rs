@@ -23,7 +23,8 @@ async fn serves_the_chain_of_a_signer_certificate() {
     let issuer_path =
         &text[text.find("/pki/certificates/").unwrap()..text.find(".cer").unwrap() + 4];
 
-    let issuer = Certificate::from_der(&app.anonymous().get(issuer_path).await.body).unwrap();
+    let issuer =
+        Certificate::from_der(&app.create_anonymous_client().get(issuer_path).await.body).unwrap();
 
     assert_eq!(issuer.subject_name().unwrap(), "Absah Development CA");
     assert!(
@@ -37,7 +38,7 @@ async fn answers_404_for_an_unknown_key_id() {
     let app = TestApp::start().await;
 
     for path in ["/pki/crls/00.crl", "/pki/crls/xyz.crl", "/pki/certificates/00.cer"] {
-        app.anonymous().get(path).await.expect_refusal(404, "not_found");
+        app.create_anonymous_client().get(path).await.expect_refusal(404, "not_found");
     }
 }
 
@@ -45,10 +46,11 @@ async fn answers_404_for_an_unknown_key_id() {
 async fn answers_a_malformed_ocsp_request_in_the_protocol() {
     let app = TestApp::start().await;
 
-    let post_response =
-        TestResponse::receive(app.anonymous().build_request(Method::POST, "/pki/ocsp").body("x"))
-            .await;
-    let get_response = app.anonymous().get("/pki/ocsp/not-base64").await;
+    let post_response = TestResponse::receive(
+        app.create_anonymous_client().build_request(Method::POST, "/pki/ocsp").body("x"),
+    )
+    .await;
+    let get_response = app.create_anonymous_client().get("/pki/ocsp/not-base64").await;
 
     assert_eq!([post_response.body, get_response.body], [MALFORMED_OCSP_REQUEST_RESPONSE; 2]);
 }
@@ -56,8 +58,11 @@ async fn answers_a_malformed_ocsp_request_in_the_protocol() {
 #[tokio::test]
 async fn limits_timestamp_requests_per_address() {
     let app = TestApp::start().await;
-    let request_timestamp =
-        || TestResponse::receive(app.anonymous().build_request(Method::POST, "/pki/timestamp"));
+    let request_timestamp = || {
+        TestResponse::receive(
+            app.create_anonymous_client().build_request(Method::POST, "/pki/timestamp"),
+        )
+    };
     request_timestamp().await;
     app.execute_sql("UPDATE rate_limits SET request_count = 3600").await.unwrap();
 

@@ -57,7 +57,10 @@ async fn start_with_mail_sender(behavior: fn(usize) -> anyhow::Result<()>) -> Te
 }
 
 async fn request_code(app: &TestApp) {
-    app.anonymous().post("/auth/otp/request", json!({"contact": EMAIL})).await.expect_ok();
+    app.create_anonymous_client()
+        .post("/auth/otp/request", json!({"contact": EMAIL}))
+        .await
+        .expect_ok();
 }
 
 async fn wait_for_message_job(app: &TestApp, condition: &str) {
@@ -158,7 +161,11 @@ async fn keeps_working_after_every_database_connection_is_cut() {
     app.database.terminate_connections().await;
 
     wait_until("a request succeeds", async || {
-        app.anonymous().post("/auth/otp/request", json!({"contact": EMAIL})).await.status == 200
+        app.create_anonymous_client()
+            .post("/auth/otp/request", json!({"contact": EMAIL}))
+            .await
+            .status
+            == 200
     })
     .await;
     wait_until("the mail is sent", async || {

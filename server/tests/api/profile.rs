@@ -61,7 +61,7 @@ async fn does_not_sign_in_with_the_code_for_adding_a_contact() {
     let code = app.read_otp(WORK_EMAIL).await;
 
     let response = app
-        .anonymous()
+        .create_anonymous_client()
         .post("/auth/otp/verify", json!({"contact": WORK_EMAIL, "code": code}))
         .await;
 

@@ -9,11 +9,13 @@ use crate::support::{TestApp, TestResponse};
 const EMAIL: &str = "budi@example.com";
 
 async fn request_code(app: &TestApp, contact: &str) -> TestResponse {
-    app.anonymous().post("/auth/otp/request", json!({"contact": contact})).await
+    app.create_anonymous_client().post("/auth/otp/request", json!({"contact": contact})).await
 }
 
 async fn submit_code(app: &TestApp, code: &str) -> TestResponse {
-    app.anonymous().post("/auth/otp/verify", json!({"contact": EMAIL, "code": code})).await
+    app.create_anonymous_client()
+        .post("/auth/otp/verify", json!({"contact": EMAIL, "code": code}))
+        .await
 }
 
 async fn receive_code(app: &TestApp) -> String {
@@ -100,7 +102,8 @@ async fn counts_the_addresses_of_one_ipv6_network_together() {
     })
     .await;
     let request_code = |address: &str, contact: &str| {
-        let request = app.anonymous().build_request(Method::POST, "/auth/otp/request");
+        let request =
+            app.create_anonymous_client().build_request(Method::POST, "/auth/otp/request");
         let request = request.header("x-forwarded-for", address).json(&json!({"contact": contact}));
         TestResponse::receive(request)
     };

@@ -23,7 +23,7 @@ async fn post_file(client: &TestClient, file: Vec<u8>) -> TestResponse {
 }
 
 async fn verify_file(app: &TestApp, file: Vec<u8>) -> Value {
-    post_file(&app.anonymous(), file).await.expect_ok()
+    post_file(&app.create_anonymous_client(), file).await.expect_ok()
 }
 
 /// Sends a page to `signer_ids`, and has a new user sign as the first with this server's CA.
@@ -138,7 +138,8 @@ async fn earlier_revocation_in_the_database_overrides_the_embedded_status() {
     app.advance_clock(TimeDelta::minutes(-1));
     revoke_certificate(&app, &user).await;
 
-    let verification = post_file(&app.anonymous().with_language("id"), file).await.expect_ok();
+    let verification =
+        post_file(&app.create_anonymous_client().with_language("id"), file).await.expect_ok();
 
     assert_eq!(verification["verdict"], "invalid");
     assert_eq!(verification["signatures"][0]["certificateStatus"], "revoked");
@@ -230,7 +231,7 @@ async fn stores_nothing() {
 async fn refuses_a_file_that_is_not_a_pdf() {
     let app = TestApp::start().await;
 
-    post_file(&app.anonymous(), b"\xff\xd8\xff\xe0".to_vec())
+    post_file(&app.create_anonymous_client(), b"\xff\xd8\xff\xe0".to_vec())
         .await
         .expect_refusal(422, "not_a_pdf");
 }
@@ -239,7 +240,8 @@ async fn refuses_a_file_that_is_not_a_pdf() {
 async fn refuses_a_file_over_the_limit_and_names_it() {
     let app = TestApp::start().await;
 
-    let response = post_file(&app.anonymous(), vec![0; MAX_VERIFY_SIZE_BYTES + 1]).await;
+    let response =
+        post_file(&app.create_anonymous_client(), vec![0; MAX_VERIFY_SIZE_BYTES + 1]).await;
 
     assert!(
         response.expect_refusal(413, "file_too_large")["message"]
@@ -255,7 +257,7 @@ async fn refuses_an_address_that_is_over_its_hourly_limit() {
     verify_file(&app, PagePdf::default().build()).await;
     app.execute_sql("UPDATE rate_limits SET request_count = 600").await.unwrap();
 
-    post_file(&app.anonymous(), PagePdf::default().build())
+    post_file(&app.create_anonymous_client(), PagePdf::default().build())
         .await
         .expect_refusal(429, "too_many_requests");
 }

@@ -29,7 +29,7 @@ async fn request_timestamp(app: &TestApp, options: &str) -> String {
         .await
         .unwrap();
     let request = app
-        .anonymous()
+        .create_anonymous_client()
         .build_request(Method::POST, "/pki/timestamp")
         .body(app.read_file("request.tsq"));
     app.write_file("response.tsr", TestResponse::receive(request).await.body);
@@ -115,7 +115,7 @@ async fn ocsp_answers_get_with_or_without_percent_encoding() {
     for path in [url::form_urlencoded::byte_serialize(request.as_bytes()).collect(), request] {
         app.write_file(
             "response.der",
-            app.anonymous().get(&format!("/pki/ocsp/{path}")).await.body,
+            app.create_anonymous_client().get(&format!("/pki/ocsp/{path}")).await.body,
         );
 
         let output = run_tool(

@@ -50,7 +50,7 @@ async fn pdfsig_finds_both_signatures_valid() {
 async fn pyhanko_finds_both_signatures_intact_trusted_and_unmodified() {
     let app = TestApp::start().await;
     complete_word_document(&app).await;
-    write_file(&app, "root.pem", app.anonymous().get("/pki/root.pem").await.body);
+    write_file(&app, "root.pem", app.create_anonymous_client().get("/pki/root.pem").await.body);
     write_file(&app, "validate.py", PYHANKO_SCRIPT);
 
     let output = run_tool(&app, "python3 validate.py signing-time root.pem signed.pdf").await;

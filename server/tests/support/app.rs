@@ -81,7 +81,7 @@ impl TestApp {
     }
 
     /// Returns a client without a token.
-    pub fn anonymous(&self) -> TestClient {
+    pub fn create_anonymous_client(&self) -> TestClient {
         TestClient::new(&self.base_url)
     }
 
@@ -110,7 +110,7 @@ impl TestApp {
 
     /// Signs in by OTP. The session is locked if `contact` belongs to a user with a PIN.
     pub async fn sign_in(&self, contact: &str) -> TestClient {
-        let client = self.anonymous();
+        let client = self.create_anonymous_client();
         client.post("/auth/otp/request", json!({"contact": contact})).await.expect_ok();
         let code = self.read_otp(contact).await;
         let sign_in = client

@@ -93,14 +93,16 @@ impl TestApp {
     }
 
     pub async fn fetch_root_certificate(&self) -> Certificate {
-        Certificate::from_pem_bundle(&self.anonymous().get("/pki/root.pem").await.text())
-            .unwrap()
-            .remove(0)
+        Certificate::from_pem_bundle(
+            &self.create_anonymous_client().get("/pki/root.pem").await.text(),
+        )
+        .unwrap()
+        .remove(0)
     }
 
     pub async fn fetch_crl(&self, authority: &Certificate) -> Crl {
         let path = format!("/pki/crls/{}.crl", hex::encode(authority.key_identifier()));
-        Crl::from_der(&self.anonymous().get(&path).await.body).unwrap()
+        Crl::from_der(&self.create_anonymous_client().get(&path).await.body).unwrap()
     }
 
     /// Returns whether the published CRL of `authority` lists `certificate`.

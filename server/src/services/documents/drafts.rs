@@ -24,7 +24,7 @@ use crate::services::rate_limit::{HourlyLimit, enforce_hourly_limit};
 use crate::storage::StoredFile;
 
 /// In characters.
-pub const MAX_TITLE_LENGTH: usize = 200;
+const MAX_TITLE_LENGTH: usize = 200;
 /// Uploading needs no verified identity, and each file takes disk space.
 const UPLOADS_PER_USER: HourlyLimit = HourlyLimit { name: "upload", max_request_count: 300 };
 

@@ -18,7 +18,7 @@ use crate::services::auth::AuthRefusal;
 use crate::services::rate_limit::{HourlyLimit, enforce_hourly_limit, enforce_hourly_total};
 
 /// The longest note or reason, in characters.
-pub const MAX_NOTE_LENGTH: usize = 1000;
+const MAX_NOTE_LENGTH: usize = 1000;
 /// Each recipient gets mail or SMS with the sender's text, at a contact of the sender's choice.
 const RECIPIENTS_PER_USER: HourlyLimit = HourlyLimit { name: "recipient", max_request_count: 1000 };
 /// Each correction sends a message to a contact of the sender's choice.

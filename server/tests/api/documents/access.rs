@@ -167,7 +167,7 @@ async fn a_caller_without_a_usable_session_or_account_is_refused_everywhere() {
     let document = siti.send_document("serial", &[as_signer(&budi)]).await;
 
     for (client, status, code) in [
-        (app.anonymous(), 401, "unauthenticated"),
+        (app.create_anonymous_client(), 401, "unauthenticated"),
         (app.sign_in(&siti.email).await, 403, "session_locked"),
         (wayan.with_account(siti.personal_account_id), 403, "account_access_denied"),
     ] {

@@ -42,7 +42,7 @@ async fn the_link_alone_grants_nothing() {
     siti.send_document("serial", &invite_signer()).await;
     let path = read_invitation_path(&app, INVITED_EMAIL).await;
 
-    let invitations = [app.anonymous().get(&path).await, budi.get(&path).await];
+    let invitations = [app.create_anonymous_client().get(&path).await, budi.get(&path).await];
 
     let expected = json!({
         "senderName": "Siti Rahmawati", "maskedContact": "d•••@example.com", "channel": "email",
@@ -171,7 +171,7 @@ async fn correcting_a_mistyped_contact_ends_its_link_and_forgets_it() {
 
     siti.patch(&document.build_recipient_path(0), json!({"contact": budi.email})).await.expect_ok();
 
-    app.anonymous().get(&path).await.expect_refusal(404, "not_found");
+    app.create_anonymous_client().get(&path).await.expect_refusal(404, "not_found");
     assert_eq!(
         pluck(&siti.get("/recent-recipients").await.expect_ok(), "contact"),
         json!([budi.email])

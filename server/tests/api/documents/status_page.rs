@@ -15,7 +15,7 @@ async fn shows_who_has_signed_and_nothing_that_identifies_the_document() {
     let signed = app.sign(&budi, &document).await;
     wayan.get_document(&document).await;
 
-    let page = app.anonymous().get(get_status_path(&app, &document)).await.text();
+    let page = app.create_anonymous_client().get(get_status_path(&app, &document)).await.text();
 
     let time_text = signed["recipients"][0]["signedTimeText"].as_str().unwrap();
     for expected in
@@ -33,7 +33,7 @@ async fn asks_search_engines_not_to_index_it() {
     let Parties { app, siti, budi, .. } = create_parties().await;
     let document = siti.send_document("serial", &[as_signer(&budi)]).await;
 
-    let response = app.anonymous().get(get_status_path(&app, &document)).await;
+    let response = app.create_anonymous_client().get(get_status_path(&app, &document)).await;
 
     assert_eq!(response.headers["x-robots-tag"], "noindex, nofollow");
 }
@@ -42,7 +42,8 @@ async fn asks_search_engines_not_to_index_it() {
 async fn follows_the_browsers_language_unless_the_link_names_one() {
     let Parties { app, siti, budi, .. } = create_parties().await;
     let document = siti.send_document("serial", &[as_signer(&budi)]).await;
-    let (browser, path) = (app.anonymous().with_language("id"), get_status_path(&app, &document));
+    let (browser, path) =
+        (app.create_anonymous_client().with_language("id"), get_status_path(&app, &document));
 
     assert!(browser.get(path).await.text().contains("Sedang berjalan"));
     assert!(browser.get(&format!("{path}?lang=en")).await.text().contains("In progress"));
@@ -55,7 +56,7 @@ async fn shows_a_name_as_text() {
     let document = siti.send_document("serial", &[as_signer(&signer)]).await;
     app.sign(&signer, &document).await;
 
-    let page = app.anonymous().get(get_status_path(&app, &document)).await.text();
+    let page = app.create_anonymous_client().get(get_status_path(&app, &document)).await.text();
 
     assert!(page.contains("Nur &#60;b&#62;Aini"));
 }
@@ -68,7 +69,7 @@ async fn the_page_of_a_returned_run_stays_returned_after_the_next_is_sent() {
 
     siti.post_action(&document, "send", json!({})).await.expect_ok();
 
-    let page = app.anonymous().get(get_status_path(&app, &document)).await.text();
+    let page = app.create_anonymous_client().get(get_status_path(&app, &document)).await.text();
     assert!(page.contains("Returned for changes") && !page.contains(RETURN_NOTE));
 }
 
@@ -77,7 +78,7 @@ async fn explains_an_unknown_token() {
     let app = TestApp::start().await;
 
     for token in ["0123456789abcdef0123456789abcdef", "%00"] {
-        let response = app.anonymous().get(&format!("/status/{token}")).await;
+        let response = app.create_anonymous_client().get(&format!("/status/{token}")).await;
 
         assert_eq!(response.status, 404);
         assert!(response.text().contains("find this record"), "{}", response.text());

@@ -160,7 +160,7 @@ async fn development_route_sets_the_next_outcome() {
     let user = create_applicant(&app).await;
     let body = json!({"contact": user.email, "outcome": "staff_review"});
 
-    app.anonymous().post("/dev/kyc-outcome", body).await.expect_ok();
+    app.create_anonymous_client().post("/dev/kyc-outcome", body).await.expect_ok();
 
     assert_eq!(run_check(&app, &user, "enrollment").await["checkStatus"], "staff_review");
 }

@@ -10,7 +10,7 @@ const PHONE: &str = "+6281234567890";
 const PIN: &str = "802461";
 
 /// Returns the session that registered, and the profile.
-async fn register(app: &TestApp) -> (TestClient, Value) {
+async fn register_user(app: &TestApp) -> (TestClient, Value) {
     let client = app.sign_in(PHONE).await;
     let form = json!({
         "name": "Budi Santoso", "nationalId": NATIONAL_ID, "dob": "1990-08-05",
@@ -22,7 +22,7 @@ async fn register(app: &TestApp) -> (TestClient, Value) {
 
 /// Returns the session that submitted a capture, which ends with `outcome`.
 async fn register_and_enroll(app: &TestApp, outcome: FakeOutcome) -> TestClient {
-    let (client, me) = register(app).await;
+    let (client, me) = register_user(app).await;
     app.fakes.kyc_checker.set_next_outcome(me["id"].as_str().unwrap().parse().unwrap(), outcome);
     run_check(app, &client, "enrollment").await;
     client
@@ -70,7 +70,7 @@ async fn a_later_session_cannot_set_the_pin() {
 #[tokio::test]
 async fn a_session_from_before_the_capture_cannot_set_the_pin() {
     let app = TestApp::start().await;
-    let (client, _) = register(&app).await;
+    let (client, _) = register_user(&app).await;
     let stranger = app.sign_in(PHONE).await;
 
     run_check(&app, &client, "enrollment").await;
