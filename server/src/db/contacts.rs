@@ -29,12 +29,12 @@ pub async fn insert_contact(
 }
 
 /// Returns the user's verified contacts, oldest first.
-pub async fn list_contacts(connection: &mut Connection, user_id: Uuid) -> QueryResult<Vec<String>> {
+pub async fn list_contacts(mut connection: &Connection, user_id: Uuid) -> QueryResult<Vec<String>> {
     contacts::table
         .filter(contacts::user_id.eq(user_id))
         .order((contacts::verified_at, contacts::value))
         .select(contacts::value)
-        .load(connection)
+        .load(&mut connection)
         .await
 }
 

@@ -1,7 +1,6 @@
 //! Writes to apalis's table through Diesel, so that a job commits with the change that causes it.
 
-use diesel::QueryResult;
-use diesel::sql_types::{Bytea, Integer, Nullable, Text};
+use diesel::prelude::*;
 use diesel_async::RunQueryDsl;
 use serde::{Deserialize, Serialize};
 use ulid::Ulid;
@@ -12,6 +11,17 @@ use super::Connection;
 pub const QUEUE_NAME: &str = "absah";
 /// With the backoff of the `delay_failed_job` trigger, the attempts span about 14 hours.
 pub const MAX_ATTEMPT_COUNT: i32 = 25;
+
+diesel::table! {
+    /// The columns that an insert sets. apalis's own migrations create the table.
+    apalis.jobs (id) {
+        id -> Text,
+        job_type -> Text,
+        job -> Bytea,
+        max_attempts -> Integer,
+        idempotency_key -> Nullable<Text>,
+    }
+}
 
 /// A job's stored payload. A job can run more than once, so its handler must be idempotent.
 #[derive(Debug, Clone, Serialize, Deserialize, strum::IntoStaticStr)]
@@ -65,19 +75,19 @@ async fn insert_job(
 ) -> QueryResult<()> {
     let payload = serde_json::to_vec(job)
         .map_err(|error| diesel::result::Error::SerializationError(error.into()))?;
-    diesel::sql_query(
-        "INSERT INTO apalis.jobs (id, job_type, job, max_attempts, idempotency_key)
-         VALUES ($1, $2, $3, $4, $5) ON CONFLICT DO NOTHING",
-    )
-    // apalis cannot decode any other kind of id, and then stops fetching.
-    .bind::<Text, _>(Ulid::new().to_string())
-    .bind::<Text, _>(QUEUE_NAME)
-    .bind::<Bytea, _>(payload)
-    .bind::<Integer, _>(MAX_ATTEMPT_COUNT)
-    .bind::<Nullable<Text>, _>(idempotency_key)
-    .execute(&mut connection)
-    .await
-    .map(drop)
+    diesel::insert_into(jobs::table)
+        .values((
+            // apalis cannot decode any other kind of id, and then stops fetching.
+            jobs::id.eq(Ulid::new().to_string()),
+            jobs::job_type.eq(QUEUE_NAME),
+            jobs::job.eq(payload),
+            jobs::max_attempts.eq(MAX_ATTEMPT_COUNT),
+            jobs::idempotency_key.eq(idempotency_key),
+        ))
+        .on_conflict_do_nothing()
+        .execute(&mut connection)
+        .await
+        .map(drop)
 }
 
 /// Deletes jobs that ended over two days ago, and the workers that no job names any more.

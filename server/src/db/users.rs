@@ -68,8 +68,8 @@ pub async fn insert_user(connection: &mut Connection, user: &NewUser) -> QueryRe
         .await
 }
 
-pub async fn get_user(connection: &mut Connection, id: Uuid) -> QueryResult<User> {
-    users::table.find(id).select(User::as_select()).first(connection).await
+pub async fn get_user(mut connection: &Connection, id: Uuid) -> QueryResult<User> {
+    users::table.find(id).select(User::as_select()).first(&mut connection).await
 }
 
 /// Returns the user, and holds the row against other changes until the transaction ends.

@@ -29,7 +29,7 @@ pub fn build_app_notice(state: &AppState, text: Text) -> Notice {
 
 /// Queues `notice` for the normalized `contact`.
 pub async fn notify_contact(
-    connection: &mut Connection,
+    connection: &Connection,
     state: &AppState,
     contact: &str,
     locale: Locale,

@@ -28,6 +28,6 @@ pub use session::{
 };
 pub use sign_in::{SignIn, request_sign_in_otp, verify_sign_in_otp};
 pub use signing_challenge::{
-    MAX_DOCUMENTS_PER_CHALLENGE, SignableRun, SigningProof, create_signing_challenge,
-    redeem_signing_otp, resend_signing_otp,
+    MAX_DOCUMENTS_PER_CHALLENGE, SignableRun, SigningProof, check_signing_otp,
+    consume_signing_grant, create_signing_challenge, resend_signing_otp,
 };

@@ -1,6 +1,6 @@
 //! Sends and checks OTPs. Each is stored hashed and is bound to a purpose and a subject.
 
-use diesel_async::AsyncConnection;
+use diesel_async::{AsyncConnection, SimpleAsyncConnection};
 use serde::Serialize;
 use utoipa::ToSchema;
 
@@ -97,51 +97,65 @@ async fn enforce_otp_limits(
     enforce_hourly_limit(connection, state, &OTPS_PER_CONTACT, contact).await
 }
 
-/// Checks `code`, which then works no more. Refuses with `wrong_code` or `code_expired`.
+/// Checks `code` and leaves it usable. Refuses with `wrong_code` or `code_expired`.
 ///
 /// It commits on its own connection, so that no rollback can erase a failed attempt.
+pub(super) async fn check_otp(
+    state: &AppState,
+    purpose: OtpPurpose,
+    subject: &str,
+    code: &str,
+) -> AppResult<()> {
+    attempt_otp(state, purpose, subject, code, false).await
+}
+
+/// Like [`check_otp`], but a correct code works only once.
 pub async fn consume_otp(
     state: &AppState,
     purpose: OtpPurpose,
     subject: &str,
     code: &str,
 ) -> AppResult<()> {
-    let connection = &mut *state.database.get().await?;
-    let attempt = connection
-        .transaction::<_, AppError, _>(async |connection| {
-            let attempt = attempt_otp(connection, state, purpose, subject, code).await?;
-            if let Ok(otp) = &attempt {
-                otps::delete_otp(connection, otp).await?;
-            }
-            Ok(attempt)
-        })
-        .await?;
-    Ok(attempt.map(drop)?)
+    attempt_otp(state, purpose, subject, code, true).await
 }
 
-/// Checks `code`, and holds the OTP's row until the transaction ends.
-///
-/// The inner error is `wrong_code` or `code_expired`. The caller must commit before it returns that
-/// refusal, because a rollback would erase the failed attempt.
-pub(super) async fn attempt_otp(
-    connection: &mut Connection,
+async fn attempt_otp(
     state: &AppState,
     purpose: OtpPurpose,
     subject: &str,
     code: &str,
-) -> AppResult<Result<Otp, AuthRefusal>> {
+    is_single_use: bool,
+) -> AppResult<()> {
     let code = normalize_otp(code)?;
-    let usable_otp = otps::lock_otp(connection, purpose, subject).await?.filter(|otp| {
-        otp.failed_attempt_count < MAX_OTP_ATTEMPT_COUNT && state.now() < otp.sent_at + OTP_LIFETIME
-    });
-    let Some(otp) = usable_otp else { return Ok(Err(AuthRefusal::CodeExpired)) };
-    let hash_purpose = build_hash_purpose(purpose, subject);
-    if state.keyring.matches_keyed_hash(&hash_purpose, &code, &otp.code_hash) {
-        return Ok(Ok(otp));
-    }
-    otps::increment_failed_attempts(connection, &otp).await?;
-    let remaining_attempt_count = MAX_OTP_ATTEMPT_COUNT - otp.failed_attempt_count - 1;
-    Ok(Err(AuthRefusal::WrongCode { remaining_attempt_count }))
+    let connection = &mut *state.database.get().await?;
+    let refusal = connection
+        .transaction::<_, AppError, _>(async |connection| {
+            let usable_otp = otps::lock_otp(connection, purpose, subject).await?.filter(|otp| {
+                otp.failed_attempt_count < MAX_OTP_ATTEMPT_COUNT
+                    && state.now() < otp.sent_at + OTP_LIFETIME
+            });
+            let Some(otp) = usable_otp else {
+                return Ok(Some(AuthRefusal::CodeExpired));
+            };
+            if !state.keyring.matches_keyed_hash(
+                &build_hash_purpose(purpose, subject),
+                &code,
+                &otp.code_hash,
+            ) {
+                otps::increment_failed_attempts(connection, &otp).await?;
+                let remaining_attempt_count = MAX_OTP_ATTEMPT_COUNT - otp.failed_attempt_count - 1;
+                return Ok(Some(AuthRefusal::WrongCode { remaining_attempt_count }));
+            }
+            if is_single_use {
+                otps::delete_otp(connection, &otp).await?;
+            } else {
+                // The transaction wrote only its row lock, so its commit need not wait for a flush.
+                connection.batch_execute("SET LOCAL synchronous_commit = off").await?;
+            }
+            Ok(None)
+        })
+        .await?;
+    refusal.map_or(Ok(()), |refusal| Err(refusal.into()))
 }
 
 fn build_hash_purpose(purpose: OtpPurpose, subject: &str) -> String {

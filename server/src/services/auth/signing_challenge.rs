@@ -6,7 +6,7 @@ use diesel_async::AsyncConnection;
 use uuid::Uuid;
 
 use super::lockout::check_signing_lockout;
-use super::otp::attempt_otp;
+use super::otp::check_otp;
 use super::pin::check_biometric_secret;
 use super::{AuthRefusal, Caller, OtpDelivery, OtpRequest, check_pin, send_otp};
 use crate::db::Connection;
@@ -105,27 +105,37 @@ async fn send_signing_otp(
     send_otp(connection, state, request).await
 }
 
-/// Checks `code` against the session's newest challenge for `document_id`, uses up its grant, and
-/// returns the id of the run that it covers. Call it in the transaction that stores the signature.
+/// Checks `code` against the session's newest challenge for `document_id`, on its own connection.
 ///
-/// The inner error is a refused code, which the caller must commit: see [`attempt_otp`].
-pub async fn redeem_signing_otp(
-    connection: &mut Connection,
+/// The caller of this function compares the grant's `run_id` with the document's current run.
+pub async fn check_signing_otp(
     state: &AppState,
     caller: &Caller,
     document_id: Uuid,
     code: &str,
-) -> AppResult<AppResult<Uuid>> {
+) -> AppResult<SigningGrant> {
     check_signing_lockout(state, caller)?;
-    let grant =
-        signing_challenges::find_newest_grant(connection, caller.session.id, document_id).await?;
+    let grant = signing_challenges::find_newest_grant(
+        &mut *state.database.get().await?,
+        caller.session.id,
+        document_id,
+    )
+    .await?;
     let grant = grant.ok_or(AuthRefusal::CodeExpired).for_field("otp")?;
-    let subject = grant.challenge_id.to_string();
-    let attempt = attempt_otp(connection, state, OtpPurpose::Signing, &subject, code)
+    check_otp(state, OtpPurpose::Signing, &grant.challenge_id.to_string(), code)
         .await
         .for_field("otp")?;
-    if attempt.is_ok() && !signing_challenges::mark_grant_used(connection, &grant).await? {
-        return Err(AuthRefusal::CodeExpired).for_field("otp");
+    Ok(grant)
+}
+
+/// Uses the grant up, in the transaction that stores the signature.
+pub async fn consume_signing_grant(
+    connection: &mut Connection,
+    grant: &SigningGrant,
+) -> AppResult<()> {
+    if signing_challenges::mark_grant_used(connection, grant).await? {
+        Ok(())
+    } else {
+        Err(AuthRefusal::CodeExpired).for_field("otp")
     }
-    Ok(attempt.map(|_| grant.run_id).for_field("otp"))
 }

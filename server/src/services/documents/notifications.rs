@@ -1,6 +1,8 @@
 //! Turns a transition's notifications into mail or SMS in each addressee's language.
 
 use anyhow::Context;
+use futures_util::future::try_join_all;
+use futures_util::try_join;
 
 use crate::db::Connection;
 use crate::db::contacts::list_contacts;
@@ -17,32 +19,39 @@ use crate::services::AppState;
 use crate::services::notices::notify_contact;
 
 pub(super) async fn send_notifications(
-    connection: &mut Connection,
+    connection: &Connection,
     state: &AppState,
     workflow: &Workflow,
     notifications: &[Notification],
 ) -> AppResult<()> {
-    for notification in notifications {
-        let (contact, locale, path, is_verified) = match &notification.addressee {
-            Addressee::User { user_id, account_id } => {
-                let contacts = list_contacts(connection, *user_id).await?;
-                let Some(contact) = choose_contact(workflow, contacts) else { continue };
-                let user = get_user(connection, *user_id).await?;
-                let path =
-                    format!("/app/documents/{}?accountId={account_id}", workflow.document.id);
-                (contact, user.locale, path, user.kyc_status == KycStatus::Verified)
-            }
-            Addressee::Invitee { contact, invitation_token } => {
-                // An invitee has chosen no language; the sender's is the best guess.
-                let locale = get_user(connection, workflow.document.sender_id).await?.locale;
-                (contact.clone(), locale, format!("/app/invitations/{invitation_token}"), false)
-            }
-        };
-        let notice = create_notice(workflow, notification, locale, is_verified)?;
-        let notice = notice.with_link(state.config.build_public_url(&path));
-        notify_contact(connection, state, &contact, locale, &notice).await?;
-    }
-    Ok(())
+    // Joined queries are pipelined, so the number of round trips does not grow with the addressees.
+    let send = |notification| send_notification(connection, state, workflow, notification);
+    try_join_all(notifications.iter().map(send)).await.map(drop)
+}
+
+async fn send_notification(
+    connection: &Connection,
+    state: &AppState,
+    workflow: &Workflow,
+    notification: &Notification,
+) -> AppResult<()> {
+    let (contact, locale, path, is_verified) = match &notification.addressee {
+        Addressee::User { user_id, account_id } => {
+            let (contacts, user) =
+                try_join!(list_contacts(connection, *user_id), get_user(connection, *user_id))?;
+            let Some(contact) = choose_contact(workflow, contacts) else { return Ok(()) };
+            let path = format!("/app/documents/{}?accountId={account_id}", workflow.document.id);
+            (contact, user.locale, path, user.kyc_status == KycStatus::Verified)
+        }
+        Addressee::Invitee { contact, invitation_token } => {
+            // An invitee has chosen no language; the sender's is the best guess.
+            let locale = get_user(connection, workflow.document.sender_id).await?.locale;
+            (contact.clone(), locale, format!("/app/invitations/{invitation_token}"), false)
+        }
+    };
+    let notice = create_notice(workflow, notification, locale, is_verified)?;
+    let notice = notice.with_link(state.config.build_public_url(&path));
+    notify_contact(connection, state, &contact, locale, &notice).await
 }
 
 /// Returns the sender's name, with their organisation's in parentheses when they act for one.

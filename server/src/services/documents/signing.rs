@@ -13,11 +13,12 @@ use super::{DocumentDetail, Requester};
 use crate::domain::workflow::{
     Action, Actor, DocumentRefusal, Stamp, View, Workflow, format_date, format_time,
 };
-use crate::error::{AppError, AppResult};
+use crate::error::AppResult;
 use crate::localization::{Locale, Text};
 use crate::services::AppState;
 use crate::services::auth::{
-    AuthRefusal, Caller, MAX_DOCUMENTS_PER_CHALLENGE, SignableRun, redeem_signing_otp,
+    AuthRefusal, Caller, MAX_DOCUMENTS_PER_CHALLENGE, SignableRun, check_signing_otp,
+    consume_signing_grant,
 };
 use crate::services::certificates::{load_signer, lock_active_certificate};
 use crate::services::profile::find_signature_image;
@@ -64,27 +65,26 @@ pub async fn sign_document(
     input: &SignatureInput,
 ) -> AppResult<DocumentDetail> {
     let actor = &requester.actor;
+    let otp_check = check_signing_otp(state, caller, document_id, &input.otp).await;
     let mut connection = state.database.get().await?;
-    // An inner error is returned after the commit, which keeps a wrong code counted.
     connection
-        .transaction::<AppResult<_>, AppError, _>(async |connection| {
+        .transaction(async |connection| {
             let mut transition = begin_transition(connection, state, document_id).await?;
-            // The OTP is checked last, so that no other refusal costs an attempt at it.
             let run_id = find_run_to_sign(&transition.workflow, actor, input, transition.now)?;
             let Some(run_id) = run_id else {
-                let detail = commit_and_load_detail(connection, state, requester, transition);
-                return detail.await.map(Ok);
+                return commit_and_load_detail(connection, state, requester, transition).await;
             };
             let (image, certificate) = try_join!(
                 find_signature_image(connection, actor.user_id),
                 lock_active_certificate(connection, state, actor.user_id),
             )?;
             let image = image.ok_or(DocumentRefusal::SignatureImageRequired)?;
-            match redeem_signing_otp(connection, state, caller, document_id, &input.otp).await? {
-                Ok(granted_run_id) if granted_run_id == run_id => {}
-                Ok(_) => return Err(DocumentRefusal::DocumentChanged.into()),
-                Err(refusal) => return Ok(Err(refusal)),
+            // Reported last, because a new code would not help with any other refusal.
+            let grant = otp_check?;
+            if grant.run_id != run_id {
+                return Err(DocumentRefusal::DocumentChanged.into());
             }
+            consume_signing_grant(connection, &grant).await?;
             let signer = load_signer(connection, state, &certificate).await?;
             // A certificate that was renewed a moment ago must not postdate the signature.
             transition.now = state.now();
@@ -93,9 +93,9 @@ pub async fn sign_document(
             let workflow =
                 commit_signed_transition(connection, state, transition, requester.origin, signer)
                     .await?;
-            load_detail(connection, state, actor, workflow).await.map(Ok)
+            load_detail(connection, state, actor, workflow).await
         })
-        .await?
+        .await
 }
 
 /// Returns the id of the run that `actor` may sign, or `None` if they have already signed it.
