@@ -25,6 +25,7 @@ export function buildAllowedActions(overrides: Partial<AllowedActions> = {}): Al
     edit: null,
     delete: null,
     send: null,
+    setDeadline: null,
     sign: null,
     approve: null,
     return: null,

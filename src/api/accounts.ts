@@ -50,6 +50,7 @@ export function useMemberListQuery(accountId: string): UseQueryResult<MemberList
 /** Each command refetches the accounts before it resolves, and rejects with `ApiError`. */
 interface AccountCommands {
   createOrganisation(name: string): Promise<Account>
+  renameOrganisation(accountId: string, name: string): Promise<Account>
   acceptInvitation(invitationId: string): Promise<Account>
   refuseInvitation(invitationId: string): Promise<void>
   inviteMember(accountId: string, contact: string, role: AccountRole): Promise<MemberList>
@@ -75,6 +76,8 @@ export function useAccountCommands(): AccountCommands {
 
   return {
     createOrganisation: (name) => refetchAfter(api.post('/accounts', { body: { name } })),
+    renameOrganisation: (id, name) =>
+      refetchAfter(api.patch('/accounts/{id}', { path: { id }, body: { name } })),
     acceptInvitation: (id) =>
       refetchAfter(api.post('/membership-invitations/{id}/accept', { path: { id } })),
     refuseInvitation: (id) =>

@@ -30,6 +30,11 @@ pub async fn insert_account(connection: &mut Connection, account: &Account) -> Q
     diesel::insert_into(accounts::table).values(account).execute(connection).await.map(drop)
 }
 
+pub async fn update_name(connection: &mut Connection, id: Uuid, name: &str) -> QueryResult<()> {
+    let update = diesel::update(accounts::table.find(id)).set(accounts::name.eq(name));
+    update.execute(connection).await.map(drop)
+}
+
 /// Returns the account, and serializes changes to its members until the transaction ends.
 pub async fn lock_account(connection: &mut Connection, id: Uuid) -> QueryResult<Option<Account>> {
     accounts::table.find(id).for_no_key_update().first(connection).await.optional()

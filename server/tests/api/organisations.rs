@@ -41,6 +41,25 @@ async fn lists_personal_first_and_then_the_organisation() {
 }
 
 #[tokio::test]
+async fn an_owner_renames_the_organisation() {
+    let Fixture { app: _app, owner, member, account_id } = Fixture::create().await;
+
+    owner.patch(&format!("/accounts/{account_id}"), json!({"name": " PT Teh "})).await.expect_ok();
+
+    assert_eq!(member.get("/accounts").await.expect_ok()["accounts"][1]["name"], "PT Teh");
+}
+
+#[tokio::test]
+async fn lets_only_an_owner_rename() {
+    let fixture = Fixture::create().await;
+    let path = format!("/accounts/{}", fixture.account_id);
+
+    let response = fixture.member.patch(&path, json!({"name": "PT Teh"})).await;
+
+    response.expect_refusal(403, "owner_required");
+}
+
+#[tokio::test]
 async fn grants_no_access_before_the_invitation_is_accepted() {
     let Fixture { app, owner, account_id, .. } = Fixture::create().await;
     let dewi = app.create_user("Dewi").await;

@@ -43,6 +43,17 @@ it('invites a normalized contact with the chosen role', async () => {
   })
 })
 
+it('renames the organisation', async () => {
+  const { user, api, pressButton } = await renderMembers({ 'PATCH /accounts/kopi': {} })
+  await pressButton('Rename organisation')
+
+  await user.paste(screen.getByLabelText('Organisation name'), ' PT Kopi Nusantara ')
+  await pressButton('Save')
+
+  await waitFor(() => expect(screen.queryByLabelText('Organisation name')).toBeNull())
+  expect(api.findRequests('PATCH /accounts/kopi')[0]?.body).toEqual({ name: 'PT Kopi Nusantara' })
+})
+
 it('keeps an invalid contact beside its error', async () => {
   const { user, pressButton } = await renderMembers()
   await pressButton('Invite a member')

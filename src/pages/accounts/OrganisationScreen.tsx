@@ -1,4 +1,5 @@
 import { BuildingsIcon } from 'phosphor-react-native/src/icons/Buildings'
+import { PencilSimpleIcon } from 'phosphor-react-native/src/icons/PencilSimple'
 import { UserPlusIcon } from 'phosphor-react-native/src/icons/UserPlus'
 import { UsersThreeIcon } from 'phosphor-react-native/src/icons/UsersThree'
 import { type ReactElement, useState } from 'react'
@@ -10,12 +11,13 @@ import { AccountAvatar } from '@/components/account/AccountAvatar'
 import { QueryListStates } from '@/components/QueryListStates'
 import { useOfflineReason } from '@/components/useOfflineReason'
 import type { ScreenProps } from '@/core/routeTypes'
-import { Banner, Button, EmptyState, Screen, Text, useRefreshControl } from '@/ui'
+import { Banner, Button, EmptyState, IconButton, Screen, Text, useRefreshControl } from '@/ui'
 
 import { InviteSheet } from './components/InviteSheet'
 import { LeaveCard } from './components/LeaveCard'
 import { MemberListCard } from './components/MemberListCard'
 import { PendingMembersCard } from './components/PendingMembersCard'
+import { RenameOrganisationSheet } from './components/RenameOrganisationSheet'
 
 export function OrganisationScreen({
   navigation,
@@ -28,6 +30,7 @@ export function OrganisationScreen({
   const refreshControl = useRefreshControl(query.refetch)
   const offlineReason = useOfflineReason()
   const [isInviting, setIsInviting] = useState(false)
+  const [isRenaming, setIsRenaming] = useState(false)
 
   const account = accountList?.accounts.find(({ id }) => id === accountId)
   const { members = [], invitations = [] } = query.data ?? {}
@@ -52,6 +55,15 @@ export function OrganisationScreen({
       title={t('members.title')}
       onBack={navigation.goBack}
       refreshControl={refreshControl}
+      headerRight={
+        canManage && (
+          <IconButton
+            icon={PencilSimpleIcon}
+            label={t('rename.title')}
+            onPress={() => setIsRenaming(true)}
+          />
+        )
+      }
       footer={
         canManage &&
         !query.isLoadingError && (
@@ -91,8 +103,17 @@ export function OrganisationScreen({
               canManage={canManage}
             />
           )}
-          <LeaveCard account={account} userId={me.userId} onLeft={navigation.goBack} />
+          {members.length > 1 && (
+            <LeaveCard account={account} userId={me.userId} onLeft={navigation.goBack} />
+          )}
         </>
+      )}
+      {account && (
+        <RenameOrganisationSheet
+          account={account}
+          isOpen={isRenaming}
+          onClose={() => setIsRenaming(false)}
+        />
       )}
       <InviteSheet accountId={accountId} isOpen={isInviting} onClose={() => setIsInviting(false)} />
     </Screen>

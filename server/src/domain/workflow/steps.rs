@@ -48,6 +48,7 @@ impl Transition {
         let now = self.now;
         self.assign_holders(holders);
         self.workflow.document.sender_name.clone_from(&actor.name);
+        self.workflow.document.organisation_name.clone_from(&actor.organisation_name);
         let run = self.get_run_mut();
         run.state = RunState::InProgress;
         run.sent_at = Some(now);

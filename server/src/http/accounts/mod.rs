@@ -20,6 +20,7 @@ pub fn configure(config: &mut ServiceConfig) {
     config
         .service(list_accounts)
         .service(create_organisation)
+        .service(rename_organisation)
         .service(list_members)
         .service(change_member_role)
         .service(remove_member)
@@ -73,6 +74,17 @@ async fn create_organisation(
     body: Json<OrganisationBody>,
 ) -> AppResult<Json<Account>> {
     Ok(Json(accounts::create_organisation(&state, &caller, &body.name).await?.into()))
+}
+
+#[utoipa::path(tag = "accounts", responses((status = 200, description = "Renamed", body = Account)))]
+#[patch("/accounts/{id}")]
+async fn rename_organisation(
+    state: State,
+    caller: Caller,
+    id: Path<Uuid>,
+    body: Json<OrganisationBody>,
+) -> AppResult<Json<Account>> {
+    Ok(Json(accounts::rename_organisation(&state, &caller, *id, &body.name).await?.into()))
 }
 
 #[utoipa::path(tag = "accounts", responses((status = 200, description = "OK", body = MemberList)))]

@@ -33,6 +33,8 @@ pub struct AllowedActions {
     #[schema(required)]
     send: Option<ActionAvailability>,
     #[schema(required)]
+    set_deadline: Option<ActionAvailability>,
+    #[schema(required)]
     sign: Option<ActionAvailability>,
     #[schema(required)]
     approve: Option<ActionAvailability>,
@@ -72,6 +74,7 @@ impl AllowedActions {
             edit: describe(Action::Edit),
             delete: describe(Action::Delete),
             send: describe(Action::Send),
+            set_deadline: describe(Action::SetDeadline),
             sign: describe(Action::Sign),
             approve: describe(Action::Review),
             return_to_sender: describe(Action::Review),

@@ -9,7 +9,9 @@ pub use members::{
     MemberOverview, change_role, leave_organisations, list_members, prepare_departure,
     remove_member,
 };
-pub use overview::{AccountOverview, create_organisation, list_accounts, list_invitations};
+pub use overview::{
+    AccountOverview, create_organisation, list_accounts, list_invitations, rename_organisation,
+};
 
 use crate::error::define_refusals;
 

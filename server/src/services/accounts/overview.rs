@@ -5,6 +5,7 @@ use std::collections::HashMap;
 use diesel_async::AsyncConnection;
 use uuid::Uuid;
 
+use super::members::LockedOrganisation;
 use crate::db::accounts::{self, Account};
 use crate::db::contacts::list_contacts;
 use crate::db::live_events::{LiveEvent, publish_live_event};
@@ -106,4 +107,26 @@ pub async fn create_organisation(
         })
         .await?;
     get_account_overview(state, caller, account.id).await
+}
+
+/// Documents that are already sent keep the name under which they were sent.
+pub async fn rename_organisation(
+    state: &AppState,
+    caller: &Caller,
+    account_id: Uuid,
+    name: &str,
+) -> AppResult<AccountOverview> {
+    let name = normalize_line(name, MAX_ORGANISATION_NAME_LENGTH).for_field("name")?;
+    state
+        .database
+        .get()
+        .await?
+        .transaction(async |connection| {
+            let organisation =
+                LockedOrganisation::load_as_owner(connection, account_id, caller.user.id).await?;
+            accounts::update_name(connection, account_id, &name).await?;
+            organisation.publish_change(connection).await
+        })
+        .await?;
+    get_account_overview(state, caller, account_id).await
 }

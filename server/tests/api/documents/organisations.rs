@@ -46,6 +46,18 @@ async fn each_account_holds_only_its_own_documents() {
 }
 
 #[tokio::test]
+async fn a_draft_is_sent_under_the_current_name_of_its_organisation() {
+    let Organisation { parties, id, owner, .. } = create_organisation().await;
+    let draft = owner.create_draft().await;
+    owner.patch(&format!("/accounts/{id}"), json!({"name": "PT Teh"})).await.expect_ok();
+
+    owner.send_draft(&draft, "serial", &[as_signer(&parties.wayan)]).await;
+
+    let mail = &parties.app.list_messages(&parties.wayan.email).await[0];
+    assert!(mail.body.contains("(PT Teh)"), "{}", mail.body);
+}
+
+#[tokio::test]
 async fn refuses_to_list_the_account_of_others() {
     let Organisation { parties, id, .. } = create_organisation().await;
 

@@ -124,6 +124,18 @@ async fn nobody_signs_after_the_deadline_even_with_a_valid_otp() {
 }
 
 #[tokio::test]
+async fn only_the_sender_is_offered_a_change_of_the_deadline() {
+    let parties = create_parties().await;
+    let document = send_with_deadline(&parties).await;
+
+    let sender_view = parties.siti.get_document(&document).await;
+    let recipient_view = parties.budi.get_document(&document).await;
+
+    assert_eq!(sender_view["allowedActions"]["setDeadline"]["isAllowed"], true);
+    assert_eq!(recipient_view["allowedActions"]["setDeadline"], json!(null));
+}
+
+#[tokio::test]
 async fn a_cleared_deadline_does_not_expire() {
     let parties = create_parties().await;
     let Parties { app, siti, .. } = &parties;

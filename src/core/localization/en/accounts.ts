@@ -32,6 +32,10 @@ export const accounts = {
     nameRequired: 'Enter the name of the organisation.',
     submit: 'Create organisation',
   },
+  rename: {
+    title: 'Rename organisation',
+    message: 'Documents that are already sent keep the current name.',
+  },
   members: {
     title: 'Members',
     you: '{{name}} (you)',

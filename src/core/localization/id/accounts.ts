@@ -32,6 +32,10 @@ export const accounts = {
     nameRequired: 'Masukkan nama organisasi.',
     submit: 'Buat organisasi',
   },
+  rename: {
+    title: 'Ubah nama organisasi',
+    message: 'Dokumen yang sudah dikirim tetap memakai nama lama.',
+  },
   members: {
     title: 'Anggota',
     you: '{{name}} (Anda)',
@@ -63,7 +67,7 @@ export const accounts = {
     action: 'Keluarkan dari organisasi',
     title: 'Keluarkan {{name}}?',
     message:
-      'Aksesnya langsung dicabut. Langkah yang menunggunya di sini terhenti, dan dokumen yang ia kirim beralih ke pemilik.',
+      'Aksesnya langsung dicabut. Dokumen yang menunggu tindakannya terhenti, dan dokumen yang ia kirim beralih ke pemilik.',
     confirm: 'Keluarkan anggota',
     done: '{{name}} dikeluarkan',
   },

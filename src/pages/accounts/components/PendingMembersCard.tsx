@@ -1,3 +1,4 @@
+import { ChatCircleDotsIcon } from 'phosphor-react-native/src/icons/ChatCircleDots'
 import { EnvelopeSimpleIcon } from 'phosphor-react-native/src/icons/EnvelopeSimple'
 import { XIcon } from 'phosphor-react-native/src/icons/X'
 import { type ReactElement, useState } from 'react'
@@ -34,7 +35,7 @@ export function PendingMembersCard({
       {invitations.map((invitation) => (
         <ListRow
           key={invitation.id}
-          icon={EnvelopeSimpleIcon}
+          icon={invitation.contact.includes('@') ? EnvelopeSimpleIcon : ChatCircleDotsIcon}
           title={formatContact(invitation.contact)}
           description={t(`roles.${invitation.role}`)}
           trailing={
