@@ -46,6 +46,9 @@ export function createDraftRoutes(initialDraft: Document): FakeRoutes {
         recipients: body.recipients.map(({ contact, role }: Recipient) =>
           buildDraftRecipient(contact, { role }),
         ),
+        fields: draft.fields.filter(({ recipientId }) =>
+          body.recipients.some(({ contact }: Recipient) => contact === recipientId),
+        ),
       }),
     'PUT /documents/{id}/fields': ({ body }) =>
       updateDraft({

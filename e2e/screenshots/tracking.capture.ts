@@ -63,6 +63,8 @@ test('accounts', async ({ app, page, server }) => {
   await app.pressRow(accounts.switcher.title)
   await app.captureQueryStates('members', '**/members', () => app.press(accounts.switcher.manage))
   await app.captureOffline('members')
+  await app.press(accounts.rename.title)
+  await app.captureSheet('members-rename')
   await app.press(accounts.invite.title)
   await app.captureSheet('members-invite')
   await app.press(accounts.withdraw.action)
@@ -127,7 +129,6 @@ test('document of a reviewer', async ({ app, page, server }) => {
     await app.press(actions[action])
     await app.captureSheet(`document-${action}`)
   }
-  await app.press(app.text.document.moreActions)
   await app.press(actions.replaceFile)
   await app.capture('new-document-replace')
   await app.goBack()

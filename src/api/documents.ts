@@ -31,7 +31,10 @@ export const documentKeys = {
 export type DocumentListQuery = UseInfiniteQueryResult<InfiniteData<DocumentList>>
 
 /** The documents of the active account, a page at a time. */
-export function useDocumentListQuery({ filter, query }: ListCriteria): DocumentListQuery {
+export function useDocumentListQuery(
+  { filter, query }: ListCriteria,
+  isEnabled = true,
+): DocumentListQuery {
   const api = useApi()
   const queryClient = useQueryClient()
   const accountId = useSession((state) => state.activeAccountId)
@@ -39,6 +42,7 @@ export function useDocumentListQuery({ filter, query }: ListCriteria): DocumentL
 
   return useInfiniteQuery({
     queryKey: [...documentKeys.lists(accountId), { filter, query }],
+    enabled: isEnabled,
     initialPageParam: undefined as string | undefined,
     async queryFn({ pageParam: cursor, signal }) {
       const page = await api.get('/documents', {

@@ -1,13 +1,24 @@
+import { useQueryClient } from '@tanstack/react-query'
 import { Component, type ReactElement, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 
+import { useIsOnline } from '@/dependencies'
 import { ErrorState, Screen } from '@/ui'
 
 function CrashScreen({ onRetry }: { onRetry: () => void }): ReactElement {
   const { t } = useTranslation('common')
+  const queryClient = useQueryClient()
+  const isOnline = useIsOnline()
+
+  function restart(): void {
+    // Cached data that caused the failure would cause it again. Offline, it is the only copy.
+    if (isOnline) queryClient.removeQueries()
+    onRetry()
+  }
+
   return (
     <Screen>
-      <ErrorState message={t('errors.crashed')} onRetry={onRetry} />
+      <ErrorState message={t('errors.crashed')} onRetry={restart} />
     </Screen>
   )
 }

@@ -1,4 +1,4 @@
-import { formatContact, parseContact } from './contact'
+import { formatContact, parseContact, parseContactList } from './contact'
 
 it.each([
   '081234567890',
@@ -28,6 +28,30 @@ it.each(['', 'budi', 'budi@', 'budi@example', 'a b@example.com', '0812', 'call 0
   'refuses %j',
   (input) => {
     expect(parseContact(input)).toBeNull()
+  },
+)
+
+it.each([
+  'Budi Santoso <Budi@example.com>',
+  'mailto:budi@example.com',
+  'budi@example.com,',
+  'budi@example.com. ',
+])('finds the address in %j', (input) => {
+  expect(parseContact(input)?.contact).toBe('budi@example.com')
+})
+
+it.each([
+  'budi@example.com, 0812 3456 7890',
+  'budi@example.com;\n0812-3456-7890;',
+  'Budi Santoso, S.T. <budi@example.com>, 081234567890, BUDI@example.com',
+])('splits the list %j', (input) => {
+  expect(parseContactList(input)).toEqual(['budi@example.com', '+6281234567890'])
+})
+
+it.each([' , ', 'budi,santoso@example.com', 'budi@example.com, 0812'])(
+  'refuses the list %j',
+  (input) => {
+    expect(parseContactList(input)).toBeNull()
   },
 )
 

@@ -68,6 +68,20 @@ it('retries the same code after a timeout', async () => {
   await waitFor(() => expect(onSubmit.mock.calls).toEqual([['123456'], ['123456']]))
 })
 
+it('stops asking for a connection once it is back', async () => {
+  const { onSubmit, setOnline } = renderEntry()
+  onSubmit.mockRejectedValueOnce(
+    new ApiError({ status: null, code: 'needs_connection', message: 'Needs connection' }),
+  )
+  act(() => setOnline(false))
+  await enterCode('123456')
+  await screen.findByText('Needs connection')
+
+  act(() => setOnline(true))
+
+  expect(screen.getByRole('alert')).toHaveTextContent(/The connection dropped/)
+})
+
 it('allows a resend only after 60 seconds', async () => {
   renderEntry(58)
   expect(screen.getByRole('button', { name: 'Resend code in 0:02' })).toBeDisabled()

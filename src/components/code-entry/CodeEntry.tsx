@@ -16,6 +16,7 @@ import { useTheme } from '@/theme'
 import { Button, showToast, Text } from '@/ui'
 
 import { StepHeading } from '../StepHeading'
+import { useRetryMessage } from '../useRetryMessage'
 import { CodeInput } from './CodeInput'
 import { CODE_LENGTH, findCode, parseCode } from './parseCode'
 
@@ -56,10 +57,11 @@ export function CodeEntry({ delivery, sentAt, onSubmit, onResend }: CodeEntryPro
     mutationFn: (enteredCode: string) => onSubmit(enteredCode),
     onError(cause) {
       haptics.playError()
-      setError(getErrorMessage(cause))
       // After any other failure the code may be right, so it stays for a retry.
-      if (hasErrorCode(cause, 'wrong_code', 'code_expired')) setCode('')
-      if (hasErrorCode(cause, 'code_expired')) setDeadlines({ ...deadlines, expiresAt: 0 })
+      if (!hasErrorCode(cause, 'wrong_code', 'code_expired')) return
+      setError(cause.message)
+      setCode('')
+      if (cause.code === 'code_expired') setDeadlines({ ...deadlines, expiresAt: 0 })
     },
   })
   const resend = useMutation({
@@ -88,8 +90,9 @@ export function CodeEntry({ delivery, sentAt, onSubmit, onResend }: CodeEntryPro
   }
 
   const isEmail = delivery.channel === 'email'
-  const message = error ?? (expirySeconds === 0 ? t('code.expired') : null)
   const canRetry = submission.isError && code.length === CODE_LENGTH
+  const retryMessage = useRetryMessage(canRetry ? submission.error : null)
+  const message = error ?? retryMessage ?? (expirySeconds === 0 ? t('code.expired') : null)
 
   return (
     <View className="gap-4">
@@ -100,7 +103,7 @@ export function CodeEntry({ delivery, sentAt, onSubmit, onResend }: CodeEntryPro
           contact: formatContact(delivery.contact),
         })}
       />
-      <CodeInput value={code} onChangeText={changeCode} isInvalid={message !== null} />
+      <CodeInput value={code} onChangeText={changeCode} isInvalid={message !== null && !canRetry} />
       <View className="min-h-5 items-center">
         {submission.isPending ? (
           <ActivityIndicator aria-label={t('common:loading')} color={colors.accent} />

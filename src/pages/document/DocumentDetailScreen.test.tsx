@@ -24,8 +24,8 @@ describe('the timeline', () => {
     await renderDocumentDetail(buildDocument({ recipients: [signedStep, buildRecipient()] }))
 
     const [firstStep, secondStep] = screen.getAllByTestId('timeline-step')
-    expect(firstStep).toHaveTextContent(/Budi SantosoSignedSigner · 5 Jan 2021, 09:29 WIB/)
-    expect(secondStep).toHaveTextContent(/YouYour turn/)
+    expect(firstStep).toHaveTextContent(/Budi SantosoSignerSigned5 Jan 2021, 09:29 WIB/)
+    expect(secondStep).toHaveTextContent(/YouSignerYour turn/)
   })
 
   it('shows when a recipient first opened the document', async () => {
@@ -33,7 +33,17 @@ describe('the timeline', () => {
 
     await renderDocumentDetail(buildDocument({ recipients }))
 
-    expect(screen.getByText('Opened 5 Jan 2021, 10:00 WIB')).toBeOnTheScreen()
+    expect(screen.getByText(/Opened 5 Jan 2021, 10:00 WIB$/)).toBeOnTheScreen()
+  })
+
+  it('does not tell the recipient of a returned document that it was never sent', async () => {
+    const recipients = [{ ...budi, state: 'waiting' } as const]
+
+    await renderDocumentDetail(
+      buildDocument({ state: 'draft', displayStatus: 'returned', isSender: false, recipients }),
+    )
+
+    expect(screen.getByTestId('timeline-step')).toHaveTextContent(/Did not act/)
   })
 
   it('names a recipient by their contact until their name is known', async () => {
@@ -83,6 +93,17 @@ describe('Sign', () => {
 
     expect(screen.getByRole('button', { name: 'Sign' })).toBeDisabled()
     expect(screen.getByText('Needs connection')).toBeOnTheScreen()
+  })
+
+  it('gives way to Remind for a sender whose turn has not come', async () => {
+    const allowedActions = buildAllowedActions({
+      sign: buildRefusedAction('not_your_turn', 'It is not your turn yet.'),
+      remind: ALLOWED,
+    })
+
+    await renderDocumentDetail(buildDocument({ isSender: true, allowedActions }))
+
+    expect(screen.getByRole('button', { name: 'Remind' })).toBeEnabled()
   })
 
   it('gives way to Approve when the user has to review first', async () => {

@@ -12,6 +12,7 @@ import { layOutActions } from './actionLayout'
 import { ActionFooter } from './components/ActionFooter'
 import { ActionMenuSheet } from './components/ActionMenuSheet'
 import { AuditPreviewCard } from './components/AuditPreviewCard'
+import { ChangeDeadlineSheet } from './components/ChangeDeadlineSheet'
 import { DecisionSheets } from './components/DecisionSheets'
 import { DocumentBoundary, type LoadedDocumentProps } from './components/DocumentBoundary'
 import { DownloadProgress } from './components/DownloadProgress'
@@ -79,6 +80,11 @@ function DocumentDetail({ document, query }: LoadedDocumentProps): ReactElement 
       <ActionMenuSheet menu={menu} actions={actions} />
       <DecisionSheets document={document} actions={actions} />
       <DraftSheets document={document} actions={actions} />
+      <ChangeDeadlineSheet
+        document={document}
+        isOpen={actions.openSheet === 'changeDeadline'}
+        onClose={() => actions.setOpenSheet(null)}
+      />
       <MoveSheet
         document={document}
         isOpen={actions.openSheet === 'move'}

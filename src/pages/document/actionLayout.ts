@@ -11,6 +11,7 @@ import { PenNibIcon } from 'phosphor-react-native/src/icons/PenNib'
 import { ProhibitIcon } from 'phosphor-react-native/src/icons/Prohibit'
 import { ShareNetworkIcon } from 'phosphor-react-native/src/icons/ShareNetwork'
 import { TextAaIcon } from 'phosphor-react-native/src/icons/TextAa'
+import { TimerIcon } from 'phosphor-react-native/src/icons/Timer'
 import { TrashIcon } from 'phosphor-react-native/src/icons/Trash'
 import { XIcon } from 'phosphor-react-native/src/icons/X'
 
@@ -33,6 +34,7 @@ const definitions = {
   replaceFile: { permission: 'edit', icon: FileArrowUpIcon },
   rename: { permission: 'edit', icon: TextAaIcon },
   remind: { permission: 'remind', icon: BellRingingIcon },
+  changeDeadline: { permission: 'setDeadline', icon: TimerIcon },
   download: { permission: 'downloadSigned', icon: DownloadSimpleIcon },
   share: { permission: 'downloadSigned', icon: ShareNetworkIcon },
   downloadAuditCertificate: { permission: 'downloadAuditCertificate', icon: CertificateIcon },
@@ -58,8 +60,11 @@ function listFooterCandidates({ state, allowedActions }: Document): [ActionName,
   if (state === 'completed') return [['download', 'share']]
   // One person can be both a reviewer and a signer.
   if (allowedActions.approve?.isAllowed) return [['approve', 'return']]
+  // A sender who signs later can only remind until then.
+  const ownStep = allowedActions.sign ?? allowedActions.approve
+  if (allowedActions.remind && ownStep?.reasonCode === 'not_your_turn') return [['remind']]
   if (state === 'in_progress') return [['sign', 'decline'], ['approve', 'return'], ['remind']]
-  return [['edit'], ['duplicate']]
+  return [['edit', 'replaceFile'], ['duplicate']]
 }
 
 /** Divides the actions that the server says apply to `document` between the footer and the menu. */

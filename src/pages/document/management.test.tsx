@@ -44,9 +44,9 @@ describe('a draft', () => {
   })
 
   it('has its PDF replaced in New Document', async () => {
-    const { pressMenuItem, getCurrentRoute } = await renderDocumentDetail(draft)
+    const { pressButton, getCurrentRoute } = await renderDocumentDetail(draft)
 
-    await pressMenuItem('Replace PDF')
+    await pressButton('Replace PDF')
 
     expect(getCurrentRoute()).toEqual({
       name: 'NewDocument',
@@ -92,6 +92,23 @@ it('reminds the recipients', async () => {
   await pressButton('Remind')
 
   expect(await screen.findByText('Reminder sent')).toBeOnTheScreen()
+})
+
+it('removes the deadline of a sent document', async () => {
+  const route = 'PUT /documents/document-1/deadline'
+  const document = buildDocument({
+    deadline: '2099-01-05T16:59:59Z',
+    allowedActions: buildAllowedActions({ setDeadline: ALLOWED }),
+  })
+  const { api, user, pressMenuItem } = await renderDocumentDetail(document, {
+    [route]: { ...document, deadline: null },
+  })
+  await pressMenuItem('Change deadline')
+
+  await user.press(screen.getByRole('radio', { name: 'No deadline' }))
+
+  await screen.findByText('Deadline changed')
+  expect(api.findRequests(route)[0]?.body).toEqual({ deadline: null })
 })
 
 it('switches to the account that a document moves to', async () => {

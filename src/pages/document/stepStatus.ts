@@ -8,7 +8,7 @@ import { PenNibIcon } from 'phosphor-react-native/src/icons/PenNib'
 import { WarningIcon } from 'phosphor-react-native/src/icons/Warning'
 import { XIcon } from 'phosphor-react-native/src/icons/X'
 
-import type { DocumentState, Recipient, RecipientState } from '@/api/types'
+import type { Document, Recipient, RecipientState } from '@/api/types'
 import type { Tone } from '@/theme'
 import type { IconComponent } from '@/ui'
 
@@ -27,21 +27,22 @@ const appearances: Record<StepStatus, { icon: IconComponent; tone: Tone }> = {
   noAction: { icon: MinusIcon, tone: 'neutral' },
 }
 
-function getStepStatus(recipient: Recipient, documentState: DocumentState): StepStatus {
+function getStepStatus(recipient: Recipient, document: Document): StepStatus {
   const { state, isMe, isBlocked } = recipient
   if (state !== 'waiting' && state !== 'pending') return state
-  if (documentState === 'draft') return 'notSent'
-  if (documentState !== 'in_progress') return 'noAction'
+  // A recipient sees a draft only as the run that a reviewer returned.
+  if (document.state === 'draft' && document.isSender) return 'notSent'
+  if (document.state !== 'in_progress') return 'noAction'
   if (isBlocked) return 'blocked'
   return state === 'pending' && isMe ? 'yourTurn' : state
 }
 
-/** Returns the chip of the step of `recipient`, in a document whose state is `documentState`. */
+/** Returns the chip of the step of `recipient` in `document`. */
 export function describeStep(
   recipient: Recipient,
-  documentState: DocumentState,
+  document: Document,
 ): { status: StepStatus; icon: IconComponent; tone: Tone } {
-  const status = getStepStatus(recipient, documentState)
+  const status = getStepStatus(recipient, document)
   const isReviewTurn = status === 'yourTurn' && recipient.role === 'reviewer'
   return { status, ...appearances[status], ...(isReviewTurn && { icon: EyeIcon }) }
 }

@@ -49,6 +49,20 @@ describe('the list', () => {
     expect(screen.getByRole('tab', { name: 'Waiting for others' })).toHaveTextContent(/7$/)
   })
 
+  it('lists and counts a returned draft under Need my action', async () => {
+    const drafts = [
+      { ...lease, state: 'draft', displayStatus: 'returned', isSender: true },
+      { ...invoice, state: 'draft', displayStatus: 'draft', isSender: true },
+    ] as const
+    renderHome(({ query }: FakeRequest) =>
+      buildDocumentList(query.filter === 'drafts' ? [...drafts] : [], { needAction: 0, drafts: 2 }),
+    )
+
+    expect(await findButton('Lease')).toBeOnTheScreen()
+    expect(screen.queryByText('Invoice')).toBeNull()
+    expect(screen.getByRole('tab', { name: 'Need my action' })).toHaveTextContent(/1$/)
+  })
+
   it('loads the chosen filter', async () => {
     const { user } = renderHome(({ query }: FakeRequest) =>
       buildDocumentList([query.filter === 'completed' ? invoice : lease]),

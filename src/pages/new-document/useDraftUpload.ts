@@ -5,7 +5,8 @@ import { useTranslation } from 'react-i18next'
 import type { LocalFile } from '@/adapters/files'
 import { useUploadDraftMutation } from '@/api/drafts'
 import type { Document } from '@/api/types'
-import { ApiError, hasErrorCode, useErrorMessage } from '@/core/errors'
+import { useRetryMessage } from '@/components/useRetryMessage'
+import { ApiError, hasErrorCode } from '@/core/errors'
 import { useFormatters } from '@/core/formatting'
 import { useAdapters } from '@/dependencies'
 
@@ -42,7 +43,6 @@ export function useDraftUpload(
   const { t } = useTranslation('send')
   const { device, files } = useAdapters()
   const { formatFileSize } = useFormatters()
-  const getErrorMessage = useErrorMessage()
   const uploadDraft = useUploadDraftMutation()
   const [selection, setSelection] = useState<{ file: LocalFile; draftId: string }>()
   const [fraction, setFraction] = useState(0)
@@ -79,11 +79,12 @@ export function useDraftUpload(
 
   const error = picker.error ?? uploadDraft.error
   const isRetryable = error !== null && !isFileRefusal(error) && !hasErrorCode(error, 'cancelled')
+  const failure = useRetryMessage(isRetryable ? error : null)
 
   return {
     file,
     refusal: getRefusal(),
-    failure: isRetryable ? getErrorMessage(error) : null,
+    failure,
     uploadedFraction: uploadDraft.isPending || uploadDraft.isSuccess ? fraction : null,
     uploadedDocument: uploadDraft.data,
     pickFile: () => picker.mutate(),

@@ -46,6 +46,35 @@ it('saves a typed contact in its normalized form', async () => {
   await expectSavedContacts([WAYAN])
 })
 
+it('adds every contact of a pasted list', async () => {
+  const { press, expectSavedContacts } = renderRecipients()
+  await typeContact('Budi Santoso <budi@example.com>, 0813-5550-1234')
+
+  await press('Add')
+
+  await expectSavedContacts([BUDI, WAYAN])
+})
+
+it('gives the position and the fields of a mistyped contact to the corrected one', async () => {
+  const field = { type: 'signature', page: 3, x: 0.1, y: 0.7, w: 0.3, h: 0.1 } as const
+  const { api, press, user, expectSavedContacts } = renderRecipients({
+    recipients: [buildDraftRecipient('bdui@example.com'), buildDraftRecipient(WAYAN)],
+    fields: [{ ...field, id: 'field-1', recipientId: 'bdui@example.com' }],
+  })
+  await press(/Options for bdui/)
+  await press('Change contact')
+
+  await user.paste(screen.getByDisplayValue('bdui@example.com'), BUDI)
+  await press('Save contact')
+
+  await expectSavedContacts([BUDI, WAYAN])
+  await waitFor(() =>
+    expect(api.findRequests('PUT /documents/{id}/fields')[0]?.body).toEqual({
+      fields: [{ ...field, recipientId: BUDI }],
+    }),
+  )
+})
+
 it('adds a recent recipient and the user with one tap each', async () => {
   const { press, expectSavedContacts } = renderRecipients()
 

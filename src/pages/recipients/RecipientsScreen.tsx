@@ -78,9 +78,9 @@ function RecipientsForm({
   const hasInput = input.trim() !== ''
   const hasSigner = hasInput || editor.entries.some(({ role }) => role === 'signer')
 
-  async function addContact(contact: string): Promise<boolean> {
+  async function addContacts(text: string): Promise<boolean> {
     setInputError(null)
-    const refusal = await editor.addContact(contact)
+    const refusal = await editor.addContacts(text)
     setInputError(refusal)
     return refusal === null
   }
@@ -88,7 +88,7 @@ function RecipientsForm({
   /** Clears the input at once, so that the next contact can be typed; a refusal restores it. */
   async function addInput(): Promise<boolean> {
     setInput('')
-    const isAdded = await addContact(input)
+    const isAdded = await addContacts(input)
     if (!isAdded) setInput((current) => current || input)
     return isAdded
   }
@@ -148,7 +148,7 @@ function RecipientsForm({
           />
         }
       />
-      <Suggestions editor={editor} onAdd={(contact) => void addContact(contact)} />
+      <Suggestions editor={editor} onAdd={(contact) => void addContacts(contact)} />
       <View className="mt-auto pt-2">
         <DeadlineCard document={document} />
       </View>

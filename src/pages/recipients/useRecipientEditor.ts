@@ -3,11 +3,12 @@ import { useTranslation } from 'react-i18next'
 import {
   type RecipientList,
   useRecentRecipientsQuery,
+  useSaveFieldsMutation,
   useSaveRecipientsMutation,
 } from '@/api/drafts'
 import { useMeQuery } from '@/api/me'
 import type { Document, RecentRecipient, RecipientRole, Sequence } from '@/api/types'
-import { formatContact, parseContact } from '@/core/contact'
+import { formatContact, parseContactList } from '@/core/contact'
 import { useErrorMessage } from '@/core/errors'
 import { getRecipientColor } from '@/theme'
 import { showToast } from '@/ui'
@@ -16,6 +17,8 @@ import { moveItem } from './moveItem'
 
 const MAX_RECIPIENT_COUNT = 50
 const MAX_SUGGESTION_COUNT = 8
+
+type ListedRecipient = RecipientList['recipients'][number]
 
 export interface RecipientEntry {
   contact: string
@@ -36,8 +39,10 @@ export interface RecipientEditor {
   ownContact: string | undefined
   /** Recent recipients who are not on the list. */
   suggestions: RecentRecipient[]
-  /** Adds a signer. Resolves to the reason for a refusal, as text for the user, or to null. */
-  addContact: (input: string) => Promise<string | null>
+  /** Adds each contact of `input` as a signer. Resolves to the text of a refusal, or to null. */
+  addContacts: (input: string) => Promise<string | null>
+  /** Gives the role, position and fields of the entry at `index` to `contact`. */
+  changeContact: (index: number, contact: string) => Promise<void>
   setSequence: (sequence: Sequence) => void
   setRole: (index: number, role: RecipientRole) => void
   moveEntry: (fromIndex: number, toIndex: number) => void
@@ -53,6 +58,7 @@ export function useRecipientEditor(document: Document): RecipientEditor {
   const me = useMeQuery().data
   const recentRecipients = useRecentRecipientsQuery().data ?? []
   const saveRecipients = useSaveRecipientsMutation(document)
+  const saveFields = useSaveFieldsMutation(document)
 
   const savedList: RecipientList = {
     sequence: document.sequence,
@@ -81,12 +87,21 @@ export function useRecipientEditor(document: Document): RecipientEditor {
   const findEntry = (contact: string): RecipientEntry | undefined =>
     entries.find((entry) => entry.contact === contact)
 
+  const editRecipient = (index: number, change: Partial<ListedRecipient>): ListedRecipient[] =>
+    list.recipients.map((recipient, recipientIndex) =>
+      recipientIndex === index ? { ...recipient, ...change } : recipient,
+    )
+
+  function reportUnsavedChange(error: unknown): void {
+    showToast(t('recipients.notSaved', { reason: getErrorMessage(error) }), 'danger')
+  }
+
   async function saveChange(change: Partial<RecipientList>): Promise<boolean> {
     try {
       await saveRecipients.mutateAsync({ ...list, ...change })
       return true
     } catch (error) {
-      showToast(t('recipients.notSaved', { reason: getErrorMessage(error) }), 'danger')
+      reportUnsavedChange(error)
       return false
     }
   }
@@ -99,30 +114,43 @@ export function useRecipientEditor(document: Document): RecipientEditor {
       .filter(({ contact }) => !findEntry(contact) && !ownContacts.includes(contact))
       .slice(0, MAX_SUGGESTION_COUNT),
 
-    async addContact(input) {
-      const contact = parseContact(input)?.contact
-      if (!contact) return t('recipients.invalidContact')
-      const duplicate = findEntry(contact)
+    async addContacts(input) {
+      const contacts = parseContactList(input)
+      if (!contacts) return t('recipients.invalidContact')
+      const duplicate = contacts.map(findEntry).find(Boolean)
       if (duplicate) {
-        const name = formatContact(contact)
+        const name = formatContact(duplicate.contact)
         return t('recipients.duplicate', {
           name: duplicate.name ? `${duplicate.name} (${name})` : name,
         })
       }
-      if (entries.length >= MAX_RECIPIENT_COUNT) {
+      if (entries.length + contacts.length > MAX_RECIPIENT_COUNT) {
         return t('recipients.limitReached', { maxCount: MAX_RECIPIENT_COUNT })
       }
+      const signers = contacts.map((contact) => ({ contact, role: 'signer' as const }))
       return saveRecipients
-        .mutateAsync({ ...list, recipients: [...list.recipients, { contact, role: 'signer' }] })
+        .mutateAsync({ ...list, recipients: [...list.recipients, ...signers] })
         .then(() => null, getErrorMessage)
     },
+    async changeContact(index, contact) {
+      const previousId = document.recipients.find(
+        (recipient) => recipient.contact === entries[index]?.contact,
+      )?.id
+      const saved = await saveRecipients.mutateAsync({
+        ...list,
+        recipients: editRecipient(index, { contact }),
+      })
+      // The server takes a new contact for a new recipient, and deletes the fields of the old one.
+      const recipientId = saved.recipients[index]?.id
+      const deletedFields = document.fields.filter((field) => field.recipientId === previousId)
+      if (!recipientId || recipientId === previousId || deletedFields.length === 0) return
+      const fields = [...saved.fields, ...deletedFields.map((field) => ({ ...field, recipientId }))]
+      await saveFields
+        .mutateAsync(fields.map(({ id, ...field }) => field))
+        .catch(reportUnsavedChange)
+    },
     setSequence: (sequence) => void saveChange({ sequence }),
-    setRole: (index, role) =>
-      void saveChange({
-        recipients: list.recipients.map((recipient, recipientIndex) =>
-          recipientIndex === index ? { ...recipient, role } : recipient,
-        ),
-      }),
+    setRole: (index, role) => void saveChange({ recipients: editRecipient(index, { role }) }),
     moveEntry: (fromIndex, toIndex) =>
       void saveChange({ recipients: moveItem(list.recipients, fromIndex, toIndex) }),
     removeEntry: (index) =>

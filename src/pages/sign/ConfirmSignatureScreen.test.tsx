@@ -45,6 +45,18 @@ describe('one document', () => {
     ])
   })
 
+  it('leads to a document that was cancelled meanwhile', async () => {
+    const { enterPinAndCode, getCurrentRoute, press } = renderConfirmation({
+      routes: { [SIGN_ROUTE]: createRefusal(409, 'document_closed', 'This request has ended.') },
+    })
+    await enterPinAndCode()
+    await screen.findByText('This request has ended.')
+
+    await press('View document')
+
+    expect(getCurrentRoute()).toEqual({ name: 'DocumentDetail', params: { documentId: 'lease' } })
+  })
+
   it('adds the coordinates when the user shares them', async () => {
     const { adapters, api, enterPinAndCode } = renderConfirmation()
     adapters.location.getCoordinates.mockResolvedValue({ lat: -6.9, lng: 107.6 })

@@ -1,3 +1,4 @@
+import { ProhibitIcon } from 'phosphor-react-native/src/icons/Prohibit'
 import { SealWarningIcon } from 'phosphor-react-native/src/icons/SealWarning'
 import { type ReactElement, useEffect } from 'react'
 import { useTranslation } from 'react-i18next'
@@ -82,6 +83,21 @@ export function ConfirmSignatureScreen({
               documents.forEach(discardBaseFile)
               navigation.goBack()
             }}
+          />
+        </Screen>
+      )
+    case 'unavailable':
+      return (
+        <Screen {...header}>
+          <EmptyState
+            icon={ProhibitIcon}
+            tone="warning"
+            title={t('confirmation.notSigned')}
+            message={step.message}
+            actionLabel={t('success.viewDocument')}
+            onAction={() =>
+              openAboveTabs(navigation, 'DocumentDetail', { documentId: step.documentId })
+            }
           />
         </Screen>
       )

@@ -11,6 +11,15 @@ import { hasErrorCode } from '@/core/errors'
 import { useAdapters } from '@/dependencies'
 import { showToast } from '@/ui'
 
+/** The document was cancelled, returned, declined or reassigned while the signer was confirming. */
+const UNAVAILABLE_CODES = [
+  'document_closed',
+  'document_not_sent',
+  'action_not_allowed',
+  'step_blocked',
+  'not_found',
+]
+
 /** The failure of each document that is not signed, by id. */
 export type SigningFailures = Record<string, unknown>
 
@@ -19,6 +28,7 @@ export type SigningStep =
   | { name: 'code'; challenge: SigningChallenge }
   | { name: 'certificate'; refusal: CertificateRefusal }
   | { name: 'changed' }
+  | { name: 'unavailable'; documentId: string; message: string }
   | { name: 'results'; failures: SigningFailures }
 
 export interface SigningSession {
@@ -44,6 +54,7 @@ export function useSigningSession(documents: BaseFileReference[]): SigningSessio
   const [step, setStep] = useState<SigningStep>({ name: 'credential' })
   const [signedIds, setSignedIds] = useState<string[]>([])
   const [attemptedCount, setAttemptedCount] = useState<number | null>(null)
+  const onlyDocument = documents.length === 1 ? documents[0] : undefined
   const unsignedDocuments = documents.filter(({ id }) => !signedIds.includes(id))
 
   /** Moves to the step that resolves `error`, or throws it to the current step's input. */
@@ -53,6 +64,8 @@ export function useSigningSession(documents: BaseFileReference[]): SigningSessio
       setStep({ name: 'certificate', refusal: { code: error.code, message: error.message } })
     } else if (hasErrorCode(error, 'document_changed')) {
       setStep({ name: 'changed' })
+    } else if (onlyDocument && hasErrorCode(error, ...UNAVAILABLE_CODES)) {
+      setStep({ name: 'unavailable', documentId: onlyDocument.id, message: error.message })
     } else {
       throw error
     }
@@ -73,7 +86,7 @@ export function useSigningSession(documents: BaseFileReference[]): SigningSessio
         const isSharedCause =
           index === 0 &&
           hasErrorCode(error, 'wrong_code', 'code_expired', ...CERTIFICATE_REFUSAL_CODES)
-        if (isSharedCause || documents.length === 1) throw error
+        if (isSharedCause || onlyDocument) throw error
         if (hasErrorCode(error, 'document_changed')) discardBaseFile(document)
         failures[document.id] = error
       }

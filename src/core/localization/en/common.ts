@@ -20,6 +20,7 @@ export const common = {
   errors: {
     crashed: 'This screen could not be shown. Your documents are safe.',
     cancelled: 'Cancelled.',
+    interrupted: 'The connection dropped, and is back. Try again.',
     needs_connection: 'Needs connection',
     timeout: 'The server is taking too long. Try again.',
     unexpected_response: 'Something went wrong. Try again.',

@@ -68,8 +68,8 @@ export const pin = {
   },
   code: {
     title: 'Enter the code',
-    sentByEmail: 'We sent 6 digits by e-mail to {{contact}}',
-    sentBySms: 'We sent 6 digits by SMS to {{contact}}',
+    sentByEmail: 'We sent 6 digits by e-mail to\n{{contact}}',
+    sentBySms: 'We sent 6 digits by SMS to\n{{contact}}',
     label: '6-digit code',
     expiresIn: 'Valid for {{time}}',
     expired: 'This code has expired. Ask for a new one.',

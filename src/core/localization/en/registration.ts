@@ -16,7 +16,7 @@ export const registration = {
     nationalId: 'A national ID number has 16 digits. You entered {{digitCount}}.',
     dob: 'Enter day, month and year, such as 05/08/1990.',
     email: 'Enter an e-mail address such as nama@example.com.',
-    phone: 'Enter a mobile number such as 0812 3456 7890.',
+    phone: 'Enter a mobile number such as 0812\u00A03456\u00A07890.',
   },
   edit: {
     title: 'Correct your details',

@@ -26,6 +26,7 @@ export const sign = {
     purpose: 'to sign {{title}}',
     documentCount_one: '{{count}} document',
     documentCount_other: '{{count}} documents',
+    notSigned: 'Nothing was signed',
     biometricPrompt: 'Sign {{title}}',
     progress: 'Signing {{position}} of {{documentCount}}',
   },

@@ -7,7 +7,7 @@ export const signIn = {
     verify: 'Verify a document without an account',
     switchLanguage: 'Ganti ke Bahasa Indonesia',
   },
-  invalidContact: 'Enter a mobile number such as 0812 3456 7890, or an e-mail address.',
+  invalidContact: 'Enter a mobile number such as 0812\u00A03456\u00A07890, or an e-mail address.',
   codeHeader: 'Sign in',
   invitation: {
     header: 'Invitation',

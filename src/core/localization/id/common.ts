@@ -13,13 +13,14 @@ export const common = {
   tabs: { Documents: 'Dokumen', Verify: 'Verifikasi', Support: 'Bantuan', Profile: 'Profil' },
   help: 'Bantuan',
   signOut: {
-    action: 'Keluar',
+    action: 'Keluar dari akun',
     title: 'Keluar dari akun?',
     message: 'Dokumen yang tersimpan di perangkat ini dihapus. Semuanya tetap ada di akun Anda.',
   },
   errors: {
     crashed: 'Layar ini tidak dapat ditampilkan. Dokumen Anda aman.',
     cancelled: 'Dibatalkan.',
+    interrupted: 'Koneksi sempat terputus. Silakan coba lagi.',
     needs_connection: 'Perlu koneksi',
     timeout: 'Server terlalu lama merespons. Coba lagi.',
     unexpected_response: 'Terjadi kesalahan. Coba lagi.',

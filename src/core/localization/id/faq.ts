@@ -38,7 +38,7 @@ export const faq = {
     mistake: {
       question: 'Saya salah mengirim file atau penerima',
       answer:
-        'Buka dokumennya. Anda dapat memperbaiki kontak penerima yang belum bertindak. Jika filenya salah, batalkan dokumen, duplikat, lalu ganti PDF-nya: penerima dan kotaknya tetap ada.',
+        'Buka dokumennya. Anda dapat memperbaiki kontak penerima yang belum bertindak. Jika filenya salah, batalkan dokumen, pilih “Salin menjadi draf”, lalu “Ganti PDF”: penerima dan kotaknya tetap ada.',
     },
     meterai: {
       question: 'Bisakah saya memakai e-Meterai?',
@@ -53,7 +53,7 @@ export const faq = {
     expiry: {
       question: 'Apa yang terjadi jika sertifikat saya kedaluwarsa?',
       answer:
-        'Sertifikat berlaku satu tahun, dan kami mengingatkan Anda sebelum berakhir. Perpanjang dengan swafoto melalui Profil. Dokumen yang sudah Anda tanda tangani tetap sah.',
+        'Sertifikat berlaku satu tahun, dan kami mengingatkan Anda sebelum berakhir. Perbarui dengan swafoto melalui Profil. Dokumen yang sudah Anda tanda tangani tetap sah.',
     },
     offline: {
       question: 'Bisakah Absah dipakai tanpa internet?',

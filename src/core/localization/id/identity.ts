@@ -29,9 +29,9 @@ export const identity = {
         description: 'Dokumen yang sudah Anda tanda tangani tidak berubah.',
       },
       privacy: {
-        title: 'Foto Anda dihapus',
+        title: 'Foto Anda akan dihapus',
         description:
-          'Saat disetujui, atau 7 hari setelah ditolak. Kami menyimpan templat wajah terenkripsi untuk mengenali Anda kelak.',
+          'Saat disetujui, atau 7 hari setelah ditolak. Kami menyimpan data ukuran wajah yang terenkripsi untuk mengenali Anda kelak.',
       },
     },
     agreement:
@@ -42,7 +42,7 @@ export const identity = {
     title: 'Absah memerlukan kamera',
     reason: 'Sertifikat hanya dapat diterbitkan setelah kami melihat KTP dan wajah Anda.',
     phoneHint: 'Izinkan kamera di Pengaturan, lalu coba lagi.',
-    browserHint: 'Sambungkan kamera dan izinkan di pengaturan situs peramban Anda, lalu coba lagi.',
+    browserHint: 'Sambungkan kamera dan izinkan di pengaturan situs browser Anda, lalu coba lagi.',
     openSettings: 'Buka Pengaturan',
   },
   cameraFailed: 'Kamera tidak merespons. Tutup aplikasi lain yang memakainya, lalu coba lagi.',
@@ -74,8 +74,8 @@ export const identity = {
         hint: 'Pejamkan mata selama tiga hitungan',
         short: 'Kedip',
       },
-      turn_left: { title: 'Toleh ke kiri', hint: 'Sedikit saja, lalu tahan', short: 'Kiri' },
-      turn_right: { title: 'Toleh ke kanan', hint: 'Sedikit saja, lalu tahan', short: 'Kanan' },
+      turn_left: { title: 'Menoleh ke kiri', hint: 'Sedikit saja, lalu tahan', short: 'Kiri' },
+      turn_right: { title: 'Menoleh ke kanan', hint: 'Sedikit saja, lalu tahan', short: 'Kanan' },
     },
   },
   upload: {
@@ -101,7 +101,8 @@ export const identity = {
     verified: {
       status: 'Terverifikasi',
       title: 'Sertifikat Anda siap',
-      message: 'Anda dapat menandatangani dan mengirim dokumen. Berlaku sampai {{date}}.',
+      message:
+        'Anda dapat menandatangani dan mengirim dokumen. Sertifikat berlaku sampai {{date}}.',
     },
     rejected: {
       status: 'Ditolak',

@@ -67,8 +67,8 @@ export const pin = {
   },
   code: {
     title: 'Masukkan kode',
-    sentByEmail: 'Kami mengirim 6 digit lewat email ke {{contact}}',
-    sentBySms: 'Kami mengirim 6 digit lewat SMS ke {{contact}}',
+    sentByEmail: 'Kode 6 digit dikirim lewat email ke\n{{contact}}',
+    sentBySms: 'Kode 6 digit dikirim lewat SMS ke\n{{contact}}',
     label: 'Kode 6 digit',
     expiresIn: 'Berlaku {{time}} lagi',
     expired: 'Kode ini sudah kedaluwarsa. Minta kode baru.',

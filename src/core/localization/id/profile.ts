@@ -97,7 +97,7 @@ export const profile = {
       face: {
         title: 'Wajah Anda',
         description:
-          'Data ukuran wajah yang terenkripsi, untuk perpanjangan dan atur ulang PIN. Foto dihapus saat disetujui, atau 7 hari setelah ditolak.',
+          'Data ukuran wajah yang terenkripsi, untuk pembaruan sertifikat dan atur ulang PIN. Foto dihapus saat disetujui, atau 7 hari setelah ditolak.',
       },
       documents: {
         title: 'Dokumen Anda',

@@ -15,7 +15,7 @@ export const registration = {
     nationalId: 'NIK terdiri dari 16 digit. Anda memasukkan {{digitCount}}.',
     dob: 'Masukkan tanggal, bulan, dan tahun, misalnya 05/08/1990.',
     email: 'Masukkan alamat email seperti nama@example.com.',
-    phone: 'Masukkan nomor ponsel seperti 0812 3456 7890.',
+    phone: 'Masukkan nomor ponsel seperti 0812\u00A03456\u00A07890.',
   },
   edit: {
     title: 'Perbaiki data Anda',

@@ -7,7 +7,7 @@ export const signIn = {
     verify: 'Verifikasi dokumen tanpa akun',
     switchLanguage: 'Switch to English',
   },
-  invalidContact: 'Masukkan nomor ponsel seperti 0812 3456 7890, atau alamat email.',
+  invalidContact: 'Masukkan nomor ponsel seperti 0812\u00A03456\u00A07890, atau alamat email.',
   codeHeader: 'Masuk',
   invitation: {
     header: 'Undangan',

@@ -12,7 +12,7 @@ export const staff = {
     emptyMessage: 'Anda akan diberi tahu saat ada kasus baru.',
     types: {
       enrollment: 'Pendaftaran baru',
-      renewal: 'Perpanjangan sertifikat',
+      renewal: 'Pembaruan sertifikat',
       pin_reset: 'Atur ulang PIN',
       recovery: 'Pemulihan akun',
     },

@@ -43,7 +43,7 @@ export function TimelineCard({ document }: { document: Document }): ReactElement
           <TimelineStep
             key={recipient.id}
             recipient={recipient}
-            documentState={document.state}
+            document={document}
             color={getRecipientColor(index)}
             isLast={index === recipients.length - 1}
             hasConnector={sequence === 'serial'}
@@ -62,7 +62,7 @@ export function TimelineCard({ document }: { document: Document }): ReactElement
           title={t('correctContact.title')}
           message={t('correctContact.message', { contact: formatContact(editedRecipient.contact) })}
           confirmLabel={t('correctContact.confirm')}
-          initialText={editedRecipient.contact}
+          initialText={formatContact(editedRecipient.contact)}
           onSubmit={(contact) => correctContact(editedRecipient, contact)}
         />
       )}

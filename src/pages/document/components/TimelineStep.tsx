@@ -1,20 +1,17 @@
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { useWindowDimensions, View } from 'react-native'
+import { View } from 'react-native'
 
-import type { DocumentState, Recipient } from '@/api/types'
+import type { Document, Recipient } from '@/api/types'
 import { formatContact } from '@/core/contact'
 import { useFormatters } from '@/core/formatting'
 import { Avatar, Button, StatusChip, Text } from '@/ui'
 
 import { describeStep } from '../stepStatus'
 
-/** Below this width, at normal text size, a name and a status chip do not fit on one line. */
-const MIN_INLINE_CHIP_WIDTH = 360
-
 interface TimelineStepProps {
   recipient: Recipient
-  documentState: DocumentState
+  document: Document
   color: string
   isLast: boolean
   /** Draws the line to the next step, for a serial sequence. */
@@ -24,7 +21,7 @@ interface TimelineStepProps {
 
 export function TimelineStep({
   recipient,
-  documentState,
+  document,
   color,
   isLast,
   hasConnector,
@@ -32,27 +29,26 @@ export function TimelineStep({
 }: TimelineStepProps): ReactElement {
   const { t } = useTranslation('document')
   const { formatShortDateTime } = useFormatters()
-  const { width, fontScale } = useWindowDimensions()
-  const isCompact = width / fontScale < MIN_INLINE_CHIP_WIDTH
   const { actedAt, pendingSince, openedAt } = recipient
-  const { status, icon, tone } = describeStep(recipient, documentState)
+  const { status, icon, tone } = describeStep(recipient, document)
   const name = recipient.name ?? formatContact(recipient.contact)
 
-  function describeTime(): string | null {
-    if (actedAt) return formatShortDateTime(actedAt)
-    if (recipient.state !== 'pending' || !pendingSince) return null
-    return t('timeline.since', { time: formatShortDateTime(pendingSince) })
+  function listDetails(): string[] {
+    if (actedAt) return [formatShortDateTime(actedAt)]
+    if (status === 'blocked') return [t('timeline.blocked')]
+    const details = []
+    if (recipient.state === 'pending' && pendingSince) {
+      details.push(t('timeline.since', { time: formatShortDateTime(pendingSince) }))
+    }
+    if (openedAt && !recipient.isMe) {
+      details.push(t('timeline.opened', { time: formatShortDateTime(openedAt) }))
+    } else if (status === 'pending') {
+      details.push(t('timeline.notOpened'))
+    }
+    return details
   }
 
-  function describeActivity(): string | null {
-    if (status === 'blocked') return t('timeline.blocked')
-    if (recipient.isMe) return null
-    if (openedAt) return t('timeline.opened', { time: formatShortDateTime(openedAt) })
-    return status === 'pending' ? t('timeline.notOpened') : null
-  }
-
-  const activity = describeActivity()
-  const statusChip = <StatusChip label={t(`timeline.states.${status}`)} icon={icon} tone={tone} />
+  const details = listDetails().join(' · ')
 
   return (
     <View testID="timeline-step" className="flex-row gap-3">
@@ -61,21 +57,21 @@ export function TimelineStep({
         {hasConnector && !isLast && <View className="my-1 w-0.5 flex-1 rounded-full bg-border" />}
       </View>
       <View className={isLast ? 'flex-1' : 'flex-1 pb-4'}>
-        <View className="flex-row items-start gap-2">
-          <Text variant="label" className="flex-1 py-0.5">
-            {recipient.isMe ? t('you') : name}
-          </Text>
-          {!isCompact && statusChip}
+        {/* The chip wraps below a long name or address, which then has the whole width. */}
+        <View className="flex-row flex-wrap items-start justify-between gap-x-2 gap-y-1">
+          <View className="shrink">
+            <Text variant="label">{recipient.isMe ? t('you') : name}</Text>
+            <Text variant="caption" color="muted">
+              {t(`timeline.roles.${recipient.role}`)}
+            </Text>
+          </View>
+          <StatusChip label={t(`timeline.states.${status}`)} icon={icon} tone={tone} />
         </View>
-        <Text variant="caption" color="muted">
-          {[t(`timeline.roles.${recipient.role}`), describeTime()].filter(Boolean).join(' · ')}
-        </Text>
-        {activity ? (
-          <Text variant="caption" color="muted" className="mt-0.5">
-            {activity}
+        {details ? (
+          <Text variant="caption" color="muted" className="mt-1">
+            {details}
           </Text>
         ) : null}
-        {isCompact && <View className="mt-1.5 items-start">{statusChip}</View>}
         {recipient.canCorrectContact && !recipient.isMe && (
           <Button
             variant="text"

@@ -9,7 +9,7 @@ import { useSendDocumentMutation } from '@/api/drafts'
 import type { Document } from '@/api/types'
 import { CertificateAction, findCertificateRefusal } from '@/components/CertificateAction'
 import { useOfflineReason } from '@/components/useOfflineReason'
-import { useErrorMessage } from '@/core/errors'
+import { useRetryMessage } from '@/components/useRetryMessage'
 import { openAboveTabs } from '@/core/openAboveTabs'
 import { useAdapters } from '@/dependencies'
 import { Banner, Button, ConfirmSheet, showToast } from '@/ui'
@@ -40,7 +40,6 @@ export function SendAction({
   const queryClient = useQueryClient()
   const { haptics } = useAdapters()
   const offlineReason = useOfflineReason()
-  const getErrorMessage = useErrorMessage()
   const sendDocument = useSendDocumentMutation(document)
   const [coveringField, setCoveringField] = useState<DraftField | null>(null)
 
@@ -61,6 +60,8 @@ export function SendAction({
     },
   })
 
+  const failure = useRetryMessage(submission.error)
+
   function validateAndSend(): void {
     const [signerWithoutSignature] = editor.signersWithoutSignature
     const field = editor.fields.find((candidate) => isCoveringSignature(candidate, document))
@@ -80,9 +81,7 @@ export function SendAction({
 
   return (
     <>
-      {submission.error && !offlineReason && (
-        <Banner tone="danger" message={getErrorMessage(submission.error)} />
-      )}
+      {failure && !offlineReason ? <Banner tone="danger" message={failure} /> : null}
       <Button
         icon={PaperPlaneTiltIcon}
         label={t('placeFields.send')}

@@ -4,6 +4,8 @@ import { type ReactElement, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
+import { ContactPromptSheet } from '@/components/ContactPromptSheet'
+import { formatContact } from '@/core/contact'
 import { Card, IconTile, SegmentedControl, Text } from '@/ui'
 
 import type { RecipientEditor } from '../useRecipientEditor'
@@ -16,6 +18,7 @@ export function RecipientList({ editor }: { editor: RecipientEditor }): ReactEle
   const { t } = useTranslation('send')
   const rowHeight = useRecipientRowHeight()
   const [openContact, setOpenContact] = useState<string | null>(null)
+  const [editedEntry, setEditedEntry] = useState<{ index: number; contact: string } | null>(null)
   const openEntry = editor.entries.find(({ contact }) => contact === openContact)
 
   return (
@@ -61,7 +64,25 @@ export function RecipientList({ editor }: { editor: RecipientEditor }): ReactEle
         />
       )}
       {openEntry && (
-        <RecipientSheet entry={openEntry} editor={editor} onClose={() => setOpenContact(null)} />
+        <RecipientSheet
+          entry={openEntry}
+          editor={editor}
+          onChangeContact={() =>
+            setEditedEntry({ index: editor.entries.indexOf(openEntry), contact: openEntry.contact })
+          }
+          onClose={() => setOpenContact(null)}
+        />
+      )}
+      {editedEntry && (
+        <ContactPromptSheet
+          isOpen
+          onClose={() => setEditedEntry(null)}
+          title={t('recipients.changeContact')}
+          message={t('recipients.changeContactMessage')}
+          confirmLabel={t('recipients.saveContact')}
+          initialText={formatContact(editedEntry.contact)}
+          onSubmit={(contact) => editor.changeContact(editedEntry.index, contact)}
+        />
       )}
     </>
   )

@@ -12,14 +12,12 @@ import { Avatar, Icon, Text } from '@/ui'
 import type { RecipientEntry } from '../useRecipientEditor'
 
 const TEXT_HEIGHT = 36
-const VERTICAL_PADDING = 14
-/** Below this width, in points at the default text size, the role moves under the name. */
-const MIN_WIDTH_FOR_ROLE_BUTTON = 360
+const VERTICAL_SPACING = 34
 
 /** Returns the height of a row at the user's text size, in points. */
 export function useRecipientRowHeight(): number {
   const { fontScale } = useWindowDimensions()
-  return TEXT_HEIGHT * Math.min(fontScale, MAX_FONT_SCALE) + 2 * VERTICAL_PADDING
+  return TEXT_HEIGHT * Math.min(fontScale, MAX_FONT_SCALE) + VERTICAL_SPACING
 }
 
 interface RecipientRowProps {
@@ -29,10 +27,9 @@ interface RecipientRowProps {
   onOpenOptions: () => void
 }
 
+/** The name or contact has a line to itself, so that the sender can see a typing error in it. */
 export function RecipientRow({ entry, order, onOpenOptions }: RecipientRowProps): ReactElement {
   const { t } = useTranslation('send')
-  const { width, fontScale } = useWindowDimensions()
-  const isCompact = width / fontScale < MIN_WIDTH_FOR_ROLE_BUTTON
   const role = t(`recipients.roles.${entry.role}`)
   const channel = t(`recipients.channels.${entry.contact.includes('@') ? 'email' : 'sms'}`)
   const contactOrChannel = entry.name ? formatContact(entry.contact) : channel
@@ -45,7 +42,7 @@ export function RecipientRow({ entry, order, onOpenOptions }: RecipientRowProps)
           <View
             testID={`drag-handle-${order.position}`}
             collapsable={false}
-            className="min-w-13 flex-row items-center gap-1 self-stretch pl-2.5 pr-2 web:cursor-grab"
+            className="min-w-11 flex-row items-center gap-0.5 self-stretch pl-2 pr-1.5 web:cursor-grab"
           >
             <Icon icon={DotsSixVerticalIcon} color="foregroundMuted" size={18} weight="bold" />
             <Text variant="label" color="muted">
@@ -56,24 +53,26 @@ export function RecipientRow({ entry, order, onOpenOptions }: RecipientRowProps)
       ) : (
         <View className="w-3" />
       )}
-      <Avatar name={entry.name ?? entry.contact} color={entry.color} size={40} />
-      <View className="flex-1 px-2.5">
-        <Text variant="label" numberOfLines={1} ellipsizeMode="middle">
-          {entry.displayName}
-        </Text>
-        <Text variant="caption" color="muted" numberOfLines={1}>
-          {isCompact ? role : detail}
-        </Text>
-      </View>
       <Pressable
         role="button"
         aria-label={t('recipients.optionsLabel', { role, name: entry.displayName })}
         onPress={onOpenOptions}
-        className="min-h-11 min-w-11 items-end justify-center active:opacity-60"
+        className="flex-1 flex-row items-center gap-2.5 self-stretch active:opacity-60"
       >
-        <View className="min-h-8 flex-row items-center gap-1 rounded-lg bg-surface-muted px-2.5">
-          {!isCompact && <Text variant="captionStrong">{role}</Text>}
-          <Icon icon={CaretDownIcon} size={14} weight="bold" />
+        <Avatar name={entry.name ?? entry.contact} color={entry.color} size={36} />
+        <View className="flex-1 gap-1">
+          <Text variant="label" numberOfLines={1} ellipsizeMode="middle">
+            {entry.displayName}
+          </Text>
+          <View className="flex-row items-center gap-2">
+            <View className="flex-row items-center gap-1 rounded-lg bg-surface-muted px-2 py-0.5">
+              <Text variant="captionStrong">{role}</Text>
+              <Icon icon={CaretDownIcon} size={12} weight="bold" />
+            </View>
+            <Text variant="caption" color="muted" numberOfLines={1} className="flex-1">
+              {detail}
+            </Text>
+          </View>
         </View>
       </Pressable>
     </View>

@@ -1,6 +1,7 @@
 import { ArrowDownIcon } from 'phosphor-react-native/src/icons/ArrowDown'
 import { ArrowUpIcon } from 'phosphor-react-native/src/icons/ArrowUp'
 import { EyeIcon } from 'phosphor-react-native/src/icons/Eye'
+import { PencilSimpleIcon } from 'phosphor-react-native/src/icons/PencilSimple'
 import { SignatureIcon } from 'phosphor-react-native/src/icons/Signature'
 import { TrashIcon } from 'phosphor-react-native/src/icons/Trash'
 import type { ReactElement } from 'react'
@@ -25,11 +26,17 @@ const MOVES = [
 interface RecipientSheetProps {
   entry: RecipientEntry
   editor: RecipientEditor
+  onChangeContact: () => void
   onClose: () => void
 }
 
-/** A recipient's role and removal, and the alternative to dragging their row. */
-export function RecipientSheet({ entry, editor, onClose }: RecipientSheetProps): ReactElement {
+/** A recipient's role, contact and removal, and the alternative to dragging their row. */
+export function RecipientSheet({
+  entry,
+  editor,
+  onChangeContact,
+  onClose,
+}: RecipientSheetProps): ReactElement {
   const { t } = useTranslation('send')
   const index = editor.entries.indexOf(entry)
   const moves = MOVES.filter(
@@ -67,6 +74,14 @@ export function RecipientSheet({ entry, editor, onClose }: RecipientSheetProps):
       </View>
       <Divider />
       <View className="px-3">
+        {!entry.isMe && (
+          <ListRow
+            icon={PencilSimpleIcon}
+            title={t('recipients.changeContact')}
+            trailing={null}
+            onPress={closeAfter(onChangeContact)}
+          />
+        )}
         {moves.map(({ label, icon, delta }) => (
           <ListRow
             key={label}

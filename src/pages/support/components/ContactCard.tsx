@@ -69,11 +69,7 @@ function EmailRow(): ReactElement {
           error={copying.error && getErrorMessage(copying.error)}
           onConfirm={() => copying.mutate(address)}
         >
-          <Text
-            selectable
-            variant="subheading"
-            className="rounded-2xl bg-surface-muted p-4 text-center"
-          >
+          <Text selectable variant="subheading" color="accent" className="py-1">
             {address}
           </Text>
         </ConfirmSheet>
