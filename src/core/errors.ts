@@ -36,6 +36,16 @@ export function hasErrorCode(error: unknown, ...codes: string[]): error is ApiEr
   return error instanceof ApiError && codes.includes(error.code)
 }
 
+/** Returns whether the server refused an uploaded file itself, so that a retry cannot succeed. */
+export function isFileRefusal(error: unknown): error is ApiError {
+  return (
+    error instanceof ApiError &&
+    (error.status === 413 || error.status === 422) &&
+    error.code !== 'hash_mismatch' &&
+    error.details.field !== 'title'
+  )
+}
+
 /** Returns a function that turns any thrown value into text for the user. */
 export function useErrorMessage(): (error: unknown) => string {
   const { t } = useTranslation('common')

@@ -3,22 +3,27 @@ import { CertificateIcon } from 'phosphor-react-native/src/icons/Certificate'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 
+import { DocumentLoader, type LoadedDocumentProps } from '@/components/DocumentLoader'
 import { StaleBanner } from '@/components/StaleBanner'
 import { useOfflineReason } from '@/components/useOfflineReason'
 import type { ScreenProps } from '@/core/routeTypes'
 import { Button, Card, Screen, Text, useRefreshControl } from '@/ui'
 
 import { AuditEventRow } from './components/AuditEventRow'
-import { DocumentBoundary, type LoadedDocumentProps } from './components/DocumentBoundary'
+import { DocumentSkeleton } from './components/DocumentSkeleton'
 import { DownloadProgress } from './components/DownloadProgress'
 import { useEvidenceExport } from './useEvidenceExport'
 
 export function AuditTrailScreen({ route }: ScreenProps<'AuditTrail'>): ReactElement {
   const { t } = useTranslation('document')
   return (
-    <DocumentBoundary documentId={route.params.documentId} title={t('audit.title')}>
-      {(props) => <AuditTrail {...props} />}
-    </DocumentBoundary>
+    <DocumentLoader
+      documentId={route.params.documentId}
+      title={t('audit.title')}
+      skeleton={<DocumentSkeleton />}
+    >
+      {(document, query) => <AuditTrail document={document} query={query} />}
+    </DocumentLoader>
   )
 }
 

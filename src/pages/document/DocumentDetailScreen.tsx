@@ -3,6 +3,8 @@ import { DotsThreeIcon } from 'phosphor-react-native/src/icons/DotsThree'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 
+import { findCertificateRefusal } from '@/components/CertificateAction'
+import { DocumentLoader, type LoadedDocumentProps } from '@/components/DocumentLoader'
 import { IdentityBanner } from '@/components/IdentityBanner'
 import { StaleBanner } from '@/components/StaleBanner'
 import type { ScreenProps } from '@/core/routeTypes'
@@ -14,7 +16,7 @@ import { ActionMenuSheet } from './components/ActionMenuSheet'
 import { AuditPreviewCard } from './components/AuditPreviewCard'
 import { ChangeDeadlineSheet } from './components/ChangeDeadlineSheet'
 import { DecisionSheets } from './components/DecisionSheets'
-import { DocumentBoundary, type LoadedDocumentProps } from './components/DocumentBoundary'
+import { DocumentSkeleton } from './components/DocumentSkeleton'
 import { DownloadProgress } from './components/DownloadProgress'
 import { DraftSheets } from './components/DraftSheets'
 import { MoveSheet } from './components/MoveSheet'
@@ -23,18 +25,16 @@ import { SummaryCard } from './components/SummaryCard'
 import { TimelineCard } from './components/TimelineCard'
 import { useDocumentActions } from './useDocumentActions'
 
-const IDENTITY_REASON_CODES = [
-  'identity_not_verified',
-  'certificate_expired',
-  'certificate_revoked',
-]
-
 export function DocumentDetailScreen({ route }: ScreenProps<'DocumentDetail'>): ReactElement {
   const { t } = useTranslation('document')
   return (
-    <DocumentBoundary documentId={route.params.documentId} title={t('title')}>
-      {(props) => <DocumentDetail key={props.document.id} {...props} />}
-    </DocumentBoundary>
+    <DocumentLoader
+      documentId={route.params.documentId}
+      title={t('title')}
+      skeleton={<DocumentSkeleton />}
+    >
+      {(document, query) => <DocumentDetail key={document.id} document={document} query={query} />}
+    </DocumentLoader>
   )
 }
 
@@ -44,9 +44,7 @@ function DocumentDetail({ document, query }: LoadedDocumentProps): ReactElement 
   const refreshControl = useRefreshControl(query.refetch)
   const actions = useDocumentActions(document)
   const { primary, secondary, menu } = layOutActions(document)
-  const isBlockedByIdentity = Object.values(document.allowedActions).some((availability) =>
-    IDENTITY_REASON_CODES.includes(availability?.reasonCode ?? ''),
-  )
+  const isBlockedByIdentity = Object.values(document.allowedActions).some(findCertificateRefusal)
 
   return (
     <Screen

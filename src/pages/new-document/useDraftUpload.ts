@@ -6,7 +6,7 @@ import type { LocalFile } from '@/adapters/files'
 import { useUploadDraftMutation } from '@/api/drafts'
 import type { Document } from '@/api/types'
 import { useRetryMessage } from '@/components/useRetryMessage'
-import { ApiError, hasErrorCode } from '@/core/errors'
+import { hasErrorCode, isFileRefusal } from '@/core/errors'
 import { useFormatters } from '@/core/formatting'
 import { useAdapters } from '@/dependencies'
 
@@ -24,15 +24,6 @@ export interface DraftUploadState {
   pickFile: () => void
   upload: (title: string) => void
   cancel: () => void
-}
-
-function isFileRefusal(error: unknown): error is ApiError {
-  return (
-    error instanceof ApiError &&
-    (error.status === 413 || error.status === 422) &&
-    error.code !== 'hash_mismatch' &&
-    error.details.field !== 'title'
-  )
 }
 
 /** Picks a PDF and uploads it as a new draft, or in place of the file of `replaceDocumentId`. */

@@ -5,6 +5,7 @@ import {
   buildRefusedAction,
 } from '@dev/testing/documentBuilders'
 import { A4 } from '@dev/testing/draftRoutes'
+import { createRefusal } from '@dev/testing/FakeApi'
 import { layOutViewer } from '@dev/testing/gestures'
 import { renderScreen } from '@dev/testing/renderScreen'
 import type { TestOptions } from '@dev/testing/testDependencies'
@@ -38,6 +39,17 @@ it('mounts only the current page and its neighbors', async () => {
   await layOutViewer()
 
   expect(listMountedPages()).toEqual(['pdf-page-49', 'pdf-page-50', 'pdf-page-51'])
+})
+
+it('hides the pages once the server no longer finds the document', async () => {
+  const { api, dependencies } = renderReader()
+  await layOutViewer()
+  api.setRoute('GET /documents/{id}', createRefusal(404, 'not_found', 'Not found.'))
+
+  await act(() => dependencies.queryClient.invalidateQueries({ queryKey: ['documents'] }))
+
+  expect(await screen.findByText('This document is not here')).toBeOnTheScreen()
+  expect(screen.queryByTestId('page-viewport')).toBeNull()
 })
 
 it('turns the page with the next button', async () => {

@@ -4,9 +4,7 @@ import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
-import { useDocumentQuery } from '@/api/documents'
-import type { Document } from '@/api/types'
-import { DocumentLoader } from '@/components/DocumentLoader'
+import { DocumentLoader, type LoadedDocumentProps } from '@/components/DocumentLoader'
 import { DocumentViewer } from '@/components/page-viewer/DocumentViewer'
 import { FieldsOverlay } from '@/components/page-viewer/FieldsOverlay'
 import { GridButton } from '@/components/page-viewer/GridButton'
@@ -22,21 +20,21 @@ export function ReadScreen({ route }: ScreenProps<'Read'>): ReactElement {
   const { documentId, pageNumber } = route.params
   return (
     <DocumentLoader documentId={documentId} requiredAction="read" title={t('title')}>
-      {(document) => <Reader document={document} initialPageNumber={pageNumber} />}
+      {(document, query) => (
+        <Reader document={document} query={query} initialPageNumber={pageNumber} />
+      )}
     </DocumentLoader>
   )
 }
 
-interface ReaderProps {
-  document: Document
+interface ReaderProps extends LoadedDocumentProps {
   initialPageNumber?: number
 }
 
-function Reader({ document, initialPageNumber }: ReaderProps): ReactElement {
+function Reader({ document, query, initialPageNumber }: ReaderProps): ReactElement {
   const { t } = useTranslation('document')
   const navigation = useNavigation<RootNavigation>()
   const offlineReason = useOfflineReason()
-  const documentQuery = useDocumentQuery(document.id)
   const displayedFile = useDisplayedFile(document)
   const pageNavigation = usePageNavigation(document.pageCount, initialPageNumber)
 
@@ -61,7 +59,7 @@ function Reader({ document, initialPageNumber }: ReaderProps): ReactElement {
     >
       {offlineReason ? (
         <View className="px-4">
-          <StaleBanner query={documentQuery} />
+          <StaleBanner query={query} />
         </View>
       ) : null}
       <DocumentViewer

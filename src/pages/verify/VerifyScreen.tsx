@@ -4,7 +4,7 @@ import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import { useOfflineReason } from '@/components/useOfflineReason'
-import { ApiError, hasErrorCode, useErrorMessage } from '@/core/errors'
+import { hasErrorCode, isFileRefusal, useErrorMessage } from '@/core/errors'
 import type { ScreenProps } from '@/core/routeTypes'
 import { getRecipientColor } from '@/theme'
 import {
@@ -25,9 +25,6 @@ import { VerdictCard } from './components/VerdictCard'
 import { VerifyIntro } from './components/VerifyIntro'
 import { useVerification } from './useVerification'
 
-/** The server refuses the file itself with these, so a retry cannot succeed. */
-const FILE_REFUSAL_STATUSES: (number | null)[] = [413, 422]
-
 export function VerifyScreen(): ReactElement {
   return <Verify />
 }
@@ -42,7 +39,7 @@ function Verify({ onBack }: { onBack?: () => void }): ReactElement {
   const getErrorMessage = useErrorMessage()
   const offlineReason = useOfflineReason()
   const { file, progress, verification, error, chooseFile, retry, cancel } = useVerification()
-  const isFileRefused = error instanceof ApiError && FILE_REFUSAL_STATUSES.includes(error.status)
+  const isFileRefused = isFileRefusal(error)
   const handleChoose = (): void => void chooseFile()
 
   return (
