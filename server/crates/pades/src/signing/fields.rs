@@ -4,7 +4,7 @@ use std::collections::{BTreeMap, HashSet};
 
 use lopdf::{Dictionary, Object, ObjectId, dictionary};
 
-use super::extension::declare_extension;
+use super::extension::{declare_extension, raise_version};
 use super::field_name::{format_field_name, is_valid_signer_id, parse_field_name};
 use super::transaction::Transaction;
 use super::{HashedFile, Revision, SigningError};
@@ -102,6 +102,7 @@ fn build_update(reader: &Reader, signers: &[SignerFields]) -> Result<Update> {
     if !is_signed {
         // A base file without a signature has no field, so nothing uses an earlier `/DR`.
         form.set("DR", create_default_resources());
+        raise_version(&mut update, view)?;
     }
     register_widgets(&mut update, view, form, &widgets)?;
     Ok(update)

@@ -1,9 +1,9 @@
 use absah_pades::reader::Reader;
-use absah_pades::validation::{Validation, Verdict, validate};
+use absah_pades::validation::Verdict;
 use absah_pades::{FieldType, HashedFile, SignerFields, add_document_timestamp, create_fields};
 use absah_pki_testing::TestAuthority;
 use aws_lc_rs::digest::{SHA256, digest};
-use chrono::{DateTime, Months, Utc};
+use chrono::Months;
 use lopdf::{Dictionary, Object};
 
 use crate::support::pdf::{PagePdf, build_pdf};
@@ -11,13 +11,10 @@ use crate::support::signing::{
     add_fields, complete_file, create_field, create_signer_fields, get_signing_time, send_file,
     sign_as,
 };
+use crate::validation::fixtures::{create_signed_form, validate_at};
 
 fn send_blank_page(signer_ids: &[&str]) -> Vec<u8> {
     send_file(PagePdf::default().build(), signer_ids)
-}
-
-fn validate_at(file: &[u8], now: DateTime<Utc>) -> Validation {
-    validate(file, &TestAuthority::get_shared().trust_store(), now).unwrap()
 }
 
 /// Returns `name:type` for each field whose name has `prefix`.
@@ -50,6 +47,16 @@ fn older_file_is_raised_to_the_base_version_of_the_extension() {
     let catalog = send_and_read_catalog("1.4", "");
 
     assert_eq!(catalog.get(b"Version").unwrap(), &Object::from("1.7"));
+}
+
+#[test]
+fn signed_upload_keeps_its_version() {
+    let mut upload = create_signed_form();
+    upload["%PDF-".len()..][..3].copy_from_slice(b"1.4");
+
+    let file = send_file(upload, &["a"]);
+
+    assert!(!Reader::open(&file).unwrap().latest_view().get_catalog().unwrap().has(b"Version"));
 }
 
 #[test]
