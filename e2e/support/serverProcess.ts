@@ -80,6 +80,7 @@ export async function startServer(
     stdio: ['ignore', log, log],
     env: { ...process.env, ...settings },
   })
+  await once(server, 'spawn')
   const exit = once(server, 'exit')
 
   async function stopServer() {
