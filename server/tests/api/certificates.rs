@@ -151,7 +151,7 @@ async fn revocation_waits_for_a_signature_in_progress() {
     let user = app.create_user("Budi").await;
     let mut connection = absah_server::db::connect(&app.database.url).await.unwrap();
     connection.batch_execute("BEGIN").await.unwrap();
-    lock_active_certificate(&mut connection, &app.state, user.id).await.unwrap();
+    lock_active_certificate(&connection, &app.state, user.id).await.unwrap();
     let finish_signature = async {
         let blocked =
             "pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'";

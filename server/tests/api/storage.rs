@@ -18,7 +18,7 @@ async fn write_file(app: &TestApp) -> (StoredFile, PathBuf) {
 }
 
 async fn record_file(app: &TestApp, file: &StoredFile) {
-    insert_file(&mut app.state.database.get().await.unwrap(), file).await.unwrap();
+    insert_file(&app.state.database.get().await.unwrap(), file).await.unwrap();
 }
 
 fn backdate_file(path: &PathBuf) {
@@ -52,7 +52,7 @@ async fn deletes_the_content_after_its_row() {
     let (file, path) = write_file(&app).await;
     record_file(&app, &file).await;
 
-    delete_file(&mut app.state.database.get().await.unwrap(), file.id).await.unwrap();
+    delete_file(&app.state.database.get().await.unwrap(), file.id).await.unwrap();
 
     app.wait_for_jobs().await;
     assert!(!path.exists());

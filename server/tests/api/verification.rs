@@ -30,7 +30,7 @@ async fn verify_file(app: &TestApp, file: Vec<u8>) -> Value {
 async fn create_signed_file(app: &TestApp, signer_ids: &[&str]) -> (Vec<u8>, TestUser) {
     let user = app.create_user(SIGNER_NAME).await;
     let mut connection = app.state.database.get().await.unwrap();
-    let certificate = lock_active_certificate(&mut connection, &app.state, user.id).await.unwrap();
+    let certificate = lock_active_certificate(&connection, &app.state, user.id).await.unwrap();
     let signer = load_signer(&mut connection, &app.state, &certificate).await.unwrap();
     let image = SignatureImage::from_text(SIGNER_NAME).unwrap();
     let request = SignatureRequest {

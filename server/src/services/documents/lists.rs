@@ -65,9 +65,9 @@ pub async fn list_recent_recipients(
     user_id: Uuid,
     account_id: Uuid,
 ) -> AppResult<Vec<RecentRecipientRow>> {
-    let mut connection = state.database.get().await?;
+    let connection = state.database.get().await?;
     let row_limit = MAX_RECENT_RECIPIENT_COUNT;
-    Ok(rows::list_recent_recipients(&mut connection, user_id, account_id, None, row_limit).await?)
+    Ok(rows::list_recent_recipients(&connection, user_id, account_id, None, row_limit).await?)
 }
 
 /// Returns the number of documents that await the user, for each account that has any.

@@ -63,10 +63,11 @@ pub(super) async fn create_revisions(
         updates.iter().map(|update| apply_update(&mut file, update, &status_url, now)).collect()
     };
     let revisions = state.cpu_pool.run(apply_updates).await??;
-    let mut revision_number = i32::try_from(revision_files.len()).map_err(AppError::internal)?;
+    let first_number = i32::try_from(revision_files.len() + 1).map_err(AppError::internal)?;
     let mut new_revisions = Vec::new();
-    for (revision, record) in revisions.into_iter().zip(updated_records) {
-        revision_number += 1;
+    for ((revision, record), revision_number) in
+        revisions.into_iter().zip(updated_records).zip(first_number..)
+    {
         record.evidence.revision_sha256 = Some(hex::encode(revision.file_sha256));
         new_revisions.push(NewRevision { run_id: run.id, revision_number, bytes: revision.bytes });
     }

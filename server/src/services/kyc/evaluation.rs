@@ -60,7 +60,7 @@ pub async fn evaluate_check(state: &AppState, check_id: Uuid) -> AppResult<()> {
 
 async fn build_request(state: &AppState, check: &Check) -> AppResult<CheckRequest> {
     let mut connection = state.database.get().await?;
-    let user = get_user(&mut connection, check.user_id).await?;
+    let user = get_user(&connection, check.user_id).await?;
     let images = list_images(&mut connection, check.id).await?;
     let enrolled_face = find_enrolled_face(&mut connection, state, user.id).await?;
     drop(connection);
