@@ -1,6 +1,6 @@
 import { buildAllowedActions } from '@dev/testing/documentBuilders'
 import { buildDraft, buildDraftRecipient, createDraftRoutes } from '@dev/testing/draftRoutes'
-import { createRefusal } from '@dev/testing/FakeApi'
+import { createRefusal, type FakeRequest } from '@dev/testing/FakeApi'
 import { drag } from '@dev/testing/gestures'
 import { renderScreen } from '@dev/testing/renderScreen'
 import { fireEvent, screen, waitFor } from '@testing-library/react-native'
@@ -14,10 +14,11 @@ const WAYAN = '+6281355501234'
 const twoSigners = { recipients: [buildDraftRecipient(BUDI), buildDraftRecipient(WAYAN)] }
 
 function renderRecipients(draft: Partial<Document> = {}) {
+  const routes = createDraftRoutes(buildDraft(draft))
   const context = renderScreen(RecipientsScreen, {
     params: { documentId: 'document-1' },
     routes: {
-      ...createDraftRoutes(buildDraft(draft)),
+      ...routes,
       'GET /recent-recipients': [{ contact: 'dewi@example.com', name: 'Dewi Lestari' }],
     },
   })
@@ -30,7 +31,7 @@ function renderRecipients(draft: Partial<Document> = {}) {
         contacts,
       ),
     )
-  return { ...context, press, getSavedList, expectSavedContacts }
+  return { ...context, routes, press, getSavedList, expectSavedContacts }
 }
 
 async function typeContact(text: string) {
@@ -55,23 +56,69 @@ it('adds every contact of a pasted list', async () => {
   await expectSavedContacts([BUDI, WAYAN])
 })
 
-it('gives the position and the fields of a mistyped contact to the corrected one', async () => {
+describe('correcting the contact of a signer who has a field', () => {
+  const MISTYPED = 'bdui@example.com'
   const field = { type: 'signature', page: 3, x: 0.1, y: 0.7, w: 0.3, h: 0.1 } as const
-  const { api, press, user, expectSavedContacts } = renderRecipients({
-    recipients: [buildDraftRecipient('bdui@example.com'), buildDraftRecipient(WAYAN)],
-    fields: [{ ...field, id: 'field-1', recipientId: 'bdui@example.com' }],
+  const correctedDraft = {
+    recipients: [{ contact: BUDI }, { contact: WAYAN }],
+    fields: [{ ...field, recipientId: BUDI }],
+  }
+  const failures = [
+    ['PUT /documents/{id}/recipients', 1],
+    ['PUT /documents/{id}/fields', 1],
+    ['PUT /documents/{id}/recipients', 2],
+  ] as const
+
+  /** Enters the correction. The server refuses request `requestNumber` to `route`, if given. */
+  async function enterCorrection(route?: (typeof failures)[number][0], requestNumber?: number) {
+    const { api, routes, press, user } = renderRecipients({
+      recipients: [buildDraftRecipient(MISTYPED), buildDraftRecipient(WAYAN)],
+      fields: [{ ...field, id: 'field-1', recipientId: MISTYPED }],
+    })
+    if (route) {
+      api.setRoute(route, (request: FakeRequest) =>
+        api.findRequests(route).length === requestNumber
+          ? createRefusal(503, 'server_busy', 'Absah is busy.')
+          : routes[route](request),
+      )
+    }
+    await press(/Options for bdui/)
+    await press('Change contact')
+    await user.paste(screen.getByDisplayValue(MISTYPED), BUDI)
+    return { press, getStoredDraft: routes['GET /documents/{id}'] }
+  }
+
+  it('gives the position and the field to the corrected contact', async () => {
+    const { press, getStoredDraft } = await enterCorrection()
+
+    await press('Save contact')
+
+    await waitFor(() => expect(getStoredDraft()).toMatchObject(correctedDraft))
   })
-  await press(/Options for bdui/)
-  await press('Change contact')
 
-  await user.paste(screen.getByDisplayValue('bdui@example.com'), BUDI)
-  await press('Save contact')
+  it.each(failures)(
+    'keeps the field on the server when %s fails at request %i',
+    async (route, requestNumber) => {
+      const { press, getStoredDraft } = await enterCorrection(route, requestNumber)
 
-  await expectSavedContacts([BUDI, WAYAN])
-  await waitFor(() =>
-    expect(api.findRequests('PUT /documents/{id}/fields')[0]?.body).toEqual({
-      fields: [{ ...field, recipientId: BUDI }],
-    }),
+      await press('Save contact')
+
+      expect(await screen.findByText('Absah is busy.')).toBeOnTheScreen()
+      expect(getStoredDraft().fields).toMatchObject([field])
+    },
+  )
+
+  it.each(failures)(
+    'completes on a retry after %s failed at request %i',
+    async (route, requestNumber) => {
+      const { press, getStoredDraft } = await enterCorrection(route, requestNumber)
+      await press('Save contact')
+      await screen.findByText('Absah is busy.')
+
+      await press('Save contact')
+
+      await waitFor(() => expect(getStoredDraft()).toMatchObject(correctedDraft))
+    },
   )
 })
 

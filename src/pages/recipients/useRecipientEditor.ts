@@ -32,6 +32,9 @@ export interface RecipientEntry {
   fieldCount: number
 }
 
+/** Gives the role, position and fields of one entry to `contact`. Rejects when a request fails. */
+export type ContactChange = (contact: string) => Promise<void>
+
 export interface RecipientEditor {
   sequence: Sequence
   entries: RecipientEntry[]
@@ -41,8 +44,8 @@ export interface RecipientEditor {
   suggestions: RecentRecipient[]
   /** Adds each contact of `input` as a signer. Resolves to the text of a refusal, or to null. */
   addContacts: (input: string) => Promise<string | null>
-  /** Gives the role, position and fields of the entry at `index` to `contact`. */
-  changeContact: (index: number, contact: string) => Promise<void>
+  /** Captures the current list and fields, so that a retry after a partial failure repeats them. */
+  prepareContactChange: (index: number) => ContactChange
   setSequence: (sequence: Sequence) => void
   setRole: (index: number, role: RecipientRole) => void
   moveEntry: (fromIndex: number, toIndex: number) => void
@@ -92,18 +95,40 @@ export function useRecipientEditor(document: Document): RecipientEditor {
       recipientIndex === index ? { ...recipient, ...change } : recipient,
     )
 
-  function reportUnsavedChange(error: unknown): void {
-    showToast(t('recipients.notSaved', { reason: getErrorMessage(error) }), 'danger')
-  }
-
   async function saveChange(change: Partial<RecipientList>): Promise<boolean> {
     try {
       await saveRecipients.mutateAsync({ ...list, ...change })
       return true
     } catch (error) {
-      reportUnsavedChange(error)
+      showToast(t('recipients.notSaved', { reason: getErrorMessage(error) }), 'danger')
       return false
     }
+  }
+
+  /**
+   * The server deletes the fields of a contact that leaves the list. The previous contact therefore
+   * stays until its fields have moved, and the server holds them whichever request fails.
+   */
+  async function changeContact(index: number, contact: string): Promise<void> {
+    const previous = list.recipients[index]
+    const previousId = document.recipients.find((saved) => saved.contact === previous?.contact)?.id
+    const movedFields = document.fields.filter((field) => field.recipientId === previousId)
+    const recipients = editRecipient(index, { contact })
+
+    if (previous && movedFields.length > 0) {
+      const saved = await saveRecipients.mutateAsync({
+        ...list,
+        recipients: contact === previous.contact ? recipients : [...recipients, previous],
+      })
+      const recipientId = saved.recipients[index]?.id
+      if (!recipientId) throw new Error(`The saved draft has no recipient at index ${index}`)
+      const fields = [
+        ...saved.fields.filter((field) => ![previousId, recipientId].includes(field.recipientId)),
+        ...movedFields.map((field) => ({ ...field, recipientId })),
+      ]
+      await saveFields.mutateAsync(fields.map(({ id, ...field }) => field))
+    }
+    await saveRecipients.mutateAsync({ ...list, recipients })
   }
 
   return {
@@ -132,23 +157,7 @@ export function useRecipientEditor(document: Document): RecipientEditor {
         .mutateAsync({ ...list, recipients: [...list.recipients, ...signers] })
         .then(() => null, getErrorMessage)
     },
-    async changeContact(index, contact) {
-      const previousId = document.recipients.find(
-        (recipient) => recipient.contact === entries[index]?.contact,
-      )?.id
-      const saved = await saveRecipients.mutateAsync({
-        ...list,
-        recipients: editRecipient(index, { contact }),
-      })
-      // The server takes a new contact for a new recipient, and deletes the fields of the old one.
-      const recipientId = saved.recipients[index]?.id
-      const deletedFields = document.fields.filter((field) => field.recipientId === previousId)
-      if (!recipientId || recipientId === previousId || deletedFields.length === 0) return
-      const fields = [...saved.fields, ...deletedFields.map((field) => ({ ...field, recipientId }))]
-      await saveFields
-        .mutateAsync(fields.map(({ id, ...field }) => field))
-        .catch(reportUnsavedChange)
-    },
+    prepareContactChange: (index) => (contact) => changeContact(index, contact),
     setSequence: (sequence) => void saveChange({ sequence }),
     setRole: (index, role) => void saveChange({ recipients: editRecipient(index, { role }) }),
     moveEntry: (fromIndex, toIndex) =>
