@@ -63,6 +63,39 @@ describe('the list', () => {
     expect(screen.getByRole('tab', { name: 'Need my action' })).toHaveTextContent(/1$/)
   })
 
+  it('lists and counts a returned draft from a later page of Drafts', async () => {
+    const counts = { needAction: 0, drafts: 2 }
+    renderHome(({ query }: FakeRequest) => {
+      if (query.filter !== 'drafts') return buildDocumentList([], counts)
+      return query.cursor === 'page-2'
+        ? buildDocumentList([{ ...lease, state: 'draft', displayStatus: 'returned' }], counts)
+        : {
+            ...buildDocumentList([{ ...invoice, state: 'draft', displayStatus: 'draft' }], counts),
+            nextCursor: 'page-2',
+          }
+    })
+
+    expect(await findButton('Lease')).toBeOnTheScreen()
+    expect(screen.getByRole('tab', { name: 'Need my action' })).toHaveTextContent(/1$/)
+  })
+
+  it('shows a newly returned draft after a pull to refresh', async () => {
+    const counts = { needAction: 1, drafts: 1 }
+    const { api } = renderHome(({ query }: FakeRequest) =>
+      buildDocumentList(query.filter === 'drafts' ? [] : [invoice], counts),
+    )
+    await waitFor(() => expect(api.findRequests('GET /documents')).toHaveLength(2))
+    const returnedDraft = { ...lease, state: 'draft', displayStatus: 'returned' } as const
+    api.setRoute('GET /documents', ({ query }: FakeRequest) =>
+      buildDocumentList([query.filter === 'drafts' ? returnedDraft : invoice], counts),
+    )
+    await findButton('Invoice')
+
+    await act(async () => screen.UNSAFE_getByType(FlashList).props.refreshControl.props.onRefresh())
+
+    expect(await findButton('Lease')).toBeOnTheScreen()
+  })
+
   it('loads the chosen filter', async () => {
     const { user } = renderHome(({ query }: FakeRequest) =>
       buildDocumentList([query.filter === 'completed' ? invoice : lease]),

@@ -1,9 +1,9 @@
-import { listDocuments, useDocumentListQuery } from '@/api/documents'
+import { useReturnedDraftsQuery } from '@/api/documents'
 import type { DocumentSummary, FilterCounts } from '@/api/types'
 
-/** Returns the drafts that a reviewer has returned, among the loaded pages of the Drafts filter. */
+/** Returns the drafts that a reviewer has returned. An account without drafts costs no request. */
 export function useReturnedDrafts(counts: FilterCounts | undefined): DocumentSummary[] {
   const hasDrafts = (counts?.drafts ?? 0) > 0
-  const drafts = listDocuments(useDocumentListQuery({ filter: 'drafts' }, hasDrafts))
-  return hasDrafts ? drafts.filter(({ displayStatus }) => displayStatus === 'returned') : []
+  const { data } = useReturnedDraftsQuery(hasDrafts)
+  return hasDrafts && data ? data : []
 }
