@@ -11,7 +11,7 @@ pub struct VerifyArguments {
 }
 
 /// Prints each broken chain, and fails if there is one.
-pub async fn verify(arguments: VerifyArguments) -> anyhow::Result<()> {
+pub async fn run_verify_audit_command(arguments: VerifyArguments) -> anyhow::Result<()> {
     let report = verify_audit_chains(&mut connect(&arguments.database_url).await?).await?;
     for (document_id, error) in &report.broken_chains {
         println!("Document {document_id}: {error}");

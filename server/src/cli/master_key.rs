@@ -14,7 +14,7 @@ pub struct RotateArguments {
     new_master_key: MasterKey,
 }
 
-pub async fn rotate(arguments: RotateArguments) -> anyhow::Result<()> {
+pub async fn run_rotate_master_key_command(arguments: RotateArguments) -> anyhow::Result<()> {
     let mut connection = connect(&arguments.database.database_url).await?;
     rotate_master_key(&mut connection, &arguments.database.master_key, &arguments.new_master_key)
         .await?;

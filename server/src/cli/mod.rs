@@ -54,10 +54,12 @@ pub fn run_command(command: Command) -> anyhow::Result<()> {
     match command {
         Command::Serve(arguments) => block_on(serve::serve(*arguments)),
         Command::Ca(arguments) => block_on(ca::run_ca_command(*arguments)),
-        Command::RotateMasterKey(arguments) => block_on(master_key::rotate(arguments)),
+        Command::RotateMasterKey(arguments) => {
+            block_on(master_key::run_rotate_master_key_command(arguments))
+        }
         Command::Staff(command) => block_on(staff::run_staff_command(command)),
         Command::ProcessPdf => run_child(),
-        Command::VerifyAudit(arguments) => block_on(audit::verify(arguments)),
+        Command::VerifyAudit(arguments) => block_on(audit::run_verify_audit_command(arguments)),
         Command::Openapi => {
             println!("{}", render_openapi()?);
             Ok(())

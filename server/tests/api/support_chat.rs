@@ -4,10 +4,6 @@ use uuid::Uuid;
 use crate::support::documents::pluck;
 use crate::support::{TestApp, TestUser};
 
-async fn create_staff(app: &TestApp) -> TestUser {
-    app.create_user_with("Rina", |user| user.is_staff = true).await
-}
-
 async fn send_message(user: &TestUser, body: &str) {
     user.post("/support/messages", json!({"body": body})).await.expect_ok();
 }
@@ -20,7 +16,7 @@ async fn send_reply(staff: &TestUser, user: &TestUser) {
 #[tokio::test]
 async fn shows_staff_each_conversation_with_its_unread_count() {
     let app = TestApp::start().await;
-    let (budi, staff) = (app.create_user("Budi").await, create_staff(&app).await);
+    let (budi, staff) = (app.create_user("Budi").await, app.create_staff().await);
     send_message(&budi, "Halo").await;
     send_message(&budi, "Tolong").await;
 
@@ -42,7 +38,7 @@ async fn shows_staff_each_conversation_with_its_unread_count() {
 async fn lists_an_unanswered_conversation_before_a_newer_answered_one() {
     let app = TestApp::start().await;
     let (budi, dewi) = (app.create_user("Budi").await, app.create_user("Dewi").await);
-    let staff = create_staff(&app).await;
+    let staff = app.create_staff().await;
     send_message(&budi, "Halo").await;
     send_message(&dewi, "Halo").await;
     send_reply(&staff, &dewi).await;
@@ -55,7 +51,7 @@ async fn lists_an_unanswered_conversation_before_a_newer_answered_one() {
 #[tokio::test]
 async fn lists_a_conversation_once_when_its_messages_have_the_same_time() {
     let app = TestApp::start().await;
-    let (budi, staff) = (app.create_user("Budi").await, create_staff(&app).await);
+    let (budi, staff) = (app.create_user("Budi").await, app.create_staff().await);
     send_message(&budi, "Halo").await;
     send_message(&budi, "Tolong").await;
     app.execute_sql("UPDATE support_messages SET created_at = now()").await.unwrap();
@@ -68,7 +64,7 @@ async fn lists_a_conversation_once_when_its_messages_have_the_same_time() {
 #[tokio::test]
 async fn refuses_a_reply_to_a_user_without_a_conversation() {
     let app = TestApp::start().await;
-    let (budi, staff) = (app.create_user("Budi").await, create_staff(&app).await);
+    let (budi, staff) = (app.create_user("Budi").await, app.create_staff().await);
     let path = format!("/staff/conversations/{}/messages", budi.id);
 
     let response = staff.post(&path, json!({"body": "Halo"})).await;
@@ -90,7 +86,7 @@ async fn mails_the_support_mailbox_once_for_a_run_of_unread_messages() {
 #[tokio::test]
 async fn counts_a_reply_as_unread_until_it_is_marked() {
     let app = TestApp::start().await;
-    let (budi, staff) = (app.create_user("Budi").await, create_staff(&app).await);
+    let (budi, staff) = (app.create_user("Budi").await, app.create_staff().await);
     send_message(&budi, "Halo").await;
     send_reply(&staff, &budi).await;
     assert_eq!(budi.get("/me").await.expect_ok()["unreadSupportMessageCount"], 1);

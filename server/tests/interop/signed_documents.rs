@@ -27,12 +27,8 @@ async fn complete_word_document(app: &TestApp) -> (TestUser, TestDocument) {
     let document = siti.send_draft(&draft, "serial", &[as_signer(&siti), as_signer(&budi)]).await;
     app.sign(&siti, &document).await;
     let document = TestDocument(app.sign(&budi, &document).await);
-    write_file(app, "signed.pdf", siti.download(&document, "signed-file").await);
+    app.write_file("signed.pdf", siti.download(&document, "signed-file").await);
     (siti, document)
-}
-
-fn write_file(app: &TestApp, name: &str, content: impl AsRef<[u8]>) {
-    std::fs::write(app.data_directory.path().join(name), content).unwrap();
 }
 
 #[tokio::test]
@@ -50,8 +46,8 @@ async fn pdfsig_finds_both_signatures_valid() {
 async fn pyhanko_finds_both_signatures_intact_trusted_and_unmodified() {
     let app = TestApp::start().await;
     complete_word_document(&app).await;
-    write_file(&app, "root.pem", app.create_anonymous_client().get("/pki/root.pem").await.body);
-    write_file(&app, "validate.py", PYHANKO_SCRIPT);
+    app.write_file("root.pem", app.create_anonymous_client().get("/pki/root.pem").await.body);
+    app.write_file("validate.py", PYHANKO_SCRIPT);
 
     let output = run_tool(&app, "python3 validate.py signing-time root.pem signed.pdf").await;
 
@@ -76,7 +72,7 @@ async fn qpdf_has_no_warning_about_the_signed_file() {
 async fn the_audit_certificate_holds_the_parties_serials_hashes_and_events() {
     let app = TestApp::start().await;
     let (siti, document) = complete_word_document(&app).await;
-    write_file(&app, "audit.pdf", siti.download(&document, "audit-certificate").await);
+    app.write_file("audit.pdf", siti.download(&document, "audit-certificate").await);
 
     let text = run_tool(&app, "pdftotext -raw audit.pdf -").await.unwrap();
 

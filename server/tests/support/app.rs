@@ -85,6 +85,18 @@ impl TestApp {
         TestClient::new(&self.base_url)
     }
 
+    pub async fn create_staff(&self) -> TestUser {
+        self.create_user_with("Sari Dewi", |user| user.is_staff = true).await
+    }
+
+    pub fn write_file(&self, name: &str, contents: impl AsRef<[u8]>) {
+        std::fs::write(self.data_directory.path().join(name), contents).unwrap();
+    }
+
+    pub fn read_file(&self, name: &str) -> Vec<u8> {
+        std::fs::read(self.data_directory.path().join(name)).unwrap()
+    }
+
     /// Creates a verified user whose e-mail address is the first word of `name` at example.com.
     pub async fn create_user(&self, name: &str) -> TestUser {
         self.create_user_with(name, |_| {}).await

@@ -127,14 +127,6 @@ impl TestApp {
     pub async fn run_ca_command(&self, arguments: &str) -> Result<String, String> {
         read_output(self.build_server_command(&format!("ca {arguments}")).output().await.unwrap())
     }
-
-    pub fn write_file(&self, name: &str, contents: impl AsRef<[u8]>) {
-        std::fs::write(self.data_directory.path().join(name), contents).unwrap();
-    }
-
-    pub fn read_file(&self, name: &str) -> Vec<u8> {
-        std::fs::read(self.data_directory.path().join(name)).unwrap()
-    }
 }
 
 /// Returns the standard output of a process that succeeded, or all the output of one that failed.

@@ -175,7 +175,7 @@ impl TestClient {
             .await
     }
 
-    pub async fn request_challenge(&self, documents: &[&TestDocument]) -> TestResponse {
+    pub async fn request_signing_challenge(&self, documents: &[&TestDocument]) -> TestResponse {
         let ids: Vec<&str> = documents.iter().map(|document| document.get_id()).collect();
         self.post("/signing-challenges", json!({"documentIds": ids, "pin": TEST_PIN})).await
     }
@@ -218,7 +218,7 @@ impl TestApp {
         user: &TestUser,
         documents: &[&TestDocument],
     ) -> String {
-        user.request_challenge(documents).await.expect_ok();
+        user.request_signing_challenge(documents).await.expect_ok();
         self.read_otp(&user.email).await
     }
 

@@ -49,13 +49,13 @@ impl TestCapture {
 
     /// Answers a new challenge for `purpose`, waits for the decision, and returns the `KycState`.
     pub async fn run_check(&self, app: &TestApp, client: &TestClient, purpose: &str) -> Value {
-        let challenge = request_challenge(client, purpose).await.expect_ok();
+        let challenge = request_kyc_challenge(client, purpose).await.expect_ok();
         self.submit(client, &challenge).await.expect_ok();
         app.wait_for_jobs().await;
         client.get("/kyc/status").await.expect_ok()
     }
 }
 
-pub async fn request_challenge(client: &TestClient, purpose: &str) -> TestResponse {
+pub async fn request_kyc_challenge(client: &TestClient, purpose: &str) -> TestResponse {
     client.post("/kyc/challenges", json!({"hasConsented": true, "purpose": purpose})).await
 }

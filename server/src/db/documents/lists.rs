@@ -52,7 +52,7 @@ fn build_scope_predicate(scope: ListScope) -> Predicate {
     }
 }
 
-/// Returns one page, most recently updated first.
+/// Returns one page, most recently updated first. Call it in a repeatable-read transaction.
 ///
 /// The ids are selected first, from an index alone. The planner takes `account_id` and `user_id`
 /// as independent, so it underestimates a large account, and would read every row to sort it.

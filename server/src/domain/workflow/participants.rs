@@ -115,10 +115,18 @@ impl Transition {
     }
 
     /// Undoes [`Self::link_contact`] for the steps of `user_id`, except those addressed to
-    /// `kept_contact`.
-    pub fn unlink_steps(&mut self, user_id: Uuid, kept_contact: Option<&str>) {
+    /// `kept_contact`. `account_ids` are the user's accounts: a step in one that they have left
+    /// stays there, or linking it again would give them back its document.
+    pub fn unlink_steps(
+        &mut self,
+        user_id: Uuid,
+        account_ids: &[Uuid],
+        kept_contact: Option<&str>,
+    ) {
         for step in &mut self.workflow.recipients {
-            if step.user_id == Some(user_id) && Some(step.contact.as_str()) != kept_contact {
+            let is_held = step.user_id == Some(user_id)
+                && step.account_id.is_some_and(|account_id| account_ids.contains(&account_id));
+            if is_held && Some(step.contact.as_str()) != kept_contact {
                 set_holder(step, None);
             }
         }

@@ -201,6 +201,12 @@ pub async fn prepare_departure(connection: &mut Connection, user_id: Uuid) -> Ap
     Ok(())
 }
 
+/// Locks the user's organisations until the transaction ends. A transaction that changes both
+/// memberships and documents takes these locks first, as a member's removal does.
+pub async fn lock_memberships(connection: &mut Connection, user_id: Uuid) -> AppResult<()> {
+    lock_organisations(connection, user_id).await.map(drop)
+}
+
 async fn lock_organisations(
     connection: &mut Connection,
     user_id: Uuid,

@@ -6,8 +6,8 @@ mod overview;
 
 pub use invitations::{accept_invitation, invite_member, refuse_invitation, withdraw_invitation};
 pub use members::{
-    MemberOverview, change_role, leave_organisations, list_members, prepare_departure,
-    remove_member,
+    MemberOverview, change_role, leave_organisations, list_members, lock_memberships,
+    prepare_departure, remove_member,
 };
 pub use overview::{
     AccountOverview, create_organisation, list_accounts, list_invitations, rename_organisation,

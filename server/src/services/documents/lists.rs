@@ -2,6 +2,7 @@
 
 use std::collections::HashMap;
 
+use futures_util::try_join;
 use uuid::Uuid;
 
 use crate::db::Connection;
@@ -49,14 +50,22 @@ pub async fn list_documents(
     let role = find_role(&mut connection, account_id, user.id).await?;
     let is_account_owner = role.ok_or(AuthRefusal::AccountAccessDenied)? == AccountRole::Owner;
     let scope = ListScope { user_id: user.id, account_id, is_account_owner };
-    let mut entries = rows::list_entry_page(&connection, scope, &query).await?;
+    // One snapshot, so that a concurrent change neither shortens the page nor contradicts the counts.
+    let mut snapshot = connection.build_transaction().read_only().repeatable_read();
+    let (mut entries, counts) = snapshot
+        .run(async |connection| {
+            try_join!(
+                rows::list_entry_page(connection, scope, &query),
+                rows::count_entries_by_filter(connection, scope),
+            )
+        })
+        .await?;
     let has_next_page = entries.len() > usize::from(PAGE_SIZE);
     entries.truncate(PAGE_SIZE.into());
     let next_cursor = entries
         .last()
         .filter(|_| has_next_page)
         .map(|entry| ListCursor { updated_at: entry.updated_at, document_id: entry.document_id });
-    let counts = rows::count_entries_by_filter(&connection, scope).await?;
     Ok(DocumentPage { entries, next_cursor, filter_counts: counts.into_iter().collect() })
 }
 

@@ -51,9 +51,11 @@ pub async fn unlink_steps(
     user_id: Uuid,
     kept_contact: Option<&str>,
 ) -> AppResult<()> {
+    let memberships = list_memberships(connection, user_id).await?;
+    let account_ids: Vec<Uuid> = memberships.iter().map(|(account, _)| account.id).collect();
     for document_id in list_ids_by_recipient(connection, user_id).await? {
         if let Some(mut transition) = try_begin_transition(connection, state, document_id).await? {
-            transition.unlink_steps(user_id, kept_contact);
+            transition.unlink_steps(user_id, &account_ids, kept_contact);
             commit_transition(connection, state, transition, RequestOrigin::default()).await?;
         }
     }

@@ -8,6 +8,7 @@ use uuid::Uuid;
 use super::reset_code::{build_code_subject, describe_delivery, find_code_contact, send_code};
 use super::retention::withdraw_checks;
 use super::status::explain_check;
+use crate::db::documents::delete_audit_origins;
 use crate::db::kyc::checks::{Check, find_check};
 use crate::db::kyc::pin_resets::{
     PinResetRow, delete_pin_reset, find_pin_reset, replace_pin_reset,
@@ -24,7 +25,7 @@ use crate::error::{AppResult, FieldContext};
 use crate::localization::Text;
 use crate::messaging::Notice;
 use crate::services::AppState;
-use crate::services::accounts::leave_organisations;
+use crate::services::accounts::{leave_organisations, lock_memberships};
 use crate::services::auth::{Caller, OtpDelivery, consume_otp, hash_new_pin};
 use crate::services::documents::unlink_steps;
 use crate::services::notices::{notify_all_contacts, notify_contact};
@@ -197,6 +198,7 @@ pub async fn complete_pin_reset(state: &AppState, caller: &Caller, pin: &str) ->
 /// An unverified user's reset proves only `kept_contact`, which may be a stranger's by now. So
 /// the user loses what others granted to the person: the other contacts with the documents sent to
 /// them, organisations and the staff role. Verifying a contact again restores its documents.
+/// Recorded IP addresses and coordinates are erased, because the data export would show them.
 async fn restrict_to_contact(
     connection: &mut Connection,
     state: &AppState,
@@ -210,6 +212,8 @@ async fn restrict_to_contact(
             contacts::delete_contact(connection, user.id, &contact).await?;
         }
     }
+    delete_audit_origins(connection, user.id).await?;
+    lock_memberships(connection, user.id).await?;
     unlink_steps(connection, state, user.id, Some(kept_contact)).await?;
     leave_organisations(connection, state, user.id).await?;
     Ok(users::update_staff_role(connection, user.id, false).await?)

@@ -16,6 +16,7 @@ use crate::error::AppResult;
 use crate::localization::Text;
 use crate::messaging::Notice;
 use crate::services::AppState;
+use crate::services::accounts::lock_memberships;
 use crate::services::contacts::attach_contact;
 use crate::services::documents::{erase_document_data, unlink_steps};
 use crate::services::notices::{build_app_notice, notify_all_contacts};
@@ -47,6 +48,7 @@ pub(super) async fn recover_user(
     };
     discard_images(connection, &mut check).await?;
     let new_contacts = contacts::list_contacts(connection, new_user.id).await?;
+    lock_memberships(connection, new_user.id).await?;
     // Documents that were sent to the new contacts follow them to the existing user.
     unlink_steps(connection, state, new_user.id, None).await?;
     copy_memberships(connection, state, new_user.id, existing_user_id).await?;

@@ -35,7 +35,7 @@ async fn a_recipient_acts_only_in_their_role() {
     let document = siti.send_document("parallel", &[as_signer(&budi), as_reviewer(&wayan)]).await;
 
     budi.approve(&document).await.expect_refusal(403, "action_not_allowed");
-    wayan.request_challenge(&[&document]).await.expect_refusal(403, "action_not_allowed");
+    wayan.request_signing_challenge(&[&document]).await.expect_refusal(403, "action_not_allowed");
 }
 
 #[tokio::test]
@@ -157,7 +157,7 @@ async fn a_decline_ends_the_document_and_tells_the_sender_why() {
     assert_eq!(pluck(&declined["recipients"], "state"), json!(["declined", "waiting"]));
     assert!(mail.body.contains("<b>Too high</b>"));
     assert!(!mail.html.as_ref().unwrap().contains("<b>Too high"));
-    wayan.request_challenge(&[&document]).await.expect_refusal(409, "document_closed");
+    wayan.request_signing_challenge(&[&document]).await.expect_refusal(409, "document_closed");
 }
 
 #[tokio::test]

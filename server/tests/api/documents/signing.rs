@@ -151,13 +151,13 @@ async fn only_the_enrolled_biometric_secret_replaces_the_pin() {
     let Parties { app, siti, budi, .. } = create_parties().await;
     let document = siti.send_document("serial", &[as_signer(&budi)]).await;
     let enrollment = budi.put("/me/biometrics", json!({"pin": TEST_PIN})).await.expect_ok();
-    let request_challenge = async |secret: &str| {
+    let request_kyc_challenge = async |secret: &str| {
         let body = json!({"documentIds": [document.get_id()], "biometricSecret": secret});
         budi.post("/signing-challenges", body).await
     };
 
-    request_challenge("another secret").await.expect_refusal(422, "biometric_secret_invalid");
-    request_challenge(enrollment["biometricSecret"].as_str().unwrap()).await.expect_ok();
+    request_kyc_challenge("another secret").await.expect_refusal(422, "biometric_secret_invalid");
+    request_kyc_challenge(enrollment["biometricSecret"].as_str().unwrap()).await.expect_ok();
 
     budi.sign_with_otp(&document, &app.read_otp(&budi.email).await).await.expect_ok();
 }
@@ -166,7 +166,7 @@ async fn only_the_enrolled_biometric_secret_replaces_the_pin() {
 async fn a_resent_otp_signs_after_the_first_has_expired() {
     let Parties { app, siti, budi, .. } = create_parties().await;
     let document = siti.send_document("serial", &[as_signer(&budi)]).await;
-    let challenge = budi.request_challenge(&[&document]).await.expect_ok();
+    let challenge = budi.request_signing_challenge(&[&document]).await.expect_ok();
     let first_otp = app.read_otp(&budi.email).await;
     app.advance_clock(TimeDelta::minutes(6));
     budi.sign_with_otp(&document, &first_otp).await.expect_refusal(422, "code_expired");
@@ -197,7 +197,7 @@ async fn refuses_a_challenge_for_more_than_50_documents() {
     let Parties { app: _app, siti, budi, .. } = create_parties().await;
     let document = siti.send_document("serial", &[as_signer(&budi)]).await;
 
-    let response = budi.request_challenge(&[&document; 51]).await;
+    let response = budi.request_signing_challenge(&[&document; 51]).await;
 
     response.expect_refusal(422, "too_many_documents");
 }
@@ -279,7 +279,7 @@ async fn an_expired_certificate_neither_signs_nor_sends_but_reviews() {
     app.advance_clock(TimeDelta::days(367));
 
     let budi = app.create_session(&budi).await;
-    budi.request_challenge(&[&to_sign]).await.expect_refusal(403, "certificate_expired");
+    budi.request_signing_challenge(&[&to_sign]).await.expect_refusal(403, "certificate_expired");
     budi.post_action(&draft, "send", json!({})).await.expect_refusal(403, "certificate_expired");
     budi.approve(&to_review).await.expect_ok();
 }

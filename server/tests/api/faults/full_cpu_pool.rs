@@ -8,7 +8,7 @@ use reqwest::Method;
 use serde_json::json;
 
 use crate::support::documents::*;
-use crate::support::kyc::{TestCapture, request_challenge};
+use crate::support::kyc::{TestCapture, request_kyc_challenge};
 use crate::support::{TestApp, TestResponse, wait_until};
 
 /// Fills every thread and the queue with tasks that end when their senders are dropped.
@@ -33,7 +33,7 @@ async fn answers_503_to_every_request_with_cpu_bound_work() {
     let app = TestApp::start().await;
     let siti = app.create_user("Siti").await;
     let budi = app.create_user_with("Budi", |user| user.is_verified = false).await;
-    let challenge = request_challenge(&budi, "enrollment").await.expect_ok();
+    let challenge = request_kyc_challenge(&budi, "enrollment").await.expect_ok();
     let draft = siti.prepare_draft(&siti.create_draft().await, "serial", &[as_signer(&siti)]).await;
     let document = siti.send_document("serial", &[as_signer(&siti)]).await;
     let otp = app.request_signing_otp(&siti, &[&document]).await;

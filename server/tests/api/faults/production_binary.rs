@@ -69,7 +69,7 @@ async fn logs_no_token_code_pin_national_id_or_key() {
 
     let registration_secrets = register_user(&anonymous, &mut smtp).await;
     let document = client.send_document("serial", &[as_signer(&siti)]).await;
-    client.request_challenge(&[&document]).await.expect_ok();
+    client.request_signing_challenge(&[&document]).await.expect_ok();
     let otp = receive_otp(&mut smtp).await;
     app.execute_sql("ALTER TABLE revisions RENAME TO hidden_revisions").await.unwrap();
     client.sign_with_otp(&document, &otp).await.expect_refusal(500, "internal_error");

@@ -4,7 +4,7 @@ use chrono::TimeDelta;
 use serde_json::json;
 
 use super::{create_applicant, enroll, has_message, run_check};
-use crate::support::kyc::request_challenge;
+use crate::support::kyc::request_kyc_challenge;
 use crate::support::{TestApp, TestUser};
 
 async fn use_all_attempts(app: &TestApp, user: &TestUser) {
@@ -102,7 +102,7 @@ async fn fourth_attempt_in_a_day_is_refused() {
     let user = create_applicant(&app).await;
     use_all_attempts(&app, &user).await;
 
-    let response = request_challenge(&user, "enrollment").await;
+    let response = request_kyc_challenge(&user, "enrollment").await;
 
     let error = response.expect_refusal(429, "kyc_attempts_exhausted");
     assert_eq!(error["message"], "You have used all 3 attempts. Try again in about 24 hours.");
@@ -151,7 +151,7 @@ async fn verified_user_cannot_enroll_again() {
     let app = TestApp::start().await;
     let user = app.create_user("Budi Santoso").await;
 
-    request_challenge(&user, "enrollment").await.expect_refusal(409, "kyc_purpose_not_allowed");
+    request_kyc_challenge(&user, "enrollment").await.expect_refusal(409, "kyc_purpose_not_allowed");
 }
 
 #[tokio::test]

@@ -3,7 +3,7 @@
 use absah_dev::fakes::FakeOutcome;
 use serde_json::{Value, json};
 
-use super::{NATIONAL_ID, create_staff, decide_first_case, run_check};
+use super::{NATIONAL_ID, decide_first_case, run_check};
 use crate::support::{TestApp, TestClient, TestResponse};
 
 const PHONE: &str = "+6281234567890";
@@ -87,7 +87,7 @@ async fn a_verified_user_continues_on_another_device_only_by_their_face_and_staf
     run_check(&app, &client, "pin_reset").await;
     complete_reset(&client).await.expect_refusal(409, "pin_reset_step_not_reached");
 
-    decide_first_case(&create_staff(&app).await, "approve").await.expect_ok();
+    decide_first_case(&app.create_staff().await, "approve").await.expect_ok();
     complete_reset(&client).await.expect_ok();
 
     assert_eq!(client.get("/me").await.expect_ok()["kycStatus"], "verified");

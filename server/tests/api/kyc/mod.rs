@@ -25,10 +25,6 @@ async fn create_applicant(app: &TestApp) -> TestUser {
     .await
 }
 
-async fn create_staff(app: &TestApp) -> TestUser {
-    app.create_user_with("Sari Dewi", |user| user.is_staff = true).await
-}
-
 async fn run_check(app: &TestApp, client: &TestClient, purpose: &str) -> Value {
     TestCapture::create_blank().run_check(app, client, purpose).await
 }

@@ -3,8 +3,8 @@ use absah_dev::users::TEST_PIN;
 use serde_json::json;
 
 use super::{
-    NATIONAL_ID, create_applicant, create_staff, decide_first_case, enroll, get_case_path,
-    has_message, submit_decision,
+    NATIONAL_ID, create_applicant, decide_first_case, enroll, get_case_path, has_message,
+    submit_decision,
 };
 use crate::support::documents::as_signer;
 use crate::support::{TestApp, TestUser, create_organisation};
@@ -30,7 +30,7 @@ async fn create_holder(app: &TestApp) -> TestUser {
 /// An applicant passes the automatic check with the national ID of a verified staff member.
 async fn start_recovery() -> Recovery {
     let app = TestApp::start().await;
-    let (holder, staff) = (create_holder(&app).await, create_staff(&app).await);
+    let (holder, staff) = (create_holder(&app).await, app.create_staff().await);
     let applicant = create_applicant(&app).await;
     enroll(&app, &applicant, FakeOutcome::Verified).await;
     Recovery { app, holder, applicant, staff }
@@ -143,7 +143,7 @@ async fn rejection_leaves_the_holder_untouched() {
 #[tokio::test]
 async fn enrollment_that_became_a_recovery_must_be_looked_at_again() {
     let app = TestApp::start().await;
-    let (applicant, staff) = (create_applicant(&app).await, create_staff(&app).await);
+    let (applicant, staff) = (create_applicant(&app).await, app.create_staff().await);
     enroll(&app, &applicant, FakeOutcome::StaffReview).await;
     let path = get_case_path(&staff).await;
     create_holder(&app).await;

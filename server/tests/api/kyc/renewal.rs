@@ -2,8 +2,8 @@ use absah_dev::fakes::FakeOutcome;
 use absah_dev::users::TEST_PIN;
 use serde_json::{Value, json};
 
-use super::{create_staff, decide_first_case, run_check};
-use crate::support::kyc::request_challenge;
+use super::{decide_first_case, run_check};
+use crate::support::kyc::request_kyc_challenge;
 use crate::support::{TestApp, TestUser};
 
 async fn start_with_revoked_certificate() -> (TestApp, TestUser) {
@@ -23,7 +23,7 @@ async fn current_certificate_is_not_renewed() {
     let app = TestApp::start().await;
     let user = app.create_user("Budi Santoso").await;
 
-    request_challenge(&user, "renewal").await.expect_refusal(409, "certificate_not_renewable");
+    request_kyc_challenge(&user, "renewal").await.expect_refusal(409, "certificate_not_renewable");
 }
 
 #[tokio::test]
@@ -64,13 +64,13 @@ async fn rejection_without_a_card_asks_for_one_instead_of_offering_review() {
     let state = run_check(&app, &user, "renewal").await;
 
     assert_eq!(state["canRequestReview"], false);
-    assert_eq!(request_challenge(&user, "renewal").await.expect_ok()["isCardRequired"], true);
+    assert_eq!(request_kyc_challenge(&user, "renewal").await.expect_ok()["isCardRequired"], true);
 }
 
 #[tokio::test]
 async fn renewal_without_an_enrolled_face_needs_staff() {
     let (app, user) = start_with_revoked_certificate().await;
-    let staff = create_staff(&app).await;
+    let staff = app.create_staff().await;
     app.execute_sql("DELETE FROM enrolled_faces").await.unwrap();
 
     let state = run_check(&app, &user, "renewal").await;

@@ -5,7 +5,7 @@ use absah_dev::users::TEST_PIN;
 use chrono::TimeDelta;
 use serde_json::json;
 
-use super::{create_applicant, create_staff, enroll};
+use super::{create_applicant, enroll};
 use crate::support::TestApp;
 
 const CAPTURE_IMAGE_COUNT: usize = 5;
@@ -84,7 +84,7 @@ async fn images_stay_while_staff_have_not_decided() {
 #[tokio::test]
 async fn account_deletion_removes_the_images_and_the_case() {
     let app = TestApp::start().await;
-    let (user, staff) = (create_applicant(&app).await, create_staff(&app).await);
+    let (user, staff) = (create_applicant(&app).await, app.create_staff().await);
     enroll(&app, &user, FakeOutcome::StaffReview).await;
 
     user.post("/me/delete", json!({"pin": TEST_PIN})).await.expect_ok();

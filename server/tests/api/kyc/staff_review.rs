@@ -6,8 +6,7 @@ use image::ImageFormat;
 use serde_json::json;
 
 use super::{
-    create_applicant, create_staff, decide_first_case, enroll, get_case_path, has_message,
-    submit_decision,
+    create_applicant, decide_first_case, enroll, get_case_path, has_message, submit_decision,
 };
 use crate::support::kyc::encode_blank_image;
 use crate::support::{TestApp, TestUser};
@@ -17,7 +16,7 @@ const CORRECTED_NATIONAL_ID: &str = "3273019999990004";
 /// Returns the server, a user whose enrollment had `outcome`, and a staff member.
 async fn start_with_enrollment(outcome: FakeOutcome) -> (TestApp, TestUser, TestUser) {
     let app = TestApp::start().await;
-    let (user, staff) = (create_applicant(&app).await, create_staff(&app).await);
+    let (user, staff) = (create_applicant(&app).await, app.create_staff().await);
     enroll(&app, &user, outcome).await;
     (app, user, staff)
 }
@@ -213,7 +212,7 @@ async fn typed_number_must_equal_the_registered_one() {
 #[tokio::test]
 async fn operator_command_revokes_the_role_at_once() {
     let app = TestApp::start().await;
-    let staff = create_staff(&app).await;
+    let staff = app.create_staff().await;
 
     let output = run_staff_command(&app, "revoke", " Sari@Example.COM ").await;
 

@@ -6,14 +6,14 @@ use image::ImageFormat;
 use serde_json::json;
 
 use super::{create_applicant, enroll};
-use crate::support::kyc::{PROMPTS, TestCapture, encode_blank_image, request_challenge};
+use crate::support::kyc::{PROMPTS, TestCapture, encode_blank_image, request_kyc_challenge};
 use crate::support::{TestApp, TestResponse};
 
 /// Submits, for a new user, a blank capture whose parts called `name` are `images`.
 async fn submit_with_parts(name: &'static str, images: Vec<Vec<u8>>) -> TestResponse {
     let app = TestApp::start().await;
     let user = create_applicant(&app).await;
-    let challenge = request_challenge(&user, "enrollment").await.expect_ok();
+    let challenge = request_kyc_challenge(&user, "enrollment").await.expect_ok();
     TestCapture::create_blank().with_parts(name, images).submit(&user, &challenge).await
 }
 
@@ -34,7 +34,7 @@ async fn challenges_start_neutral_and_vary_the_other_prompts() {
     let mut sequences = HashSet::new();
 
     for _ in 0..20 {
-        let challenge = request_challenge(&user, "enrollment").await.expect_ok();
+        let challenge = request_kyc_challenge(&user, "enrollment").await.expect_ok();
         sequences
             .insert(serde_json::from_value::<Vec<String>>(challenge["prompts"].clone()).unwrap());
     }
@@ -51,7 +51,7 @@ async fn locked_session_cannot_enroll() {
     let app = TestApp::start().await;
     let locked = app.sign_in(&create_applicant(&app).await.email).await;
 
-    request_challenge(&locked, "enrollment").await.expect_refusal(403, "session_locked");
+    request_kyc_challenge(&locked, "enrollment").await.expect_refusal(403, "session_locked");
 }
 
 #[tokio::test]
@@ -69,7 +69,7 @@ async fn locked_session_sees_no_enrollment_details() {
 async fn challenge_expires() {
     let app = TestApp::start().await;
     let user = create_applicant(&app).await;
-    let challenge = request_challenge(&user, "enrollment").await.expect_ok();
+    let challenge = request_kyc_challenge(&user, "enrollment").await.expect_ok();
     app.advance_clock(TimeDelta::minutes(10));
 
     let response = TestCapture::create_blank().submit(&user, &challenge).await;
@@ -81,7 +81,7 @@ async fn challenge_expires() {
 async fn challenge_belongs_to_its_session() {
     let app = TestApp::start().await;
     let user = create_applicant(&app).await;
-    let challenge = request_challenge(&user, "enrollment").await.expect_ok();
+    let challenge = request_kyc_challenge(&user, "enrollment").await.expect_ok();
     let other_session = app.create_session(&user).await;
 
     let response = TestCapture::create_blank().submit(&other_session, &challenge).await;
@@ -93,7 +93,7 @@ async fn challenge_belongs_to_its_session() {
 async fn concurrent_repeats_of_an_upload_create_one_check() {
     let app = TestApp::start().await;
     let user = create_applicant(&app).await;
-    let challenge = request_challenge(&user, "enrollment").await.expect_ok();
+    let challenge = request_kyc_challenge(&user, "enrollment").await.expect_ok();
     let capture = TestCapture::create_blank();
 
     let (first, second) =
@@ -108,7 +108,7 @@ async fn challenge_from_before_the_last_attempt_gives_no_fourth() {
     let app = TestApp::start().await;
     let user = create_applicant(&app).await;
     let other_session = app.create_session(&user).await;
-    let challenge = request_challenge(&other_session, "enrollment").await.expect_ok();
+    let challenge = request_kyc_challenge(&other_session, "enrollment").await.expect_ok();
     for _ in 0..3 {
         enroll(&app, &user, FakeOutcome::Rejected).await;
     }
@@ -124,14 +124,14 @@ async fn open_check_blocks_another() {
     let user = create_applicant(&app).await;
     enroll(&app, &user, FakeOutcome::StaffReview).await;
 
-    request_challenge(&user, "enrollment").await.expect_refusal(409, "kyc_check_in_progress");
+    request_kyc_challenge(&user, "enrollment").await.expect_refusal(409, "kyc_check_in_progress");
 }
 
 #[tokio::test]
 async fn refused_upload_uses_neither_the_challenge_nor_an_attempt() {
     let app = TestApp::start().await;
     let user = create_applicant(&app).await;
-    let challenge = request_challenge(&user, "enrollment").await.expect_ok();
+    let challenge = request_kyc_challenge(&user, "enrollment").await.expect_ok();
     let incomplete = TestCapture::create_blank().with_parts("blink", []);
     incomplete.submit(&user, &challenge).await.expect_refusal(422, "kyc_capture_incomplete");
 
@@ -161,7 +161,7 @@ async fn limits_captures_that_use_no_attempt_to_10_an_hour() {
     let user = create_applicant(&app).await;
     enroll(&app, &user, FakeOutcome::ServerFault).await;
     app.execute_sql("UPDATE rate_limits SET request_count = 10").await.unwrap();
-    let challenge = request_challenge(&user, "enrollment").await.expect_ok();
+    let challenge = request_kyc_challenge(&user, "enrollment").await.expect_ok();
 
     let response = TestCapture::create_blank().submit(&user, &challenge).await;
 

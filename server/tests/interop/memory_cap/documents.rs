@@ -133,7 +133,7 @@ async fn refuses_a_signing_challenge_for_51_documents() {
     let document = siti.send_document("serial", &[as_signer(&siti)]).await;
 
     let documents = [&document; 51];
-    let request = siti.request_challenge(&documents);
+    let request = siti.request_signing_challenge(&documents);
     let details = server.expect_refusal(request, 422, "too_many_documents").await;
 
     assert_eq!(details["maxDocumentCount"], 50);

@@ -4,7 +4,7 @@ use serde_json::{Value, json};
 
 use super::CappedServer;
 use super::bombs::{create_pixel_bomb, create_png_decompression_bomb};
-use crate::support::kyc::{PROMPTS, TestCapture, encode_blank_image, request_challenge};
+use crate::support::kyc::{PROMPTS, TestCapture, encode_blank_image, request_kyc_challenge};
 use crate::support::{TestResponse, TestUser, wait_until};
 
 const CONTACT: &str = "dewi@example.com";
@@ -16,7 +16,7 @@ async fn start_with_applicant() -> (CappedServer, TestUser) {
 }
 
 async fn submit_capture(user: &TestUser, capture: &TestCapture) -> TestResponse {
-    capture.submit(user, &request_challenge(user, "enrollment").await.expect_ok()).await
+    capture.submit(user, &request_kyc_challenge(user, "enrollment").await.expect_ok()).await
 }
 
 /// Submits `capture`, and returns the code of the real checker's rejection.
@@ -105,7 +105,7 @@ async fn refuses_a_fourth_attempt() {
         run_check(&siti, &TestCapture::create_blank()).await;
     }
 
-    let request = request_challenge(&siti, "enrollment");
+    let request = request_kyc_challenge(&siti, "enrollment");
     server.expect_refusal(request, 429, "kyc_attempts_exhausted").await;
 }
 

@@ -2,9 +2,9 @@ use absah_dev::fakes::FakeOutcome;
 use serde_json::json;
 
 use super::{NEW_PIN, PHONE, Reset};
-use crate::kyc::{create_applicant, create_staff, enroll, has_message};
+use crate::kyc::{create_applicant, enroll, has_message};
 use crate::support::documents::{DOCUMENT_TITLE, TestDocument, as_signer, pluck};
-use crate::support::{TestApp, TestUser, create_organisation};
+use crate::support::{TestApp, TestClient, TestUser, create_organisation};
 
 async fn create_user_with_phone(app: &TestApp) -> TestUser {
     app.create_user_with("Budi Santoso", |user| {
@@ -12,6 +12,12 @@ async fn create_user_with_phone(app: &TestApp) -> TestUser {
         user.phone = Some(PHONE.to_owned());
     })
     .await
+}
+
+async fn verify_phone(app: &TestApp, client: &TestClient) {
+    client.post("/me/contacts", json!({"contact": PHONE, "pin": NEW_PIN})).await.expect_ok();
+    let body = json!({"contact": PHONE, "code": app.read_otp(PHONE).await});
+    client.post("/me/contacts/verify", body).await.expect_ok();
 }
 
 /// Sends a document to the user's phone number, and then resets their PIN by e-mail.
@@ -37,7 +43,7 @@ async fn unverified_user_resets_with_a_code() {
 #[tokio::test]
 async fn reset_by_code_withdraws_an_open_enrollment() {
     let app = TestApp::start().await;
-    let (user, staff) = (create_applicant(&app).await, create_staff(&app).await);
+    let (user, staff) = (create_applicant(&app).await, app.create_staff().await);
     enroll(&app, &user, FakeOutcome::StaffReview).await;
 
     let reset = Reset::complete_by_code(app, user).await;
@@ -104,11 +110,36 @@ async fn reset_by_code_withholds_the_documents_of_the_other_contact() {
 async fn verifying_the_other_contact_again_restores_its_documents() {
     let (Reset { app, client, .. }, document) = reset_after_sending_to_phone().await;
 
-    client.post("/me/contacts", json!({"contact": PHONE, "pin": NEW_PIN})).await.expect_ok();
-    let body = json!({"contact": PHONE, "code": app.read_otp(PHONE).await});
-    client.post("/me/contacts/verify", body).await.expect_ok();
+    verify_phone(&app, &client).await;
 
     assert_eq!(client.get_document(&document).await["title"], DOCUMENT_TITLE);
+}
+
+#[tokio::test]
+async fn verifying_again_restores_no_document_of_a_former_organisation() {
+    let app = TestApp::start().await;
+    let (user, owner) = (create_user_with_phone(&app).await, app.create_user("Siti").await);
+    let account_id = create_organisation(&owner, &[&user]).await;
+    let sender = owner.with_account(&account_id);
+    let document = sender.send_document("serial", &[(PHONE.to_owned(), "signer")]).await;
+    owner.delete(&format!("/accounts/{account_id}/members/{}", user.id)).await.expect_ok();
+    let Reset { app, client, .. } = Reset::complete_by_code(app, user).await;
+
+    verify_phone(&app, &client).await;
+
+    client.get(&document.build_path("")).await.expect_refusal(404, "not_found");
+}
+
+#[tokio::test]
+async fn reset_by_code_erases_the_recorded_ip_addresses() {
+    let app = TestApp::start().await;
+    let user = create_applicant(&app).await;
+    user.create_draft().await;
+
+    let reset = Reset::complete_by_code(app, user).await;
+
+    let export = reset.client.get("/me/export").await.expect_ok().to_string();
+    assert!(export.contains(DOCUMENT_TITLE) && !export.contains("127.0.0.1"), "{export}");
 }
 
 #[tokio::test]

@@ -4,9 +4,9 @@ use chrono::TimeDelta;
 use serde_json::json;
 
 use super::{NEW_PIN, PHONE, Reset, submit_new_pin};
-use crate::kyc::{create_staff, decide_first_case, has_message};
+use crate::kyc::{decide_first_case, has_message};
 use crate::support::TestApp;
-use crate::support::kyc::request_challenge;
+use crate::support::kyc::request_kyc_challenge;
 
 #[tokio::test]
 async fn verified_user_gets_no_code_before_the_liveness_check() {
@@ -23,7 +23,9 @@ async fn liveness_check_needs_a_started_reset() {
     let app = TestApp::start().await;
     let client = app.sign_in(&app.create_user("Budi Santoso").await.email).await;
 
-    request_challenge(&client, "pin_reset").await.expect_refusal(409, "kyc_purpose_not_allowed");
+    request_kyc_challenge(&client, "pin_reset")
+        .await
+        .expect_refusal(409, "kyc_purpose_not_allowed");
 }
 
 #[tokio::test]
@@ -187,7 +189,7 @@ async fn staff_approval_replaces_the_code() {
     let reset = Reset::start_verified(None).await;
     reset.run_liveness_check().await;
 
-    decide_first_case(&create_staff(&reset.app).await, "approve").await.expect_ok();
+    decide_first_case(&reset.app.create_staff().await, "approve").await.expect_ok();
 
     reset.complete().await.expect_ok();
 }
@@ -197,7 +199,7 @@ async fn staff_rejection_resets_nothing() {
     let reset = Reset::start_verified(None).await;
     reset.run_liveness_check().await;
 
-    decide_first_case(&create_staff(&reset.app).await, "reject").await.expect_ok();
+    decide_first_case(&reset.app.create_staff().await, "reject").await.expect_ok();
 
     reset.assert_cannot_complete().await;
 }
