@@ -5,6 +5,7 @@ import { confirmWithPinAndCode, openForSigning } from './support/documentFlows'
 import { getDocumentCard } from './support/home'
 
 const TITLE = 'Perjanjian Sewa'
+const PAGE_SIZE = 30
 
 test('a returned document is sent again with a new PDF and a corrected contact', async ({
   page,
@@ -41,6 +42,57 @@ test('a returned document is sent again with a new PDF and a corrected contact',
     state: 'in_progress',
     pageCount: 2,
   })
+})
+
+test('a contact correction that fails halfway keeps the box', async ({ page, server }) => {
+  const sender = await server.createUser('Siti Rahmawati')
+  const sent = await server.sendDocument(sender, { recipients: ['bdui@example.com'] })
+  const { id } = await server.request<Document>(
+    sender,
+    'POST',
+    `/documents/${sent.id}/duplicate`,
+    {},
+  )
+  const getDraft = () => server.request<Document>(sender, 'GET', `/documents/${id}`)
+  await openAppAs(page, sender, `/app/documents/${id}`)
+  await getButton(page, 'Continue editing').click()
+  await expect(getButton(page, /^Signature box for/)).toBeVisible()
+  await getButton(page, 'Back').click()
+  await getButton(page, /Options for bdui/).click()
+  await getButton(page, 'Change contact').click()
+  await page.getByRole('dialog').getByRole('textbox').fill('budi@example.com')
+  await page.route('**/fields', (route) => route.fulfill({ status: 500 }), { times: 1 })
+
+  await getButton(page, 'Save contact').click()
+  await expect(page.getByRole('dialog').getByRole('alert')).toBeVisible()
+  expect((await getDraft()).fields).toHaveLength(1)
+
+  await getButton(page, 'Save contact').click()
+  await expect(page.getByRole('dialog')).toBeHidden()
+  const { recipients, fields } = await getDraft()
+  expect(recipients).toMatchObject([{ contact: 'budi@example.com' }])
+  expect(fields).toMatchObject([{ recipientId: recipients[0]?.id }])
+})
+
+test('a returned draft needs action behind a full page of newer drafts', async ({
+  page,
+  server,
+}) => {
+  const sender = await server.createUser('Siti Rahmawati')
+  const reviewer = await server.createUser('Wayan Sudiarta')
+  const { id } = await server.sendDocument(sender, {
+    recipients: [{ contact: reviewer.email, role: 'reviewer' }, sender],
+  })
+  const review = { decision: 'return', note: 'Wrong date on the first page' }
+  await server.request(reviewer, 'POST', `/documents/${id}/review`, review)
+  for (let draftCount = 0; draftCount < PAGE_SIZE; draftCount++) {
+    await server.uploadDraft(sender, { title: 'Surat Kuasa' })
+  }
+
+  await openAppAs(page, sender)
+
+  await expect(getDocumentCard(page, TITLE)).toContainText('Returned')
+  await expect(page.getByRole('tab', { name: 'Need my action' })).toHaveText(/\D1$/)
 })
 
 test('a retry after a lost response signs once', async ({ page, server }) => {
