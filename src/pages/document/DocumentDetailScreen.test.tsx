@@ -24,8 +24,8 @@ describe('the timeline', () => {
     await renderDocumentDetail(buildDocument({ recipients: [signedStep, buildRecipient()] }))
 
     const [firstStep, secondStep] = screen.getAllByTestId('timeline-step')
-    expect(firstStep).toHaveTextContent(/Budi SantosoSignerSigned5 Jan 2021, 09:29 WIB/)
-    expect(secondStep).toHaveTextContent(/YouSignerYour turn/)
+    expect(firstStep).toHaveTextContent(/Budi SantosoSignedSigner · 5 Jan 2021, 09:29 WIB/)
+    expect(secondStep).toHaveTextContent(/YouYour turnSigner/)
   })
 
   it('shows when a recipient first opened the document', async () => {

@@ -39,7 +39,7 @@ export const send = {
     dragHint: 'Seret untuk mengubah urutan.',
     emptyTitle: 'Siapa yang menandatangani?',
     emptyMessage: 'Tambahkan penanda tangan dan peninjau. Yang belum memakai Absah akan diundang.',
-    channels: { email: 'Lewat email', sms: 'Lewat SMS' },
+    channels: { email: 'Email', sms: 'SMS' },
     roles: { signer: 'Penanda tangan', reviewer: 'Peninjau' },
     roleDescriptions: {
       signer: 'Menandatangani dengan sertifikatnya sendiri',

@@ -48,7 +48,7 @@ export function TimelineStep({
     return details
   }
 
-  const details = listDetails().join(' · ')
+  const caption = [t(`timeline.roles.${recipient.role}`), ...listDetails()].join(' · ')
 
   return (
     <View testID="timeline-step" className="flex-row gap-3">
@@ -58,20 +58,15 @@ export function TimelineStep({
       </View>
       <View className={isLast ? 'flex-1' : 'flex-1 pb-4'}>
         {/* The chip wraps below a long name or address, which then has the whole width. */}
-        <View className="flex-row flex-wrap items-start justify-between gap-x-2 gap-y-1">
-          <View className="shrink">
-            <Text variant="label">{recipient.isMe ? t('you') : name}</Text>
-            <Text variant="caption" color="muted">
-              {t(`timeline.roles.${recipient.role}`)}
-            </Text>
-          </View>
+        <View className="flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">
+          <Text variant="label" className="shrink">
+            {recipient.isMe ? t('you') : name}
+          </Text>
           <StatusChip label={t(`timeline.states.${status}`)} icon={icon} tone={tone} />
         </View>
-        {details ? (
-          <Text variant="caption" color="muted" className="mt-1">
-            {details}
-          </Text>
-        ) : null}
+        <Text variant="caption" color="muted" className="mt-0.5">
+          {caption}
+        </Text>
         {recipient.canCorrectContact && !recipient.isMe && (
           <Button
             variant="text"
