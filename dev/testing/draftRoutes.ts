@@ -33,7 +33,7 @@ export function buildDraft(overrides: Partial<Document> = {}): Document {
 }
 
 /** Creates routes that store the edits to `initialDraft` and answer with the result. */
-export function createDraftRoutes(initialDraft: Document) {
+export function createDraftRoutes(initialDraft: Document): FakeRoutes {
   let draft = initialDraft
   const updateDraft = (change: Partial<Document>) => (draft = { ...draft, ...change })
   return {
@@ -56,5 +56,5 @@ export function createDraftRoutes(initialDraft: Document) {
       }),
     'POST /documents/{id}/send': () =>
       updateDraft({ state: 'in_progress', allowedActions: buildAllowedActions() }),
-  } satisfies FakeRoutes
+  }
 }

@@ -24,7 +24,6 @@ type ListCriteria = { filter?: DocumentFilter; query?: string }
 export const documentKeys = {
   all: [QUERY_ROOTS.documents],
   lists: (accountId: AccountId) => [QUERY_ROOTS.documents, accountId, 'list'],
-  returnedDrafts: (accountId: AccountId) => [QUERY_ROOTS.documents, accountId, 'returned-drafts'],
   counts: (accountId: AccountId) => [QUERY_ROOTS.documents, accountId, 'counts'],
   detail: (accountId: AccountId, id: string) => [QUERY_ROOTS.documents, accountId, 'detail', id],
 }
@@ -87,31 +86,6 @@ export function discardLaterPages(queryClient: QueryClient): void {
   }
 }
 
-/** The drafts that a reviewer has returned. The server has no such filter, so this reads all drafts. */
-export function useReturnedDraftsQuery(isEnabled: boolean): UseQueryResult<DocumentSummary[]> {
-  const api = useApi()
-  const accountId = useSession((state) => state.activeAccountId)
-  return useQuery({
-    queryKey: documentKeys.returnedDrafts(accountId),
-    enabled: isEnabled,
-    gcTime: Infinity,
-    async queryFn({ signal }) {
-      const drafts: DocumentSummary[] = []
-      let cursor: string | undefined
-      do {
-        const page = await api.get('/documents', {
-          accountId,
-          query: { accountId: accountId ?? undefined, filter: 'drafts', cursor },
-          signal,
-        })
-        drafts.push(...page.items)
-        cursor = page.nextCursor ?? undefined
-      } while (cursor)
-      return drafts.filter(({ displayStatus }) => displayStatus === 'returned')
-    },
-  })
-}
-
 /** Returns the counts that came with the newest list response of the active account. */
 export function useFilterCounts(): FilterCounts | undefined {
   const accountId = useSession((state) => state.activeAccountId)
@@ -132,7 +106,6 @@ export function useDocumentQuery(documentId: string): UseQueryResult<Document> {
 /** Refetches the lists of `accountId`, and the waiting counts in the account switcher. */
 export function invalidateDocumentLists(queryClient: QueryClient, accountId: string): void {
   void queryClient.invalidateQueries({ queryKey: documentKeys.lists(accountId) })
-  void queryClient.invalidateQueries({ queryKey: documentKeys.returnedDrafts(accountId) })
   void queryClient.invalidateQueries({ queryKey: [QUERY_ROOTS.accounts] })
 }
 

@@ -117,7 +117,7 @@ diesel::table! {
         account_id -> Uuid,
         user_id -> Nullable<Uuid>,
         excluded_owner_ids -> Array<Uuid>,
-        filter -> Text,
+        category -> Text,
         display_status -> Text,
         title -> Text,
         sender_name -> Text,

@@ -29,7 +29,8 @@ const server = new SMTPServer({
   },
 })
 server.on('error', (error) => {
-  // Some tests kill a client in the middle of a mail.
-  if (!['ECONNRESET', 'EPIPE'].includes(error.code)) throw error
+  // Some tests kill a client in the middle of a mail, and one has it refuse the certificate.
+  if (!['ECONNRESET', 'EPIPE', 'ERR_SSL_SSLV3_ALERT_BAD_CERTIFICATE'].includes(error.code))
+    throw error
 })
 server.listen(Number(port), '127.0.0.1', () => console.log('listening'))

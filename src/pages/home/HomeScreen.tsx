@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
 import { listDocuments, useDocumentListQuery, useFilterCounts } from '@/api/documents'
-import type { DocumentFilter, DocumentSummary } from '@/api/types'
+import type { DocumentFilter } from '@/api/types'
 import { IdentityBanner } from '@/components/IdentityBanner'
 import { useSession } from '@/dependencies'
 import { AccountSwitcher } from '@/pages/accounts/AccountSwitcher'
@@ -19,7 +19,6 @@ import { NewDocumentButton } from './components/NewDocumentButton'
 import { SearchView } from './components/SearchView'
 import { SelectionView } from './components/SelectionView'
 import { findNonEmptyFilter } from './filters'
-import { useReturnedDrafts } from './useReturnedDrafts'
 import { useSigningSelection } from './useSigningSelection'
 
 export function HomeScreen(): ReactElement {
@@ -28,27 +27,14 @@ export function HomeScreen(): ReactElement {
   return <AccountHome key={activeAccountId} />
 }
 
-/** The two lists load separately, so for a moment a document can be in both. */
-function prependDocuments(first: DocumentSummary[], rest: DocumentSummary[]): DocumentSummary[] {
-  return [...first.filter(({ id }) => !rest.some((document) => document.id === id)), ...rest]
-}
-
 function AccountHome(): ReactElement {
   const { t } = useTranslation('home')
   const navigation = useNavigation()
   const [filter, setFilter] = useState<DocumentFilter>('need_action')
   const [isSearching, setIsSearching] = useState(false)
   const query = useDocumentListQuery({ filter })
-  const serverCounts = useFilterCounts()
-  // A returned draft waits for its sender, so it is listed under "Need my action" too.
-  const returnedDrafts = useReturnedDrafts(serverCounts)
-  const counts = serverCounts && {
-    ...serverCounts,
-    needAction: serverCounts.needAction + returnedDrafts.length,
-  }
-  const listedDocuments = listDocuments(query)
-  const documents =
-    filter === 'need_action' ? prependDocuments(returnedDrafts, listedDocuments) : listedDocuments
+  const counts = useFilterCounts()
+  const documents = listDocuments(query)
   const selection = useSigningSelection(documents)
 
   if (isSearching) return <SearchView onClose={() => setIsSearching(false)} />

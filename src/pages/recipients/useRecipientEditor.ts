@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next'
 import {
   type RecipientList,
   useRecentRecipientsQuery,
-  useSaveFieldsMutation,
   useSaveRecipientsMutation,
 } from '@/api/drafts'
 import { useMeQuery } from '@/api/me'
@@ -32,9 +31,6 @@ export interface RecipientEntry {
   fieldCount: number
 }
 
-/** Gives the role, position and fields of one entry to `contact`. Rejects when a request fails. */
-export type ContactChange = (contact: string) => Promise<void>
-
 export interface RecipientEditor {
   sequence: Sequence
   entries: RecipientEntry[]
@@ -44,8 +40,8 @@ export interface RecipientEditor {
   suggestions: RecentRecipient[]
   /** Adds each contact of `input` as a signer. Resolves to the text of a refusal, or to null. */
   addContacts: (input: string) => Promise<string | null>
-  /** Captures the current list and fields, so that a retry after a partial failure repeats them. */
-  prepareContactChange: (index: number) => ContactChange
+  /** Gives the role, position and fields of an entry to `contact`. Rejects when saving fails. */
+  changeContact: (index: number, contact: string) => Promise<void>
   setSequence: (sequence: Sequence) => void
   setRole: (index: number, role: RecipientRole) => void
   moveEntry: (fromIndex: number, toIndex: number) => void
@@ -61,7 +57,6 @@ export function useRecipientEditor(document: Document): RecipientEditor {
   const me = useMeQuery().data
   const recentRecipients = useRecentRecipientsQuery().data ?? []
   const saveRecipients = useSaveRecipientsMutation(document)
-  const saveFields = useSaveFieldsMutation(document)
 
   const savedList: RecipientList = {
     sequence: document.sequence,
@@ -105,32 +100,6 @@ export function useRecipientEditor(document: Document): RecipientEditor {
     }
   }
 
-  /**
-   * The server deletes the fields of a contact that leaves the list. The previous contact therefore
-   * stays until its fields have moved, and the server holds them whichever request fails.
-   */
-  async function changeContact(index: number, contact: string): Promise<void> {
-    const previous = list.recipients[index]
-    const previousId = document.recipients.find((saved) => saved.contact === previous?.contact)?.id
-    const movedFields = document.fields.filter((field) => field.recipientId === previousId)
-    const recipients = editRecipient(index, { contact })
-
-    if (previous && movedFields.length > 0) {
-      const saved = await saveRecipients.mutateAsync({
-        ...list,
-        recipients: contact === previous.contact ? recipients : [...recipients, previous],
-      })
-      const recipientId = saved.recipients[index]?.id
-      if (!recipientId) throw new Error(`The saved draft has no recipient at index ${index}`)
-      const fields = [
-        ...saved.fields.filter((field) => ![previousId, recipientId].includes(field.recipientId)),
-        ...movedFields.map((field) => ({ ...field, recipientId })),
-      ]
-      await saveFields.mutateAsync(fields.map(({ id, ...field }) => field))
-    }
-    await saveRecipients.mutateAsync({ ...list, recipients })
-  }
-
   return {
     sequence: list.sequence,
     entries,
@@ -157,7 +126,11 @@ export function useRecipientEditor(document: Document): RecipientEditor {
         .mutateAsync({ ...list, recipients: [...list.recipients, ...signers] })
         .then(() => null, getErrorMessage)
     },
-    prepareContactChange: (index) => (contact) => changeContact(index, contact),
+    async changeContact(index, contact) {
+      const previousContact = list.recipients[index]?.contact
+      const recipients = editRecipient(index, { contact, previousContact })
+      await saveRecipients.mutateAsync({ ...list, recipients })
+    },
     setSequence: (sequence) => void saveChange({ sequence }),
     setRole: (index, role) => void saveChange({ recipients: editRecipient(index, { role }) }),
     moveEntry: (fromIndex, toIndex) =>

@@ -85,7 +85,11 @@ impl DocumentSeeder<'_> {
         let id = draft.workflow.document.id;
 
         let recipients = (sample.recipients.iter())
-            .map(|&(login, role)| RecipientInput { contact: login.email.to_owned(), role })
+            .map(|&(login, role)| RecipientInput {
+                contact: login.email.to_owned(),
+                role,
+                previous_contact: None,
+            })
             .collect();
         let draft =
             documents::set_recipients(state, &sender, id, sample.sequence, recipients).await?;

@@ -10,7 +10,7 @@ use futures_util::try_join;
 use uuid::Uuid;
 
 use crate::db::Connection;
-use crate::domain::workflow::{DocumentFilter, ListEntryRow, ListScope};
+use crate::domain::workflow::{DocumentFilter, ListCategory, ListEntryRow, ListScope};
 use crate::schema::list_entries;
 
 /// The predicate of `list_entries_short_search_index`. The planner uses a partial index only when
@@ -85,7 +85,7 @@ fn select_page_ids(
     let rows = list_entries::table.filter(build_scope_predicate(scope));
     let mut ids = rows.select(list_entries::document_id).into_boxed();
     if let Some(filter) = query.filter {
-        ids = ids.filter(list_entries::filter.eq(filter));
+        ids = ids.filter(list_entries::category.eq_any(filter.list_categories()));
     }
     for term in &query.search_terms {
         ids = if query.can_search_recipients {
@@ -106,15 +106,15 @@ fn get_order() -> (Desc<list_entries::updated_at>, Desc<list_entries::document_i
     (list_entries::updated_at.desc(), list_entries::document_id.desc())
 }
 
-/// Returns the number of rows under each filter that has any.
-pub async fn count_entries_by_filter(
+/// Returns the number of rows in each category that has any.
+pub async fn count_entries_by_category(
     mut connection: &Connection,
     scope: ListScope,
-) -> QueryResult<Vec<(DocumentFilter, i64)>> {
+) -> QueryResult<Vec<(ListCategory, i64)>> {
     list_entries::table
         .filter(build_scope_predicate(scope))
-        .group_by(list_entries::filter)
-        .select((list_entries::filter, count_star()))
+        .group_by(list_entries::category)
+        .select((list_entries::category, count_star()))
         .load(&mut connection)
         .await
 }
@@ -127,7 +127,7 @@ pub async fn count_entries_needing_action(
 ) -> QueryResult<Vec<(Uuid, i64)>> {
     list_entries::table
         .filter(list_entries::account_id.eq_any(account_ids))
-        .filter(list_entries::filter.eq(DocumentFilter::NeedAction))
+        .filter(list_entries::category.eq_any(DocumentFilter::NeedAction.list_categories()))
         .filter(list_entries::user_id.eq(user_id))
         .group_by(list_entries::account_id)
         .select((list_entries::account_id, count_star()))

@@ -29,6 +29,8 @@ pub struct RecipientInput {
     /// A normalized e-mail address or phone number.
     pub contact: String,
     pub role: RecipientRole,
+    /// The stored contact that `contact` corrects.
+    pub previous_contact: Option<String>,
 }
 
 impl Transition {
@@ -111,8 +113,8 @@ impl Transition {
         Ok(())
     }
 
-    /// Replaces the draft's recipients. A contact that stays keeps its id, and keeps its fields
-    /// while it is a signer.
+    /// Replaces the draft's recipients. A contact that stays or is corrected keeps its id, and
+    /// keeps its fields while it is a signer.
     pub fn set_recipients(
         &mut self,
         actor: &Actor,
@@ -130,7 +132,13 @@ impl Transition {
         let mut steps = Vec::new();
         for (input, step_number) in inputs.iter().zip(1..) {
             let mut step = create_step(view.run, step_number, &input.contact, input.role);
-            if let Some(kept) = view.list_steps().find(|kept| kept.contact == input.contact) {
+            let find_step =
+                |contact: &String| view.list_steps().find(|kept| kept.contact == *contact);
+            // A step passes on only when its contact leaves the list, and only once.
+            let corrected_contact =
+                input.previous_contact.as_ref().filter(|contact| contacts.insert(contact));
+            if let Some(kept) = find_step(&input.contact).or_else(|| find_step(corrected_contact?))
+            {
                 step.id = kept.id;
             }
             steps.push(step);

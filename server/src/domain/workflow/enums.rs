@@ -68,6 +68,31 @@ define_text_enum! {
     }
 }
 
+impl DocumentFilter {
+    /// A returned draft waits for its sender, so two filters list it.
+    pub fn list_categories(self) -> &'static [ListCategory] {
+        match self {
+            Self::NeedAction => &[ListCategory::NeedAction, ListCategory::ReturnedDrafts],
+            Self::Waiting => &[ListCategory::Waiting],
+            Self::Completed => &[ListCategory::Completed],
+            Self::Drafts => &[ListCategory::Drafts, ListCategory::ReturnedDrafts],
+            Self::Declined => &[ListCategory::Declined],
+        }
+    }
+}
+
+define_text_enum! {
+    /// What decides the filters that list a document, for one viewer.
+    pub enum ListCategory {
+        NeedAction,
+        Waiting,
+        Completed,
+        Drafts,
+        ReturnedDrafts,
+        Declined,
+    }
+}
+
 define_text_enum! {
     /// The status chip of a document, for one viewer.
     pub enum DisplayStatus {

@@ -78,7 +78,7 @@ fn create_entry(view: &View, user_id: Option<Uuid>, account_id: Uuid) -> ListEnt
         account_id,
         user_id,
         excluded_owner_ids: Vec::new(),
-        filter: view.get_filter(),
+        category: view.get_list_category(),
         display_status: view.get_display_status(),
         title: view.run.title.clone(),
         sender_name: document.sender_name.clone(),

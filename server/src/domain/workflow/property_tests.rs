@@ -101,8 +101,11 @@ fn apply(transition: &mut Transition, command: &Command) -> Result<(), DocumentR
     let holders = create_holders();
     match *command {
         Command::Send(sequence, ref recipients) => {
-            let create_input =
-                |&(index, role)| RecipientInput { contact: get_contact(index), role };
+            let create_input = |&(index, role)| RecipientInput {
+                contact: get_contact(index),
+                role,
+                previous_contact: None,
+            };
             let inputs: Vec<_> = recipients.iter().map(create_input).collect();
             transition.set_recipients(&sender, sequence, &inputs, &holders)?;
             let steps = transition.workflow.list_steps(transition.get_run().id);
@@ -244,9 +247,9 @@ fn check_lists(workflow: &Workflow) {
         let Actor { user_id, account_id, is_account_owner, .. } = actor;
         let scope = ListScope { user_id, account_id, is_account_owner };
         let listed = entries.iter().filter(|entry| scope.contains(entry));
-        let actual: Vec<_> = listed.map(|entry| (entry.filter, entry.display_status)).collect();
+        let actual: Vec<_> = listed.map(|entry| (entry.category, entry.display_status)).collect();
         let view = View::resolve(workflow, &actor).ok();
-        let expected = view.map(|view| (view.get_filter(), view.get_display_status()));
+        let expected = view.map(|view| (view.get_list_category(), view.get_display_status()));
         assert_eq!(actual, Vec::from_iter(expected));
     }
 }

@@ -10,7 +10,7 @@ use serde::{Deserialize, Serialize};
 use uuid::Uuid;
 
 use super::{
-    AuditAction, DisplayStatus, DocumentFilter, FieldType, RecipientRole, RecipientState, RunState,
+    AuditAction, DisplayStatus, FieldType, ListCategory, RecipientRole, RecipientState, RunState,
     Sequence,
 };
 use crate::jsonb::impl_jsonb_sql;
@@ -230,7 +230,7 @@ pub struct ListEntryRow {
     pub user_id: Option<Uuid>,
     /// Users who do not see this row while they are owners, because they see another.
     pub excluded_owner_ids: Vec<Uuid>,
-    pub filter: DocumentFilter,
+    pub category: ListCategory,
     pub display_status: DisplayStatus,
     pub title: String,
     pub sender_name: String,

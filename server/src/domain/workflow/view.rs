@@ -4,7 +4,7 @@ use chrono::{DateTime, Utc};
 use uuid::Uuid;
 
 use super::{
-    DisplayStatus, DocumentFilter, DocumentRefusal, RecipientRole, RecipientRow, RecipientState,
+    DisplayStatus, DocumentRefusal, ListCategory, RecipientRole, RecipientRow, RecipientState,
     RunRow, RunState, Workflow,
 };
 
@@ -121,16 +121,17 @@ impl<'a> View<'a> {
         }
     }
 
-    pub fn get_filter(&self) -> DocumentFilter {
+    pub fn get_list_category(&self) -> ListCategory {
         match self.run.state {
-            RunState::Draft => DocumentFilter::Drafts,
+            RunState::Draft if self.run.run_number == 1 => ListCategory::Drafts,
+            RunState::Draft => ListCategory::ReturnedDrafts,
             RunState::InProgress if self.own_steps.iter().any(|step| step.can_act()) => {
-                DocumentFilter::NeedAction
+                ListCategory::NeedAction
             }
-            RunState::InProgress => DocumentFilter::Waiting,
-            RunState::Completed => DocumentFilter::Completed,
+            RunState::InProgress => ListCategory::Waiting,
+            RunState::Completed => ListCategory::Completed,
             RunState::Declined | RunState::Cancelled | RunState::Expired | RunState::Returned => {
-                DocumentFilter::Declined
+                ListCategory::Declined
             }
         }
     }

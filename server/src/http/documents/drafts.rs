@@ -70,9 +70,13 @@ struct RecipientsBody {
 }
 
 #[derive(Deserialize, ToSchema)]
+#[serde(rename_all = "camelCase")]
 struct NewRecipient {
     contact: String,
     role: RecipientRole,
+    /// A recipient's `contact` that this one corrects, and whose fields it takes over.
+    #[schema(nullable = false)]
+    previous_contact: Option<String>,
 }
 
 #[derive(Deserialize, ToSchema)]
@@ -209,7 +213,11 @@ async fn set_recipients(
     let RecipientsBody { sequence, recipients } = body.into_inner();
     let inputs = recipients
         .into_iter()
-        .map(|NewRecipient { contact, role }| RecipientInput { contact, role })
+        .map(|NewRecipient { contact, role, previous_contact }| RecipientInput {
+            contact,
+            role,
+            previous_contact,
+        })
         .collect();
     let detail = documents::set_recipients(&state, &requester, *id, sequence, inputs).await?;
     render_document(&state, &requester, &detail)

@@ -101,7 +101,7 @@ async fn list_documents(
     let query = query.unwrap_or_default();
     let page =
         documents::list_documents(&state, &caller.user, account_id, filter, &query, cursor).await?;
-    let get_count = |filter| page.filter_counts.get(&filter).copied().unwrap_or(0);
+    let get_count = |filter| page.count_documents(filter);
     Ok(Json(DocumentList {
         filter_counts: FilterCounts {
             need_action: get_count(DocumentFilter::NeedAction),

@@ -12,7 +12,9 @@ use crate::db::users::User;
 use crate::domain::account::AccountRole;
 use crate::domain::input::clean_line;
 use crate::domain::user::KycStatus;
-use crate::domain::workflow::{DocumentFilter, ListEntryRow, ListScope, normalize_search_text};
+use crate::domain::workflow::{
+    DocumentFilter, ListCategory, ListEntryRow, ListScope, normalize_search_text,
+};
 use crate::error::AppResult;
 use crate::services::AppState;
 use crate::services::auth::AuthRefusal;
@@ -24,8 +26,15 @@ const MAX_RECENT_RECIPIENT_COUNT: i64 = 20;
 pub struct DocumentPage {
     pub entries: Vec<ListEntryRow>,
     pub next_cursor: Option<ListCursor>,
-    /// Of the whole account, whatever the search text. A filter without documents is absent.
-    pub filter_counts: HashMap<DocumentFilter, i64>,
+    category_counts: HashMap<ListCategory, i64>,
+}
+
+impl DocumentPage {
+    /// Counts the documents under `filter` in the whole account, whatever the search text.
+    pub fn count_documents(&self, filter: DocumentFilter) -> i64 {
+        let categories = filter.list_categories().iter();
+        categories.filter_map(|category| self.category_counts.get(category)).sum()
+    }
 }
 
 /// Returns the page after `cursor`. A document matches when its title, sender or recipients
@@ -56,7 +65,7 @@ pub async fn list_documents(
         .run(async |connection| {
             try_join!(
                 rows::list_entry_page(connection, scope, &query),
-                rows::count_entries_by_filter(connection, scope),
+                rows::count_entries_by_category(connection, scope),
             )
         })
         .await?;
@@ -66,7 +75,7 @@ pub async fn list_documents(
         .last()
         .filter(|_| has_next_page)
         .map(|entry| ListCursor { updated_at: entry.updated_at, document_id: entry.document_id });
-    Ok(DocumentPage { entries, next_cursor, filter_counts: counts.into_iter().collect() })
+    Ok(DocumentPage { entries, next_cursor, category_counts: counts.into_iter().collect() })
 }
 
 pub async fn list_recent_recipients(

@@ -82,6 +82,35 @@ async fn keeps_only_the_fields_of_recipients_who_remain_signers() {
 }
 
 #[tokio::test]
+async fn a_corrected_contact_keeps_its_fields() {
+    let Parties { app: _app, siti, budi, wayan } = create_parties().await;
+    let draft = siti.prepare_draft(&siti.create_draft().await, "serial", &[as_signer(&budi)]).await;
+    let recipient =
+        json!({"contact": wayan.email, "role": "signer", "previousContact": budi.email});
+    let body = json!({"sequence": "serial", "recipients": [recipient]});
+
+    let edited = siti.put(&draft.build_path("/recipients"), body).await.expect_ok();
+
+    assert_eq!(pluck(&edited["recipients"], "contact"), json!([wayan.email]));
+    assert_eq!(edited["fields"], draft.0["fields"]);
+}
+
+#[tokio::test]
+async fn a_contact_that_stays_passes_no_fields_to_a_correction() {
+    let Parties { app: _app, siti, budi, wayan } = create_parties().await;
+    let draft = siti.prepare_draft(&siti.create_draft().await, "serial", &[as_signer(&budi)]).await;
+    let recipients = json!([
+        {"contact": wayan.email, "role": "signer", "previousContact": budi.email},
+        {"contact": budi.email, "role": "signer"},
+    ]);
+    let body = json!({"sequence": "serial", "recipients": recipients});
+
+    let edited = siti.put(&draft.build_path("/recipients"), body).await.expect_ok();
+
+    assert_eq!(pluck(&edited["fields"], "recipientId"), json!([edited["recipients"][1]["id"]]));
+}
+
+#[tokio::test]
 async fn returns_fields_exactly_as_placed() {
     let Parties { app: _app, siti, budi, .. } = create_parties().await;
     let draft = siti.prepare_draft(&siti.create_draft().await, "serial", &[as_signer(&budi)]).await;

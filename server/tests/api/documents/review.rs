@@ -68,6 +68,20 @@ async fn the_sender_gets_a_returned_document_as_a_draft_with_the_note() {
 }
 
 #[tokio::test]
+async fn a_returned_draft_also_needs_the_senders_action() {
+    let parties = create_parties().await;
+    parties.siti.create_draft().await;
+
+    create_returned_document(&parties).await;
+
+    let list = parties.siti.list_documents("filter=need_action").await;
+    assert_eq!(pluck(&list["items"], "displayStatus"), json!(["returned"]));
+    assert_eq!([&list["filterCounts"]["needAction"], &list["filterCounts"]["drafts"]], [1, 2]);
+    let accounts = parties.siti.get("/accounts").await.expect_ok();
+    assert_eq!(accounts["accounts"][0]["waitingDocumentCount"], 1);
+}
+
+#[tokio::test]
 async fn a_return_is_mailed_with_its_note_to_everyone_but_the_reviewer() {
     let parties = create_parties().await;
 

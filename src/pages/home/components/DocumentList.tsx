@@ -5,7 +5,7 @@ import type { ReactElement, ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { ScrollView } from 'react-native'
 
-import { discardLaterPages, documentKeys, type DocumentListQuery } from '@/api/documents'
+import { discardLaterPages, type DocumentListQuery } from '@/api/documents'
 import type { DocumentSummary } from '@/api/types'
 import { resumeDraft } from '@/components/document-status/resumeDraft'
 import { QueryErrorState } from '@/components/QueryErrorState'
@@ -41,9 +41,7 @@ export function DocumentList({
   const navigation = useNavigation<RootNavigation>()
   const queryClient = useQueryClient()
   const isOnline = useIsOnline()
-  const refreshControl = useRefreshControl(() =>
-    queryClient.refetchQueries({ queryKey: documentKeys.all, type: 'active' }),
-  )
+  const refreshControl = useRefreshControl(query.refetch)
 
   function renderCard(document: DocumentSummary): ReactElement {
     const { id } = document

@@ -8,22 +8,17 @@ import { ContactPromptSheet } from '@/components/ContactPromptSheet'
 import { formatContact } from '@/core/contact'
 import { Card, IconTile, SegmentedControl, Text } from '@/ui'
 
-import type { ContactChange, RecipientEditor } from '../useRecipientEditor'
+import type { RecipientEditor } from '../useRecipientEditor'
 import { RecipientRow, useRecipientRowHeight } from './RecipientRow'
 import { RecipientSheet } from './RecipientSheet'
 import { SortableList } from './SortableList'
-
-interface EditedEntry {
-  contact: string
-  changeContact: ContactChange
-}
 
 /** The sequence toggle and the recipients' rows, with the sheet of one recipient's options. */
 export function RecipientList({ editor }: { editor: RecipientEditor }): ReactElement {
   const { t } = useTranslation('send')
   const rowHeight = useRecipientRowHeight()
   const [openContact, setOpenContact] = useState<string | null>(null)
-  const [editedEntry, setEditedEntry] = useState<EditedEntry | null>(null)
+  const [editedEntry, setEditedEntry] = useState<{ index: number; contact: string } | null>(null)
   const openEntry = editor.entries.find(({ contact }) => contact === openContact)
 
   return (
@@ -73,10 +68,7 @@ export function RecipientList({ editor }: { editor: RecipientEditor }): ReactEle
           entry={openEntry}
           editor={editor}
           onChangeContact={() =>
-            setEditedEntry({
-              contact: openEntry.contact,
-              changeContact: editor.prepareContactChange(editor.entries.indexOf(openEntry)),
-            })
+            setEditedEntry({ index: editor.entries.indexOf(openEntry), contact: openEntry.contact })
           }
           onClose={() => setOpenContact(null)}
         />
@@ -89,7 +81,7 @@ export function RecipientList({ editor }: { editor: RecipientEditor }): ReactEle
           message={t('recipients.changeContactMessage')}
           confirmLabel={t('recipients.saveContact')}
           initialText={formatContact(editedEntry.contact)}
-          onSubmit={editedEntry.changeContact}
+          onSubmit={(contact) => editor.changeContact(editedEntry.index, contact)}
         />
       )}
     </>
