@@ -11,7 +11,7 @@ import { useAdapters, useApi, useSession } from '@/dependencies'
 import { useStoreDocument } from './documents'
 import type { TransferOptions } from './operationTypes'
 import { QUERY_ROOTS } from './queryClient'
-import type { Document, Field, RecentRecipient, Recipient, Sequence } from './types'
+import type { Document, Field, NewRecipient, RecentRecipient, Sequence } from './types'
 
 /** The server's limit, in characters. */
 export const MAX_TITLE_LENGTH = 200
@@ -26,7 +26,7 @@ export interface DraftUpload extends TransferOptions {
 
 export interface RecipientList {
   sequence: Sequence
-  recipients: Pick<Recipient, 'contact' | 'role'>[]
+  recipients: NewRecipient[]
 }
 
 /** Hashes and uploads a PDF, as a new draft or as the replacement of a draft's file. */

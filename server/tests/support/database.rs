@@ -1,4 +1,5 @@
 use std::hash::{DefaultHasher, Hash, Hasher};
+use std::time::Duration;
 
 use absah_dev::authority::create_authority_if_missing;
 use absah_dev::config::{DEFAULT_DATABASE_URL, DevelopmentSettings, create_config};
@@ -10,8 +11,11 @@ use absah_server::services::AppState;
 use diesel::dsl::sql;
 use diesel::sql_types::{Nullable, Text};
 use diesel_async::{RunQueryDsl, SimpleAsyncConnection};
+use tokio::time::timeout;
 use url::Url;
 use uuid::Uuid;
+
+const DROP_TIMEOUT: Duration = Duration::from_millis(500);
 
 /// A database that is dropped with this value.
 pub struct TestDatabase {
@@ -53,7 +57,11 @@ impl Drop for TestDatabase {
         let statement = format!("DROP DATABASE {} WITH (FORCE)", self.name);
         let drop_database = async move {
             let mut connection = connect_to_maintenance_database(&get_server_url()).await.unwrap();
-            connection.batch_execute(&statement).await.unwrap();
+            // PostgreSQL waits for connections that are still authenticating, and the test's own
+            // are stalled until `drop` returns. It finishes the statement without this client.
+            if let Ok(result) = timeout(DROP_TIMEOUT, connection.batch_execute(&statement)).await {
+                result.unwrap();
+            }
         };
         // `drop` runs inside the test's runtime, which cannot be blocked on.
         let thread = std::thread::spawn(|| {
