@@ -52,7 +52,7 @@ export async function createInstallation(port: string) {
   }
   async function remove() {
     rmSync(settings.DATA_DIRECTORY, { recursive: true, force: true })
-    await executeSql(`DROP DATABASE ${databaseName} WITH (FORCE)`)
+    await executeSql(`DROP DATABASE ${databaseName}`)
   }
   return { settings, remove }
 }

@@ -54,21 +54,27 @@ impl TestDatabase {
 
 impl Drop for TestDatabase {
     fn drop(&mut self) {
-        let statement = format!("DROP DATABASE {} WITH (FORCE)", self.name);
-        let drop_database = async move {
-            let mut connection = connect_to_maintenance_database(&get_server_url()).await.unwrap();
-            // PostgreSQL waits for connections that are still authenticating, and the test's own
-            // are stalled until `drop` returns. It finishes the statement without this client.
-            if let Ok(result) = timeout(DROP_TIMEOUT, connection.batch_execute(&statement)).await {
-                result.unwrap();
-            }
-        };
+        let name = self.name.clone();
         // `drop` runs inside the test's runtime, which cannot be blocked on.
-        let thread = std::thread::spawn(|| {
+        let thread = std::thread::spawn(move || {
             let mut runtime = tokio::runtime::Builder::new_current_thread();
-            runtime.enable_all().build().unwrap().block_on(drop_database);
+            runtime.enable_all().build().unwrap().block_on(drop_database(&name));
         });
         thread.join().unwrap();
+    }
+}
+
+/// `WITH (FORCE)` is not used: for an ordinary role, it fails while autovacuum is in the database.
+async fn drop_database(name: &str) {
+    let mut connection = connect_to_maintenance_database(&get_server_url()).await.unwrap();
+    let refuse_connections = format!("ALTER DATABASE {name} ALLOW_CONNECTIONS false");
+    connection.batch_execute(&refuse_connections).await.unwrap();
+    connection.batch_execute(&build_terminate_statement(name)).await.unwrap();
+    // PostgreSQL waits for connections that are still authenticating, and the test's own are
+    // stalled until `drop` returns. It finishes the statement without this client.
+    let statement = format!("DROP DATABASE {name}");
+    if let Ok(result) = timeout(DROP_TIMEOUT, connection.batch_execute(&statement)).await {
+        result.unwrap();
     }
 }
 
@@ -102,10 +108,7 @@ async fn prepare_template(connection: &mut Connection) -> String {
     let comment: Option<String> =
         diesel::select(sql::<Nullable<Text>>(&comment_query)).get_result(connection).await.unwrap();
     if comment.as_ref() != Some(&build_time) {
-        connection
-            .batch_execute(&format!("DROP DATABASE IF EXISTS {name} WITH (FORCE)"))
-            .await
-            .unwrap();
+        connection.batch_execute(&format!("DROP DATABASE IF EXISTS {name}")).await.unwrap();
         connection.batch_execute(&format!("CREATE DATABASE {name}")).await.unwrap();
         fill_template(replace_database_name(&get_server_url(), &name)).await;
         connection.batch_execute(&build_terminate_statement(&name)).await.unwrap();
