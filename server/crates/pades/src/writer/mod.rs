@@ -161,9 +161,11 @@ pub fn compress_stream(stream: &mut Stream) {
     stream.compress().expect("writing to a Vec does not fail");
 }
 
+/// Asks the operating system. AWS-LC's generator takes about 80 ms to seed, which each
+/// short-lived process that inspects an upload would pay.
 pub fn generate_random_bytes<const N: usize>() -> [u8; N] {
     let mut bytes = [0; N];
-    aws_lc_rs::rand::fill(&mut bytes).expect("the system random generator is available");
+    getrandom::fill(&mut bytes).expect("the system random generator is available");
     bytes
 }
 
